@@ -1,0 +1,292 @@
+chapter:
+  en: drainage regulations; sanitary fitments regulations; plumbing and drainage; toilet provision
+  zh: 建築物(衞生設備標準、水管裝置、排水工程及廁所)規例; 渠務規例; 潔具; 給排水
+provisions:
+  s2:
+    en: meaning of foul water; meaning of soil fitment; meaning of waste fitment; meaning of manhole; meaning of private sewer; meaning of surface water
+    zh: 髒水定義; 便溺污水設備定義; 廢水設備定義; 沙井定義; 私家污水渠定義; 地面水定義
+  s3:
+    en: meaning of workplace; meaning of restaurant; meaning of residential building; meaning of shopping arcade
+    zh: 工作場所定義; 食肆定義; 住宅建築物定義; 購物商場定義
+  s4:
+    en: number of toilets in flats; WC basin and shower per resident; residential sanitary provision
+    zh: 住宅廁所數目; 每戶坐廁面盆浴缸; 住宅衞生設備
+  s5:
+    en: number of toilets in office or factory; WC per staff; male and female ratio; urinals and basins
+    zh: 寫字樓廁所數目; 工廠員工廁格; 男女廁比例; 工作場所尿兜洗手盆
+  s6:
+    en: toilets for theatre or entertainment venue; WC per audience
+    zh: 公眾娛樂場所廁所數目; 劇院廁格
+  s6A:
+    en: toilets for stadium; WC per spectator
+    zh: 體育場廁所數目; 觀眾廁格
+  s7:
+    en: toilets for cinema; WC per seat
+    zh: 戲院廁所數目; 電影院廁格
+  s7A:
+    en: toilets for shopping mall; department store WC numbers; female cubicles
+    zh: 商場廁所數目; 百貨公司洗手間; 女廁廁格
+  s7B:
+    en: toilets for church or temple; place of worship WC
+    zh: 教堂廟宇廁所數目; 宗教機構
+  s7C:
+    en: toilets for funeral parlour
+    zh: 殯儀館廁所數目; 殯儀館衞生設備
+  s8:
+    en: toilets for restaurant; customer WC numbers; cafe sanitary provision
+    zh: 食肆廁所數目; 餐廳酒樓洗手間; 食客人數廁格
+  s9:
+    en: trough urinal equivalent length; latrines instead of WCs
+    zh: 尿槽長度換算; 以旱廁代替水廁
+  s10A:
+    en: permanent water supply; flushing and potable connection; well water permission
+    zh: 永久供水接駁; 沖廁水及食水; 使用井水
+  s11:
+    en: toilet discharge to foul drain; soil disposal
+    zh: 便溺污水排放; 糞渠接污水渠
+  s12:
+    en: where waste pipe discharges; sink waste to gully; connect to soil stack
+    zh: 廢水管排放位置; 鋅盤去水入集水溝; 接駁糞管
+  s13:
+    en: WC material; glazed sanitary ware
+    zh: 坐廁物料; 陶瓷潔具
+  s14:
+    en: WC pan design; toilet seat; squat toilet
+    zh: 水廁構造; 廁板; 踎廁
+  s15:
+    en: trough closet length and fall
+    zh: 槽式水廁長度及斜度; 廁槽
+  s16:
+    en: urinal channel fall; distance to trap
+    zh: 尿槽斜度; 與隔氣彎管距離
+  s17:
+    en: flushing water system; salt water resistant pipes
+    zh: 沖廁供水系統; 鹹水喉物料
+  s18:
+    en: flushing rim; bidet and slop sink
+    zh: 沖水邊; 坐盆污水盆沖洗
+  s19:
+    en: cistern flush volume; litres per flush; refill time; automatic urinal flush
+    zh: 沖廁水箱容量; 每次沖水量; 注水時間; 尿兜自動沖水
+  s20:
+    en: flush valve instead of cistern; pressure valve
+    zh: 沖水閥代替水箱; 壓力閥
+  s21:
+    en: flush pipe diameter
+    zh: 沖水管直徑; 沖廁喉尺寸
+  s22:
+    en: flushing water storage tank; cover and cleaning access
+    zh: 沖廁貯水箱; 鹹水缸; 缸蓋及清洗
+  s23:
+    en: tank overflow pipe; warning pipe size
+    zh: 溢流管; 水缸滿水喉
+  s24:
+    en: WC trap; 50 mm water seal; trap diameter
+    zh: 坐廁隔氣彎管; 水封深度; 存水彎直徑
+  s25:
+    en: sink or basin trap; U-trap; waste trap water seal
+    zh: 鋅盤面盆隔氣; U型喉; 廢水設備水封
+  s26:
+    en: soil pipe minimum diameter; soil stack size
+    zh: 便溺污水管直徑; 糞喉尺寸
+  s27:
+    en: waste pipe minimum diameter; 32 mm
+    zh: 廢水管直徑; 去水喉尺寸
+  s28:
+    en: bends in soil or waste pipe; offset; cleaning eye at bend
+    zh: 污水管轉彎; 喉管彎位; 彎位清理孔
+  s29:
+    en: rodding access to pipes; clearing blockage
+    zh: 通渠口; 污水管清理孔; 塞渠
+  s30:
+    en: anti-syphon pipe; trap venting; loss of water seal; vent size
+    zh: 反虹吸管; 防止水封流失; 隔氣透氣喉
+  s31:
+    en: vent pipe height above roof; stack vent diameter; foul smell
+    zh: 通風管高出天台; 臭氣喉; 透氣管直徑
+  s32:
+    en: rainwater downpipe size; roof area per pipe; no connection to soil pipe
+    zh: 雨水管尺寸; 天台去水喉; 不得接駁污水管; 落水管
+  s33:
+    en: balcony drain pipe; verandah rainwater
+    zh: 露台雨水管; 騎樓去水
+  s34:
+    en: pipe materials; cast iron or uPVC approval
+    zh: 喉管物料; 生鐵喉膠喉
+  s35:
+    en: watertight pipe connections; jointing above ground
+    zh: 喉管接駁不漏水; 駁口
+  s36:
+    en: pipe brackets; fixing to wall; seal slab penetration
+    zh: 喉管固定; 喉碼; 穿牆穿樓板封孔
+  s37:
+    en: pipe duct access panel; concealed pipes
+    zh: 管槽檢修門; 暗喉生口
+  s38:
+    en: roof gutter size and fall
+    zh: 簷溝尺寸斜度; 屋簷水槽
+  s38A:
+    en: British or other standards for plumbing; alternative materials
+    zh: 喉管採用英國或其他標準; 替代物料
+  s39:
+    en: every building needs drainage; foul and storm water
+    zh: 樓宇須有排水系統; 污水及雨水
+  s40:
+    en: connect to public sewer within 30 m; no sewer available; septic tank required
+    zh: 接駁公共污水渠; 30米內; 冇公渠用化糞池
+  s41:
+    en: stormwater disposal; connect to storm drain; discharge to nullah
+    zh: 地面水排放; 接駁雨水渠; 排入明渠河道
+  s42:
+    en: rainwater discharging over pavement
+    zh: 雨水不得流過行人路; 排水上街
+  s43:
+    en: subsoil water to storm drain; groundwater discharge
+    zh: 地下水排放; 下層土水接雨水渠
+  s44:
+    en: underground drain material; concrete or cast iron pipe; wall thickness
+    zh: 地渠物料; 石屎管生鐵管; 管壁厚度
+  s45:
+    en: subsoil drain construction; field pipes
+    zh: 下層土排水渠; 疏水管
+  s46:
+    en: minimum drain diameter; 100 mm
+    zh: 地渠最小直徑; 排水渠尺寸
+  s47:
+    en: pipe bedding and haunching; concrete surround; soft ground
+    zh: 鋪渠墊層; 石屎包渠; 軟土承托
+  s47A:
+    en: drains in water gathering ground; hatch box; watertight sewer
+    zh: 集水區污水渠; 水密; 檢查箱
+  s48:
+    en: minimum drain gradient; pipe fall table; 1 in 40
+    zh: 排水渠斜度; 渠管斜水; 最小坡度
+  s49:
+    en: branch drain junction angle; Y junction
+    zh: 支渠接駁角度; Y形叉喉
+  s50:
+    en: drain joints; watertight under 1.5 m head; caulking
+    zh: 地渠接口; 承受水壓; 接縫物料
+  s51:
+    en: trapped drain inlet; 75 mm seal
+    zh: 渠口隔氣; 入水口水封
+  s52:
+    en: ventilating foul drain; vent at highest point
+    zh: 污水渠通風; 最高點透氣
+  s53:
+    en: no trap between vent points; air circulation in drain
+    zh: 通風口之間不得設隔氣; 渠內空氣流通
+  s54:
+    en: drain under building; building over sewer; relieving beam
+    zh: 樓宇下的排水渠; 渠上建屋; 保護橫樑
+  s55:
+    en: manhole spacing 60 m; manhole at change of direction
+    zh: 沙井間距; 轉彎位設沙井; 檢查井
+  s56:
+    en: manhole construction; wall thickness; benching; double seal cover indoors
+    zh: 沙井構造; 沙井壁厚; 沙井蓋; 室內雙重密封蓋
+  s57:
+    en: terminal manhole; disconnecting trap before public sewer
+    zh: 尾井; 終端沙井; 隔斷彎管
+  s58:
+    en: gully grating; sealed gully venting
+    zh: 集水溝格柵; 密封集水溝通風
+  s59:
+    en: cleaning eye cover; rodding eye size
+    zh: 清理孔蓋; 通渠孔大小
+  s60:
+    en: backfilling drain trench; stone size near pipe
+    zh: 渠坑回填; 回泥夯實; 石塊大小
+  s61:
+    en: surface channel gradient; U-channel; silt grille; channel cover
+    zh: 地面排水明渠斜度; U渠; 隔沙格柵; 渠蓋
+  s62:
+    en: septic tank effluent and sludge; approval of disposal
+    zh: 化糞池污水污泥處置; 申請批准
+  s63:
+    en: septic tank distance from well or stream; 18 m
+    zh: 化糞池位置; 距水井溪流18米
+  s64:
+    en: septic tank design approval
+    zh: 化糞池設計; 須經批准
+  s65:
+    en: septic tank size; minimum and maximum capacity
+    zh: 化糞池容量; 化糞池要幾大
+  s66:
+    en: septic tank depth and walls; construction details
+    zh: 化糞池構造; 深度及壁厚
+  s67:
+    en: septic tank dip pipes; inlet and outlet
+    zh: 化糞池浸管; 出入水口
+  s68:
+    en: septic tank venting; gas build-up
+    zh: 化糞池通風; 排沼氣
+  s69:
+    en: cesspool distance from house or well
+    zh: 污水池位置; 距樓宇水井距離
+  s70:
+    en: emptying cesspool; desludging access
+    zh: 清理污水池; 吸糞通道
+  s71:
+    en: cesspool size; one month storage
+    zh: 污水池容量; 一個月貯存量
+  s72:
+    en: cesspool construction; impervious and covered
+    zh: 污水池構造; 不透水及有蓋
+  s73:
+    en: drain test before backfill; apply to BD for drainage test; retest fee
+    zh: 驗渠; 回填前試渠; 申請排水工程測試; 重驗費
+  s74:
+    en: backfilled before drain test; reopen trench
+    zh: 未驗渠先回泥; 要求掘開渠坑
+  s75:
+    en: who connects to public sewer; connection cost
+    zh: 邊個接駁公共污水渠; 駁渠費用
+  s76:
+    en: who builds terminal manhole; cost of disconnecting trap
+    zh: 邊個建尾井; 隔斷彎管費用
+  s77:
+    en: drainage work on government land; done by BD at owner cost
+    zh: 政府土地上渠務工程; 代辦收費
+  s78:
+    en: illegal sewer connection; removal and cost recovery
+    zh: 私自駁渠; 拆除及追討費用
+  s79:
+    en: meaning of open air for latrines
+    zh: 露天地方定義; 旱廁
+  s80:
+    en: latrine self-closing door
+    zh: 旱廁自動關閉門; 廁所門
+  s81:
+    en: latrine door to open air; chemical toilet near food room
+    zh: 旱廁門向露天; 化學廁所不得通廚房
+  s82:
+    en: latrine vent opening; flyscreen
+    zh: 旱廁照明通風; 防蠅網
+  s83:
+    en: latrine floor level and fall
+    zh: 旱廁地面高度; 地台斜水
+  s84:
+    en: latrine wall finish; tiles to 1.2 m
+    zh: 旱廁內牆飾面; 鋪磚高度
+  s85:
+    en: latrine bucket chamber; cleaning access
+    zh: 旱廁糞桶位; 清潔通道
+  s86:
+    en: latrine bucket position
+    zh: 旱廁糞桶固定位置; 設計
+  s87:
+    en: latrine bucket material and capacity
+    zh: 糞桶物料; 容量上限
+  s88:
+    en: latrine opening onto balcony; BD permission
+    zh: 旱廁門窗向露台; 准許
+  s89:
+    en: ban on installing WCs; inadequate drains
+    zh: 禁止安裝水廁; 排污設施不足
+  s90:
+    en: grease trap; petrol interceptor; neutralizing tank; trade effluent; hot discharge
+    zh: 隔油池; 截油器; 中和池; 工商業污水; 高溫廢水
+  s91:
+    en: mains flushing exempt from cistern rules; waterworks supply
+    zh: 政府供水沖廁; 水箱規定不適用
