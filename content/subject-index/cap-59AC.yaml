@@ -1,0 +1,94 @@
+chapter:
+  en: Suspended Working Platforms Regulation; SWP; gondola; cradle; swing stage; BMU
+  zh: 工廠及工業經營(吊船)規例; 吊船安全; 吊籃; 外牆吊船; 擦窗機
+provisions:
+  s2:
+    en: scope of gondola rules; platform carrying persons; industrial undertaking
+    zh: 吊船規例適用範圍; 載人吊船; 工業經營
+  s3:
+    en: meaning of suspended working platform; meaning of gondola owner; hirer; meaning of climber; meaning of competent examiner; meaning of competent person
+    zh: 吊船定義; 擁有人定義; 租用人; 爬升器定義; 合資格檢驗員定義; 合資格的人定義
+  s4:
+    en: gondola construction; maintenance; strength; properly assembled; defects
+    zh: 吊船構造; 保養; 強度; 妥善安裝; 欠妥
+  s5:
+    en: gondola anchorage; outrigger; roof support; davit fixing
+    zh: 吊船錨定; 外伸支架; 天台支承; 吊臂固定
+  s6:
+    en: gondola suspension ropes; rope long enough to reach ground; swaying and tilting; clearance from facade
+    zh: 吊船懸吊; 鋼纜長度到地; 防搖擺傾側; 與外牆距離
+  s7:
+    en: gondola counterweights; sandbags or water not allowed; three times; weight stamped
+    zh: 吊船配重; 衡重物; 不可用沙包水; 三倍; 刻印重量
+  s8:
+    en: gondola width 440 mm; guardrail height; toe board 200 mm; cradle dimensions
+    zh: 吊船闊度440毫米; 護欄高度; 踢腳板; 吊籃尺寸
+  s9:
+    en: getting in and out of gondola; safe access; maintenance access
+    zh: 上落吊船; 安全進出; 維修通道
+  s10:
+    en: gondola drum and pulley; two turns of rope; diameter
+    zh: 吊船捲筒滑輪; 最少兩圈; 直徑
+  s11:
+    en: gondola brakes; two independent systems; manual winch
+    zh: 吊船制動器; 兩套獨立煞掣; 手動絞車
+  s12:
+    en: gondola controls; switch labels; prevent accidental operation
+    zh: 吊船控制桿; 開關標示; 防誤觸
+  s13:
+    en: protect climber from weather; dust cover; gondola motor
+    zh: 爬升器防雨防塵; 吊船摩打保護; 提升機
+  s14:
+    en: secondary safety rope; automatic safety device; blocstop; suspension rope failure
+    zh: 吊船安全纜; 自動安全裝置; 安全鎖; 主纜斷裂
+  s15:
+    en: harness on gondola; independent lifeline; one per person; warning notice
+    zh: 吊船安全帶; 獨立救生繩; 每人一條; 中英文告示
+  s16:
+    en: installing or dismantling gondola; competent person supervision; modification
+    zh: 安裝拆卸吊船; 合資格的人監督; 改裝
+  s17:
+    en: gondola operator certificate; age 18; training; who can work on cradle
+    zh: 吊船牌; 吊船工人訓練證書; 年滿18歲; 邊個可以上吊船
+  s18:
+    en: gondola in strong wind; typhoon; thunderstorm; load test after bad weather
+    zh: 惡劣天氣停用吊船; 打風; 大風雷暴; 風後負荷測試
+  s19:
+    en: weekly gondola inspection; every 7 days; Form 1; daily rope check; notice
+    zh: 吊船每週檢查; 每7天; 表格一; 每日開工前檢查繩索
+  s20:
+    en: gondola examination every 6 months; load test every 12 months; Form 2; Form 3; retest after relocation or repair
+    zh: 驗吊船幾耐一次; 每6個月徹底檢驗; 每12個月負荷測試; 表格二; 表格三; 搬位後再驗
+  s21:
+    en: examiner's gondola certificate 28 days; unsafe report 14 days; copy to Commissioner
+    zh: 吊船檢驗員職責; 28天內交證書; 不安全14天內報告; 通知勞工處
+  s22:
+    en: gondola capacity; maximum number of persons; SWL marking; overloading
+    zh: 吊船載重; 最多載幾多人; 標明安全操作負荷; 超載
+  s23:
+    en: gondola wire rope discard; broken wires 5%; kink; corrosion
+    zh: 吊船鋼纜更換準則; 斷絲百分之5; 扭結; 威也生鏽
+  s24:
+    en: gondola maintenance log; keep 6 years; service records
+    zh: 吊船維修紀錄; 保存6年; 保養記錄簿
+  s25:
+    en: display gondola certificate; keep reports 3 years; taken out of use 2 years
+    zh: 展示吊船證書; 報告保存3年; 停用後2年
+  s26:
+    en: send gondola records to Labour Department; written request; copies
+    zh: 向勞工處提交吊船紀錄; 書面要求; 副本
+  s27:
+    en: approved gondola forms; SWP forms; gazetted format
+    zh: 吊船認可表格; 法定表格; 憲報
+  s28:
+    en: tampering with gondola safety device; worker must clip on; disabling safety lock
+    zh: 干擾吊船安全裝置; 工人須扣安全帶; 綁死安全鎖
+  s29:
+    en: gondola owner penalty; fine for uninspected cradle; $400,000 and 12 months
+    zh: 吊船擁有人罰則; 冇驗吊船罰款; 40萬及監禁
+  s30:
+    en: worker fine on gondola; no harness; tampering penalty; $150,000
+    zh: 吊船工人罰款; 唔戴安全帶; 干擾裝置罰則; 15萬
+  s31:
+    en: false gondola certificate; examiner penalty; late report
+    zh: 虛假吊船證書; 檢驗員罰則; 遲交報告
