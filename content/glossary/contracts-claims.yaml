@@ -16,13 +16,12 @@
   definitionZh: 進行建造工作的合約；就付款保障而言，亦涵蓋相關貨品及服務。
   related: [main-contract, subcontract, contract-documents]
 - en: employer
-  zh: 聘用人
+  zh: 僱主
   synonyms: [client, project owner]
-  zhSynonyms: [僱主, 業主, 委託人]
+  zhSynonyms: [業主, 委託人, 聘用人]
   mainland: [发包人, 建设单位, 甲方]
-  chapter: 587
   definition: The party that commissions the works and pays the contractor, called the Client in NEC4.
-  definitionZh: 委託進行工程並向承建商付款的一方，工程合約中通常稱為僱主或業主。
+  definitionZh: 委託進行工程並向承建商付款的一方，在NEC4中稱為Client。
   related: [contractor, contract-administrator, developer]
 - en: contractor
   zh: 承建商
@@ -36,8 +35,8 @@
 - en: main contractor
   zh: 總承建商
   abbreviations: [MC]
-  synonyms: [main con, general contractor]
-  zhSynonyms: [總承判商, 主要承判商, 主承建商, 總承包商]
+  synonyms: [main con, general contractor, principal contractor]
+  zhSynonyms: [總承判商, 主要承判商, 主承建商, 總承包商, 主要承建商]
   site: [大判]
   mainland: [总包, 总承包单位]
   definition: The contractor engaged directly by the employer, responsible for the whole works and for its subcontractors.
@@ -46,7 +45,7 @@
 - en: subcontractor
   zh: 分包商
   synonyms: [sub-con, subbie]
-  zhSynonyms: [分判商, 次承判商, 分承建商]
+  zhSynonyms: [分判商, 次承判商, 分承建商, 分判承建商, 分包承建商]
   site: [判頭, 二判, 三判]
   mainland: [分包单位]
   chapter: 583
@@ -123,7 +122,7 @@
   zh: 分判
   synonyms: [subletting, sublet]
   zhSynonyms: [分包, 外判]
-  site: [判上判, 判出去]
+  site: [判出去]
   definition: Engaging another firm to do part of the work while remaining liable for it.
   definitionZh: 聘用另一公司進行部分工程，但仍須對該工程負責。
   related: [subcontractor, multi-layer-subcontracting]
@@ -131,6 +130,7 @@
   zh: 多層分判
   synonyms: [multi-tier subcontracting]
   zhSynonyms: [多層分包]
+  site: [判上判]
   mainland: [层层分包]
   definition: Passing work down through several tiers of subcontractors, a practice that public works contracts restrict.
   definitionZh: 把工程逐層轉判予多級分包商的做法；工務工程合約對此設有限制。
@@ -176,10 +176,9 @@
   definitionZh: 按實際完成的數量及投標單價付款的合約。
   related: [remeasurement, lump-sum-contract]
 - en: term contract
-  zh: 固定期合約
+  zh: 定期合約
   synonyms: [measured term contract, maintenance term contract]
-  zhSynonyms: [定期合約, 定期保養合約]
-  chapter: 587
+  zhSynonyms: [定期保養合約, 固定期合約]
   definition: A contract for a set period under which jobs are ordered as needed and paid at scheduled rates.
   definitionZh: 在指定期間內按需要發出施工通知，並按單價表付款的合約。
   related: [works-order, schedule-of-rates]
@@ -187,7 +186,7 @@
   zh: 設計及建造
   abbreviations: [D&B, DB]
   synonyms: [design-build]
-  zhSynonyms: [設計連建造]
+  zhSynonyms: [設計連建造, 設計與建造]
   mainland: [设计施工总承包]
   definition: Procurement in which one contractor is responsible for both design and construction.
   definitionZh: 由同一承建商負責設計及施工的採購模式。
@@ -326,7 +325,7 @@
 - en: specification
   zh: 規格
   synonyms: [spec, specs, technical specification]
-  zhSynonyms: [工程規格, 規格說明, 施工章程]
+  zhSynonyms: [工程規格, 規格說明, 施工章程, 技術規格, 章程]
   mainland: [技术规范, 技术规格书]
   definition: The written requirements for materials, workmanship and testing.
   definitionZh: 有關物料、工藝及測試的書面要求。
@@ -432,7 +431,7 @@
 - en: New Engineering Contract
   zh: 新工程合約
   abbreviations: [NEC, NEC3, NEC4, ECC]
-  synonyms: [Engineering and Construction Contract]
+  synonyms: [Engineering and Construction Contract, NEC contract]
   definition: A family of contracts that stresses co-operation and early management of risk, widely used for Hong Kong public works.
   definitionZh: 強調合作及及早管理風險的合約系列，廣泛用於香港工務工程。
   related: [compensation-event, early-warning, main-option]
@@ -446,6 +445,8 @@
   zh: 工程範圍
   abbreviations: [SOW]
   synonyms: [scope of works, Works Information]
+  zhSynonyms: [工作範圍]
+  mainland: [承包范围]
   definition: The description of the work required. In NEC4 it is the document that specifies the works and the constraints on providing them.
   definitionZh: 對所需工程的描述；在NEC4中指訂明工程要求及施工限制的文件。
   related: [site-information, specification]
@@ -503,11 +504,11 @@
   related: [early-warning, early-warning-register]
 - en: compensation event
   zh: 補償事件
-  abbreviations: [CE, NCE]
+  abbreviations: [CE]
   zhSynonyms: [補償事項]
   definition: An event listed in an NEC contract whose effects on both price and time are assessed together, normally by quotation.
   definitionZh: 新工程合約所列的事件，其對價格及工期的影響須一併評估，通常以報價方式進行。
-  related: [early-warning, defined-cost, time-bar]
+  related: [early-warning, defined-cost, time-bar, notification-of-compensation-event]
 - en: project manager's instruction
   zh: 項目經理指示
   abbreviations: [PMI]
@@ -583,9 +584,10 @@
   definitionZh: 各工序實際開始及完成日期的記錄。
   related: [baseline-programme, delay-analysis]
 - en: bar chart
-  zh: 橫道圖
+  zh: 甘特圖
   synonyms: [Gantt chart]
-  zhSynonyms: [甘特圖, 棒形圖]
+  zhSynonyms: [棒形圖]
+  mainland: [横道图]
   definition: A programme format that shows each activity as a bar on a time scale.
   definitionZh: 在時間軸上以橫條表示各工序的施工計劃形式。
   related: [programme, critical-path]
@@ -593,7 +595,7 @@
   zh: 關鍵路徑
   abbreviations: [CPM]
   synonyms: [critical path method]
-  zhSynonyms: [要徑]
+  zhSynonyms: [關鍵路線]
   mainland: [关键线路]
   definition: The longest chain of dependent activities, any delay to which delays completion.
   definitionZh: 互相依賴的工序中歷時最長的一串，其中任何延誤都會推遲竣工。
@@ -655,7 +657,7 @@
 - en: completion date
   zh: 竣工日期
   synonyms: [date for completion]
-  zhSynonyms: [完工日期]
+  zhSynonyms: [完工日期, 合約完工日期]
   definition: The date by which the works must be complete, as extended under the contract.
   definitionZh: 工程必須完成的日期，可根據合約延後。
   related: [extension-of-time, liquidated-damages]
@@ -706,7 +708,8 @@
   related: [certificate-of-completion, defects-list]
 - en: outstanding works
   zh: 未完成工程
-  zhSynonyms: [餘下工程]
+  synonyms: [outstanding work]
+  zhSynonyms: [餘下工程, 尚未完成工程]
   site: [手尾]
   mainland: [甩项工程, 尾工]
   definition: Minor work left at completion that the contractor undertakes to finish afterwards.
@@ -738,7 +741,7 @@
 - en: defects liability period
   zh: 保養期
   abbreviations: [DLP]
-  synonyms: [maintenance period]
+  synonyms: [maintenance period, defects notification period, warranty period]
   zhSynonyms: [保修期, 缺陷責任期, 執修期]
   definition: The period after completion, commonly a year, in which the contractor must return to repair defects.
   definitionZh: 竣工後承建商須回來修妥缺陷的期間，一般為一年。
@@ -772,7 +775,6 @@
   zh: 進度
   synonyms: [rate of progress]
   zhSynonyms: [工程進度]
-  mainland: [形象进度]
   definition: How much of the work has been done compared with the programme.
   definitionZh: 與施工計劃相比，工程已完成的程度。
   related: [programme, progress-report, delay]
@@ -880,8 +882,7 @@
   zh: 算定損害賠償
   abbreviations: [LD, LDs, LAD]
   synonyms: [delay damages, liquidated and ascertained damages]
-  zhSynonyms: [預定損害賠償, 違約賠償金, 延誤賠償, 過期罰款]
-  site: [罰LD]
+  zhSynonyms: [預定損害賠償, 違約賠償金, 延誤賠償, 過期罰款, 算定損害賠償金, 逾期罰款]
   mainland: [误期赔偿费, 逾期竣工违约金]
   definition: A sum fixed in the contract, usually per day, that the contractor pays for late completion without proof of actual loss.
   definitionZh: 合約預先訂定、通常按日計算的款額，承建商逾期竣工即須支付，僱主毋須證明實際損失。
@@ -920,11 +921,10 @@
   mainland: [降效]
   definition: Disturbance of the planned way of working that lowers productivity, whether or not completion is delayed.
   definitionZh: 原定施工方式受干擾以致生產力下降，不論竣工有否延誤。
-  related: [measured-mile, loss-and-expense]
+  related: [loss-and-expense, contemporary-records]
 - en: acceleration
   zh: 加快工程
-  synonyms: [constructive acceleration]
-  zhSynonyms: [加速施工]
+  zhSynonyms: [加速施工, 加快施工]
   site: [趕工, 追進度]
   definition: Speeding up work by adding resources, overtime or resequencing, in order to finish earlier or recover delay.
   definitionZh: 以增加資源、加班或重排工序加快施工，務求提早完工或追回延誤。
@@ -950,12 +950,6 @@
   definition: A claim that attributes one total loss to many events without linking each cause to its effect.
   definitionZh: 把一筆總損失歸因於多宗事件，而沒有逐一證明因果關係的申索。
   related: [claim, substantiation]
-- en: measured mile
-  zh: 基準工效比較法
-  synonyms: [measured mile analysis]
-  definition: Proving disruption by comparing productivity in an undisturbed period with that in the affected period.
-  definitionZh: 比較未受干擾與受影響時段的生產力，以證明施工干擾的方法。
-  related: [disruption, contemporary-records]
 - en: Hudson formula
   zh: 哈德遜公式
   synonyms: [Hudson's formula]
@@ -964,7 +958,7 @@
   related: [head-office-overheads, prolongation-cost]
 - en: finance charges
   zh: 融資費用
-  synonyms: [financing charges, interest on late payment]
+  synonyms: [financing charges]
   zhSynonyms: [財務費用]
   definition: Interest paid or forgone because a party was kept out of money due to it.
   definitionZh: 一方因未能如期收到應得款項而支付或損失的利息。
@@ -972,7 +966,7 @@
 - en: contemporary records
   zh: 同期記錄
   synonyms: [contemporaneous records]
-  zhSynonyms: [即時記錄]
+  zhSynonyms: [即時記錄, 同期紀錄]
   definition: Diaries, photographs and resource returns made at the time of an event and relied on to prove a claim.
   definitionZh: 事件發生時所作的日誌、相片及資源報表，用以證明申索。
   related: [substantiation, site-diary]
@@ -987,6 +981,7 @@
 - en: time bar
   zh: 時限條款
   synonyms: [time-barred]
+  zhSynonyms: [喪失時效]
   mainland: [逾期失权]
   definition: A provision that extinguishes a claim if notice is not given within a stated time.
   definitionZh: 訂明如不在指定時間內發出通知即喪失申索權的條文。
@@ -1010,8 +1005,7 @@
   zh: 工程變更指令
   abbreviations: [VO]
   synonyms: [change order]
-  zhSynonyms: [更改令, 工程更改令, 變更指示]
-  site: [出VO]
+  zhSynonyms: [更改令, 工程更改令, 變更指示, 工程更改指令, 更改指令]
   mainland: [工程变更单, 变更令]
   definition: The written instruction that requires the contractor to carry out a variation.
   definitionZh: 要求承建商進行工程變更的書面指示。
@@ -1167,12 +1161,10 @@
   related: [limitation-period, articles-of-agreement]
 - en: insolvency
   zh: 無力償債
-  synonyms: [liquidation, winding up]
-  zhSynonyms: [清盤]
-  site: [執笠]
+  zhSynonyms: [資不抵債]
   definition: Inability to pay debts as they fall due, commonly a ground for termination.
   definitionZh: 無法償還到期債務的狀況，通常構成終止合約的理由。
-  related: [termination, performance-bond]
+  related: [termination, performance-bond, liquidation]
 - en: without prejudice
   zh: 無損權利
   abbreviations: [WP]
@@ -1210,8 +1202,8 @@
 - en: contractors' all risks insurance
   zh: 承建商全險
   abbreviations: [CAR]
-  synonyms: [CAR insurance, contractor's all risk]
-  zhSynonyms: [工程全險, 承建商全險保險]
+  synonyms: [CAR insurance, contractor's all risk, builder's risk insurance]
+  zhSynonyms: [工程全險, 承建商全險保險, 建築工程全險, 工程保險]
   site: [全保]
   mainland: [建筑工程一切险]
   definition: Insurance against accidental loss of or damage to the works and materials, usually with a third party liability section.
@@ -1343,7 +1335,7 @@
   related: [privity-of-contract, warranty]
 - en: Construction Industry Security of Payment Ordinance
   zh: 建造業付款保障條例
-  abbreviations: [SOP, SOPL, SOPO, CISOP]
+  abbreviations: [SOP, SOPL, SOPO, CISOP, CISOPO]
   synonyms: [security of payment, security of payment legislation, Cap. 652]
   zhSynonyms: [付款保障, 付款保障條例]
   definition: The Ordinance (Cap. 652) that bans conditional payment terms and gives rights to progress payments, adjudication and suspension under covered contracts.
@@ -1484,8 +1476,8 @@
   related: [adjudicated-amount, suspension-of-works]
 - en: time-related dispute
   zh: 與時間相關的爭議
-  definition: A payment dispute that turns on entitlement to an extension of time, such as one over prolongation cost.
-  definitionZh: 取決於是否有權延長工期的付款爭議，例如有關工期延長費用的爭議。
+  definition: A dispute over entitlement to an extension of time, on which a claim such as prolongation cost depends.
+  definitionZh: 有關是否有權延長工期的爭議，工期延長費用等申索均取決於此。
   related: [extension-of-time, adjudication]
 - en: public contract
   zh: 公共合約
@@ -1551,11 +1543,10 @@
   related: [arbitrator, arbitral-award, arbitration-agreement]
 - en: arbitrator
   zh: 仲裁員
-  synonyms: [arbitral tribunal]
-  zhSynonyms: [仲裁人, 仲裁庭]
+  zhSynonyms: [仲裁人]
   definition: The impartial person appointed to hear and decide an arbitration.
   definitionZh: 獲委任聆訊及裁決仲裁案件的公正人士。
-  related: [arbitration, arbitral-award]
+  related: [arbitration, arbitral-award, arbitral-tribunal]
 - en: arbitration agreement
   zh: 仲裁協議
   synonyms: [arbitration clause]
@@ -1610,14 +1601,10 @@
   definition: Resolving a dispute through the courts.
   definitionZh: 透過法院解決爭議。
   related: [arbitration, legal-costs]
-- en: Scott schedule
-  zh: 斯科特列表
-  definition: A table that sets out each disputed item with both parties' positions and a column for the decision.
-  definitionZh: 逐項列出爭議項目及雙方立場，並留有一欄填寫裁決的列表。
-  related: [statement-of-claim, arbitration]
 - en: statement of claim
   zh: 申索陳述書
   synonyms: [points of claim]
+  zhSynonyms: [申索書]
   definition: The pleading in which a claimant sets out its facts, grounds and the relief sought.
   definitionZh: 申索人列出事實、理據及所尋求濟助的狀書。
   related: [counterclaim, claimant]
@@ -1651,12 +1638,11 @@
 - en: site instruction
   zh: 工地指示
   abbreviations: [SI]
-  synonyms: [engineer's instruction]
   zhSynonyms: [地盤指示]
   mainland: [现场指令]
   definition: A written direction given to the contractor by supervising staff on site.
   definitionZh: 工地監督人員向承建商發出的書面指示。
-  related: [architects-instruction, confirmation-of-verbal-instruction]
+  related: [architects-instruction, confirmation-of-verbal-instruction, engineers-instruction]
 - en: confirmation of verbal instruction
   zh: 口頭指示確認書
   abbreviations: [CVI]
@@ -1691,7 +1677,8 @@
 - en: method statement
   zh: 施工方法說明書
   abbreviations: [MS]
-  zhSynonyms: [施工方案, 施工方法, 施工方法陳述書]
+  zhSynonyms: [施工方案, 施工方法, 施工方法陳述書, 施工說明書]
+  mainland: [专项施工方案]
   definition: A document describing how an operation will be done, with its sequence, plant, checks and safety measures.
   definitionZh: 說明某工序如何進行的文件，包括次序、機械、檢查及安全措施。
   related: [contractors-submission, risk-assessment]
@@ -1742,7 +1729,7 @@
   site: [工程單]
   chapter: 587
   definition: An order under a term contract that defines one job and its dates.
-  definitionZh: 根據固定期合約發出，訂明某項工作及其日期的指令。
+  definitionZh: 根據定期合約發出，訂明某項工作及其日期的指令。
   related: [term-contract, schedule-of-rates]
 - en: warning letter
   zh: 警告信
@@ -1852,7 +1839,7 @@
 - en: consequential loss
   zh: 相應損失
   synonyms: [indirect loss]
-  zhSynonyms: [間接損失]
+  zhSynonyms: [間接損失, 後果性損失]
   definition: Loss that follows from special circumstances and not in the ordinary course from a breach, often excluded by contract.
   definitionZh: 因特殊情況而非違約的自然結果所引致的損失，合約往往訂明不予賠償。
   related: [damages, limitation-of-liability]
@@ -1882,13 +1869,7 @@
   mainland: [所有权保留]
   definition: A supplier's term that goods remain its property until they are paid for.
   definitionZh: 供應商訂明貨品在付清貨款前仍屬其所有的條款。
-  related: [materials-on-site, vesting-certificate]
-- en: vesting certificate
-  zh: 物料擁有權轉歸證明書
-  synonyms: [certificate of vesting]
-  definition: A document confirming that ownership of identified off-site goods passes to the employer on payment.
-  definitionZh: 確認指明的工地以外物料於付款後歸僱主所有的文件。
-  related: [off-site-materials, retention-of-title]
+  related: [materials-on-site, off-site-materials]
 - en: notice of delay
   zh: 延誤通知
   synonyms: [delay notice, EOT notice]
@@ -1931,10 +1912,9 @@
   related: [tender-documents, consultancy-agreement]
 - en: conflict of interest
   zh: 利益衝突
-  synonyms: [declaration of interest]
   definition: A situation in which a private interest could influence a person's professional duty, and which must be declared.
   definitionZh: 私人利益可能影響某人履行職責的情況，須予申報。
-  related: [probity-clause, tender-assessment]
+  related: [probity-clause, tender-assessment, declaration-of-interest]
 - en: probity clause
   zh: 誠信條款
   synonyms: [ethical commitment clause]
@@ -1966,11 +1946,11 @@
   definitionZh: 提出某事實的一方須加以證明的責任；民事案件以相對可能性的衡量為準。
   related: [substantiation, claim]
 - en: injunction
-  zh: 強制令
-  zhSynonyms: [禁制令]
+  zh: 禁制令
+  zhSynonyms: [強制令]
   mainland: [禁令]
-  definition: A court order requiring a person to do, or not to do, something, such as calling a bond.
-  definitionZh: 法院命令某人作出或不得作出某行為，例如要求兌付保證書。
+  definition: A court order requiring a person to do, or not to do, something, such as an order not to call a bond.
+  definitionZh: 法院命令某人作出或不得作出某行為，例如禁止要求兌付保證書。
   related: [litigation, on-demand-bond]
 - en: certificate of insurance
   zh: 保險證明書
@@ -1992,3 +1972,122 @@
   definition: A subcontractor chosen from firms that the employer lists, and then treated as the main contractor's own.
   definitionZh: 從僱主所列公司中選出，其後視作總承建商自選的分包商。
   related: [nominated-subcontractor, domestic-subcontractor]
+- en: liquidation
+  zh: 清盤
+  synonyms: [winding up]
+  site: [執笠]
+  mainland: [清算]
+  definition: The process of closing a company, selling its assets and sharing the proceeds among its creditors.
+  definitionZh: 結束公司、變賣其資產並把所得分發予債權人的程序。
+  related: [insolvency, termination]
+- en: arbitral tribunal
+  zh: 仲裁庭
+  definition: The sole arbitrator or panel of arbitrators that hears and decides an arbitration.
+  definitionZh: 聆訊及裁決仲裁案件的獨任仲裁員或仲裁員小組。
+  related: [arbitrator, arbitral-award]
+- en: declaration of interest
+  zh: 利益申報
+  zhSynonyms: [申報利益]
+  definition: A written disclosure of a private interest that could conflict with a person's duties.
+  definitionZh: 以書面披露可能與職責有衝突的私人利益。
+  related: [conflict-of-interest, probity-clause]
+- en: engineer's instruction
+  zh: 工程師指示
+  abbreviations: [EI]
+  zhSynonyms: [工程師指令]
+  definition: A formal written instruction from the Engineer under an engineering contract, which may or may not be a variation.
+  definitionZh: 工程師根據工程合約發出的正式書面指示，不一定構成工程變更。
+  related: [architects-instruction, variation-order]
+- en: notification of compensation event
+  zh: 補償事件通知
+  abbreviations: [NCE]
+  synonyms: [compensation event notification]
+  definition: The NEC notice that starts the assessment of a compensation event. A contractor that notifies late may lose its entitlement.
+  definitionZh: 新工程合約下啟動補償事件評估的通知；承建商如逾期通知，可能喪失獲補償的權利。
+  related: [compensation-event, time-bar]
+- en: notice to commence
+  zh: 開工通知
+  abbreviations: [NTP]
+  synonyms: [notice to proceed]
+  zhSynonyms: [開工通知書]
+  mainland: [开工令]
+  definition: The written notice that tells the contractor the date on which to start the works.
+  definitionZh: 通知承建商何日展開工程的書面通知。
+  related: [commencement-date, possession-of-site]
+- en: clause
+  zh: 條款
+  synonyms: [contract clause, provision]
+  zhSynonyms: [條文]
+  definition: A numbered part of a contract that states a right, duty or procedure.
+  definitionZh: 合約內訂明某項權利、責任或程序並有編號的部分。
+  related: [general-conditions-of-contract, implied-term]
+- en: claiming party
+  zh: 申索方
+  chapter: 652
+  definition: The party to a construction contract that is entitled, or claims to be entitled, to a progress payment.
+  definitionZh: 建造合約中有權或聲稱有權獲得進度款的一方。
+  related: [paying-party, payment-claim]
+- en: payment response deadline
+  zh: 付款回應期限
+  chapter: 652
+  definition: The last day on which the paying party may serve its payment response.
+  definitionZh: 付款方可送達付款回應的最後一日。
+  related: [payment-response, payment-deadline]
+- en: contractor's design
+  zh: 承建商設計
+  synonyms: [contractor-designed works]
+  definition: The part of the works that the contract requires the contractor to design as well as build.
+  definitionZh: 合約規定由承建商負責設計並建造的工程部分。
+  related: [design-and-build, fitness-for-purpose]
+- en: loss of profit
+  zh: 利潤損失
+  synonyms: [lost profit]
+  zhSynonyms: [盈利損失]
+  definition: Profit that a party would have earned but for a breach, delay or termination.
+  definitionZh: 如非因違約、延誤或終止合約，一方本可賺取的利潤。
+  related: [damages, hudson-formula]
+- en: late payment
+  zh: 逾期付款
+  synonyms: [overdue payment, payment arrears]
+  zhSynonyms: [拖欠工程款]
+  site: [拖數, 拖糧]
+  definition: Failure to pay a sum by its due date, which may give a right to interest or to suspend work.
+  definitionZh: 未有在到期日或之前付款；對方可能因而有權收取利息或暫停工作。
+  related: [payment-deadline, right-to-suspend]
+- en: bank guarantee
+  zh: 銀行擔保
+  abbreviations: [BG]
+  zhSynonyms: [銀行保證書, 銀行擔保書]
+  mainland: [银行保函]
+  definition: A bank's written promise to pay up to a stated sum on behalf of its customer.
+  definitionZh: 銀行承諾代其客戶支付不超過指定款額的書面保證。
+  related: [performance-bond, on-demand-bond]
+- en: letter of undertaking
+  zh: 承諾書
+  synonyms: [undertaking]
+  mainland: [承诺函]
+  definition: A signed promise to do something, such as finishing outstanding works after completion.
+  definitionZh: 承諾作出某事的簽署文件，例如承諾在完工後完成餘下工程。
+  related: [outstanding-works, warranty]
+- en: power of attorney
+  zh: 授權書
+  abbreviations: [POA]
+  mainland: [授权委托书]
+  definition: A formal document that authorises one person to act and sign for another.
+  definitionZh: 授權某人代表另一人行事及簽署的正式文件。
+  related: [deed, form-of-tender]
+- en: company chop
+  zh: 公司印章
+  synonyms: [company stamp]
+  zhSynonyms: [公司印, 公司蓋章]
+  mainland: [公章]
+  definition: An ink stamp bearing a company's name, usually applied beside an authorised signature.
+  definitionZh: 刻有公司名稱的印章，通常蓋於獲授權人的簽署旁。
+  related: [form-of-tender, articles-of-agreement]
+- en: Independent Commission Against Corruption
+  zh: 廉政公署
+  abbreviations: [ICAC]
+  zhSynonyms: [廉署]
+  definition: The body that investigates and prevents corruption, including bribery in tendering and site supervision.
+  definitionZh: 調查及預防貪污的機構，工作範圍包括招標及工地監督中的賄賂。
+  related: [probity-clause, conflict-of-interest]

@@ -14,6 +14,7 @@
   related: [lands-department, lease-modification]
 - en: Land Registry
   zh: 土地註冊處
+  abbreviations: [LR]
   site: [田土廳]
   mainland: [不动产登记中心]
   chapter: 344
@@ -168,7 +169,7 @@
 - en: private treaty grant
   zh: 私人協約批地
   abbreviations: [PTG]
-  zhSynonyms: [私人協約方式批地]
+  zhSynonyms: [私人協約方式批地, 私人協約]
   mainland: [协议出让]
   definition: A direct grant of land without competition for a purpose supported by policy, such as a school or utility.
   definitionZh: 為學校或公用事業等獲政策支持的用途，不經競投而直接批出土地。
@@ -184,7 +185,7 @@
 - en: lease modification
   zh: 契約修訂
   synonyms: [modification letter]
-  zhSynonyms: [修訂地契, 修改地契]
+  zhSynonyms: [修訂地契, 修改地契, 土地契約修訂, 地契修訂]
   site: [改契]
   definition: An agreed change to lease conditions, usually on payment of a premium for any rise in land value.
   definitionZh: 經協議更改地契條款，通常須就土地增值補地價。
@@ -193,6 +194,7 @@
   zh: 地價
   synonyms: [premium, premium payment]
   zhSynonyms: [補地價, 土地補價]
+  site: [補價]
   mainland: [土地出让金]
   definition: The capital sum paid to the Government for a land grant, or for the value added by a modification or exchange.
   definitionZh: 就批地，或就契約修訂或換地帶來的增值，向政府繳付的一筆款項。
@@ -272,7 +274,7 @@
 - en: government accommodation
   zh: 政府設施
   abbreviations: [GA]
-  zhSynonyms: [政府物業]
+  zhSynonyms: [政府樓宇, 政府地方]
   definition: Public facilities that a lease requires the developer to build and hand over to the Government.
   definitionZh: 地契規定發展商須興建並移交政府的公共設施。
   related: [lease-conditions, government-institution-or-community]
@@ -295,7 +297,6 @@
 - en: short term tenancy
   zh: 短期租約
   abbreviations: [STT]
-  mainland: [临时用地]
   definition: A temporary letting of government land, for uses such as car parks, storage or works areas.
   definitionZh: 把政府土地臨時出租作停車場、貯物或工地等用途的租約。
   related: [government-land, short-term-waiver]
@@ -389,7 +390,7 @@
   definitionZh: 經過他人土地的權利。
   related: [easement, wayleave]
 - en: wayleave
-  zh: 管線通過權
+  zh: 通行權
   zhSynonyms: [通行許可]
   definition: Permission to lay and keep pipes, cables or similar installations across another's land.
   definitionZh: 在他人土地上敷設並保留喉管、電纜或類似裝置的許可。
@@ -403,7 +404,7 @@
   related: [limitation-period, title-deed]
 - en: mortgage
   zh: 按揭
-  synonyms: [legal charge, building mortgage]
+  synonyms: [legal charge]
   zhSynonyms: [法定押記]
   mainland: [抵押]
   chapter: 545
@@ -724,6 +725,7 @@
   related: [northern-metropolis, land-resumption]
 - en: Northern Metropolis
   zh: 北部都會區
+  abbreviations: [NM]
   zhSynonyms: [北都, 北都區]
   definition: The strategic development region covering the Yuen Long and North districts along the Shenzhen boundary.
   definitionZh: 毗鄰深圳、涵蓋元朗區及北區的策略性發展區域。
@@ -758,8 +760,8 @@
 - en: land resumption
   zh: 收回土地
   synonyms: [resumption, land acquisition, compulsory acquisition]
-  zhSynonyms: [收地, 徵地]
-  mainland: [土地征收]
+  zhSynonyms: [收地, 徵地, 徵用土地]
+  mainland: [土地征收, 征地]
   definition: The Government's compulsory taking back of private land under statute, with compensation.
   definitionZh: 政府依法強制收回私人土地並給予補償。
   related: [lands-resumption-ordinance, statutory-compensation, ex-gratia-allowance]
@@ -870,9 +872,8 @@
   definitionZh: 負責重建舊區及支援樓宇復修的法定機構。
   related: [urban-renewal, home-purchase-allowance]
 - en: redevelopment
-  zh: 重新發展
-  zhSynonyms: [重建]
-  chapter: 545
+  zh: 重建
+  zhSynonyms: [重新發展, 拆卸重建]
   definition: Replacing the existing buildings on a site with new ones.
   definitionZh: 以新建築物取代土地上的現有建築物。
   related: [compulsory-sale, redevelopment-value]
@@ -912,7 +913,7 @@
   related: [special-waiver, standard-rates]
 - en: declared monument
   zh: 法定古蹟
-  zhSynonyms: [法定古跡]
+  zhSynonyms: [法定古跡, 古蹟]
   mainland: [文物保护单位]
   definition: A building or site protected under the Antiquities and Monuments Ordinance, where works need a permit.
   definitionZh: 受《古物及古蹟條例》保護的建築物或地點，進行工程須領有許可證。
@@ -998,8 +999,8 @@
   zhSynonyms: [屋苑, 屋村]
   mainland: [住宅小区]
   chapter: 283
-  definition: A group of residential blocks planned and managed together with shared facilities.
-  definitionZh: 一併規劃及管理並設有共用設施的一組住宅樓宇；私人發展一般稱為屋苑。
+  definition: A group of residential blocks planned and managed together with shared facilities. Chinese calls a public estate 屋邨 and usually a private one 屋苑.
+  definitionZh: 一併規劃及管理並設有共用設施的一組住宅樓宇；公營的稱屋邨，私人的一般稱屋苑。
   related: [public-rental-housing, deed-of-mutual-covenant]
 - en: tenement building
   zh: 唐樓
@@ -1010,6 +1011,7 @@
 - en: saleable area
   zh: 實用面積
   abbreviations: [SA]
+  synonyms: [salable area]
   mainland: [套内建筑面积]
   chapter: 621
   definition: The floor area of a home including its balcony, utility platform and verandah, but not common parts or items such as bay windows.
@@ -1060,7 +1062,7 @@
   abbreviations: [AVD]
   synonyms: [ad valorem stamp duty]
   zhSynonyms: [從價印花稅]
-  site: [釐印費, 打釐印]
+  site: [釐印費, 打釐印, 厘印, 打厘印]
   definition: A tax on documents that sell, transfer or let property.
   definitionZh: 就買賣、轉讓或出租物業的文件徵收的稅項。
   related: [agreement-for-sale-and-purchase, tenancy-agreement]
@@ -1130,8 +1132,8 @@
   zh: 鄉村範圍
   abbreviations: [VE]
   zhSynonyms: [認可鄉村範圍]
-  definition: The area, generally within 300 feet of a recognised village, where small house applications are considered.
-  definitionZh: 一般指認可鄉村周邊300呎以內、可考慮小型屋宇申請的範圍。
+  definition: The area, generally within 300 feet of the last village house built in a recognised village before the Small House Policy began in 1972, where small house applications are considered.
+  definitionZh: 一般指認可鄉村在1972年小型屋宇政策實施前建成的最後一間村屋起計300呎以內、可考慮小型屋宇申請的範圍。
   related: [village-type-development, small-house]
 - en: recognised village
   zh: 認可鄉村
@@ -1142,13 +1144,14 @@
 - en: Heung Yee Kuk
   zh: 鄉議局
   abbreviations: [HYK]
+  synonyms: [the Kuk]
   zhSynonyms: [新界鄉議局]
   definition: The statutory body that advises the Government on New Territories affairs.
   definitionZh: 就新界事務向政府提供意見的法定組織。
   related: [indigenous-villager, new-territories]
 - en: tso tong
   zh: 祖堂
-  synonyms: [tso, tong, tso/tong land]
+  synonyms: [tso, tong, tso/tong land, t'ong]
   zhSynonyms: [祖堂地]
   definition: A customary clan or family institution that holds New Territories land through a registered manager.
   definitionZh: 按傳統習俗由宗族或家族組成，透過註冊司理持有新界土地的組織。
@@ -1289,6 +1292,7 @@
 - en: marriage value
   zh: 合併價值
   synonyms: [synergistic value]
+  zhSynonyms: [結合價值]
   definition: The extra value created by combining two or more sites or interests.
   definitionZh: 把兩個或以上地盤或權益合併而產生的額外價值。
   related: [redevelopment-value, hope-value]
@@ -1330,10 +1334,9 @@
   definitionZh: 發展計劃的主要數據，例如地盤面積、地積比率、樓面面積、高度及單位數目。
   related: [planning-brief, plot-ratio]
 - en: coastal protection area
-  zh: 海濱保護區
+  zh: 海岸保護區
   abbreviations: [CPA]
-  zhSynonyms: [海岸保護區]
-  chapter: 499
+  zhSynonyms: [海濱保護區]
   definition: A zone that conserves natural coastline, with a general presumption against development.
   definitionZh: 保育天然海岸線的地帶，一般推定不宜進行發展。
   related: [conservation-area, zoning]
@@ -1405,3 +1408,171 @@
   definition: A district advisory body that the Government consults on local plans and works.
   definitionZh: 政府就地區規劃及工程徵詢意見的地區諮詢組織。
   related: [public-consultation, rural-committee]
+- en: Director of Lands
+  zh: 地政總署署長
+  definition: The head of the Lands Department, who gives approvals and consents under government leases.
+  definitionZh: 地政總署的首長，負責根據政府租契給予批准及同意。
+  related: [lands-department, lease-conditions]
+- en: landlord
+  zh: 業主
+  synonyms: [lessor]
+  zhSynonyms: [出租人]
+  mainland: [房东]
+  definition: The person who lets property to a tenant.
+  definitionZh: 把物業租予租客的人。
+  related: [tenant, tenancy-agreement]
+- en: tenant
+  zh: 租客
+  synonyms: [lessee]
+  zhSynonyms: [租戶, 承租人]
+  chapter: 545
+  definition: A person who occupies property under a tenancy in return for rent.
+  definitionZh: 根據租約繳付租金以佔用物業的人。
+  related: [landlord, tenancy-agreement]
+- en: rent
+  zh: 租金
+  synonyms: [rental]
+  definition: The periodic payment that a tenant makes for the use of land or premises.
+  definitionZh: 租客為使用土地或處所而定期繳付的款項。
+  related: [market-rent, tenancy-agreement]
+- en: title
+  zh: 業權
+  synonyms: [land title, ownership]
+  zhSynonyms: [土地業權]
+  mainland: [产权]
+  definition: Legal ownership of land or a unit, proved by the documents through which it has passed.
+  definitionZh: 對土地或單位的法律擁有權，以歷次轉易的文件證明。
+  related: [title-deed, land-search]
+- en: leasehold
+  zh: 租賃業權
+  synonyms: [leasehold land]
+  definition: Ownership of land for a term of years under a lease, the way in which almost all private land in Hong Kong is held.
+  definitionZh: 根據租契在一定年期內擁有土地；香港幾乎所有私人土地均以此方式持有。
+  related: [government-lease, lease-term]
+- en: conveyancing
+  zh: 物業轉易
+  zhSynonyms: [樓宇買賣手續]
+  definition: The legal work of checking title and transferring property from seller to buyer.
+  definitionZh: 查核業權並把物業由賣方轉予買方的法律工作。
+  related: [assignment, title-deed]
+- en: preliminary agreement for sale and purchase
+  zh: 臨時買賣合約
+  abbreviations: [PASP]
+  synonyms: [provisional agreement for sale and purchase]
+  zhSynonyms: [臨約]
+  chapter: 621
+  definition: The first binding agreement for a property sale, signed with an initial deposit before the formal agreement.
+  definitionZh: 物業買賣中首份具約束力的合約，在正式合約之前簽署，同時支付臨時訂金。
+  related: [agreement-for-sale-and-purchase, stamp-duty]
+- en: lettable area
+  zh: 可出租面積
+  abbreviations: [LFA]
+  synonyms: [lettable floor area]
+  zhSynonyms: [出租面積]
+  mainland: [可租赁面积]
+  definition: The floor area on which rent is charged for an office or shop.
+  definitionZh: 寫字樓或商舖據以計算租金的樓面面積。
+  related: [saleable-area, market-rent]
+- en: efficiency ratio
+  zh: 實用率
+  mainland: [得房率]
+  definition: Saleable or usable area as a percentage of the gross area of a unit or building.
+  definitionZh: 單位或建築物的實用面積佔建築面積的百分率。
+  related: [saleable-area, gross-floor-area]
+- en: development
+  zh: 發展
+  synonyms: [property development]
+  zhSynonyms: [物業發展, 發展項目]
+  mainland: [开发]
+  chapter: 131
+  definition: In planning law, carrying out building, engineering, mining or other operations on land, or making a material change in its use.
+  definitionZh: 在規劃法例中，指在土地上進行建築、工程、採礦或其他作業，或實質改變其用途。
+  related: [planning-permission, unauthorized-development]
+- en: mixed-use development
+  zh: 混合用途發展
+  synonyms: [mixed use]
+  definition: A development that combines uses such as homes, shops and offices on one site.
+  definitionZh: 在同一地盤結合住宅、商舖及辦公室等用途的發展。
+  related: [zoning, comprehensive-development-area]
+- en: commercial zone
+  zh: 商業地帶
+  synonyms: [C zone]
+  zhSynonyms: [商業用地]
+  definition: A zone for offices, shops, hotels and similar business uses.
+  definitionZh: 供辦公室、商店、酒店及類似商業用途使用的地帶。
+  related: [zoning, residential-zone]
+- en: industrial zone
+  zh: 工業地帶
+  synonyms: [I zone]
+  zhSynonyms: [工業用地]
+  definition: A zone for manufacturing, storage and related uses.
+  definitionZh: 供製造、貯物及相關用途使用的地帶。
+  related: [zoning, revitalisation-of-industrial-buildings]
+- en: agriculture zone
+  zh: 農業地帶
+  abbreviations: [AGR]
+  definition: A zone that retains good farmland and fish ponds, and fallow land that could be farmed again.
+  definitionZh: 保存良好農地、魚塘及具復耕潛力的休耕農地的地帶。
+  related: [agricultural-land, zoning]
+- en: Metro Planning Committee
+  zh: 都會規劃小組委員會
+  abbreviations: [MPC]
+  definition: The Town Planning Board committee that considers applications and plan amendments for the main urban area.
+  definitionZh: 城市規劃委員會轄下審議都會區規劃申請及圖則修訂的小組委員會。
+  related: [town-planning-board, section-16-application]
+- en: Rural and New Town Planning Committee
+  zh: 鄉郊及新市鎮規劃小組委員會
+  abbreviations: [RNTPC]
+  definition: The Town Planning Board committee that considers applications and plan amendments for rural areas and most new towns.
+  definitionZh: 城市規劃委員會轄下審議鄉郊及大部分新市鎮規劃申請及圖則修訂的小組委員會。
+  related: [town-planning-board, metro-planning-committee]
+- en: ding right
+  zh: 丁權
+  synonyms: [small house right]
+  definition: The eligibility of a male indigenous villager to apply once in his life to build a small house.
+  definitionZh: 男性原居村民一生可申請興建一間小型屋宇的資格。
+  related: [small-house, indigenous-villager]
+- en: village representative
+  zh: 村代表
+  abbreviations: [VR]
+  synonyms: [village head]
+  site: [村長]
+  definition: A person elected to represent a New Territories village, often the first contact for works nearby.
+  definitionZh: 經選舉產生的新界鄉村代表，往往是鄰近工程的首要聯絡人。
+  related: [rural-committee, recognised-village]
+- en: government land licence
+  zh: 政府土地牌照
+  abbreviations: [GLL]
+  synonyms: [Crown land licence]
+  definition: A revocable permission to occupy government land for a stated purpose, giving no title.
+  definitionZh: 准許為指明用途佔用政府土地的牌照，可予取消，亦不賦予業權。
+  related: [government-land, short-term-tenancy]
+- en: Roads (Works, Use and Compensation) Ordinance
+  zh: 道路（工程、使用及補償）條例
+  synonyms: [Cap. 370, Roads Ordinance]
+  definition: The Ordinance (Cap. 370) under which road schemes are gazetted and authorised, land is resumed and compensation is paid.
+  definitionZh: 據以刊憲及批准道路計劃、收回土地和支付補償的條例，即香港法例第370章。
+  related: [gazettal, land-resumption]
+- en: Foreshore and Sea-bed (Reclamations) Ordinance
+  zh: 前濱及海床（填海工程）條例
+  abbreviations: [FSRO]
+  synonyms: [Cap. 127]
+  definition: The Ordinance (Cap. 127) under which reclamation and other works over the foreshore and seabed are gazetted and authorised.
+  definitionZh: 據以刊憲及批准在前濱及海床進行填海和其他工程的條例，即香港法例第127章。
+  related: [reclamation, gazettal]
+- en: judicial review
+  zh: 司法覆核
+  abbreviations: [JR]
+  mainland: [司法审查]
+  definition: A court's review of whether a public body's decision, such as a plan approval, was lawfully made.
+  definitionZh: 法院審查公共機構的決定是否合法作出的程序，例如核准圖則的決定。
+  related: [town-planning-board, litigation]
+- en: private housing
+  zh: 私人房屋
+  synonyms: [private residential development]
+  zhSynonyms: [私營房屋, 私人住宅]
+  site: [私樓]
+  mainland: [商品房]
+  definition: Homes built by private developers and sold or let at market prices.
+  definitionZh: 由私人發展商興建，並按市價出售或出租的住宅。
+  related: [public-rental-housing, first-hand-residential-property]

@@ -224,7 +224,7 @@
   zh: 立方米
   abbreviations: [m3, cu m]
   zhSynonyms: [立方公尺]
-  site: [方]
+  site: [方, 立方]
   definition: The metric unit of volume used for concrete, excavation and filling.
   definitionZh: 用於混凝土、挖掘及填土的公制體積單位。
   related: [square-metre, unit-of-measurement]
@@ -232,8 +232,8 @@
   zh: 平方呎
   abbreviations: [sq ft, ft2]
   synonyms: [square feet]
-  zhSynonyms: [方呎]
-  mainland: [平方英尺]
+  zhSynonyms: [方呎, 平方尺, 平方英尺]
+  site: [呎]
   definition: The imperial unit of area, about 0.093 square metre, still usual in property prices and fitting-out quotations.
   definitionZh: 英制面積單位，約等於0.093平方米，仍常用於樓價及裝修報價。
   related: [square-metre, saleable-area]
@@ -253,7 +253,7 @@
 - en: schedule of rates
   zh: 單價表
   abbreviations: [SOR, SoR]
-  zhSynonyms: [工料定價表, 工程單價表, 價目表]
+  zhSynonyms: [工料定價表, 工程單價表, 價目表, 工料價目表]
   definition: A list of work items and unit prices used to value works orders or variations.
   definitionZh: 列出工程項目及單價的文件，用以評估施工通知或工程變更的價值。
   related: [unit-rate, term-contract, schedule-of-quantities-and-rates]
@@ -296,7 +296,7 @@
 - en: contingency
   zh: 應急費用
   synonyms: [contingencies, contingency sum]
-  zhSynonyms: [應急款項, 備用金]
+  zhSynonyms: [應急款項, 備用金, 應急費, 應急備用金]
   mainland: [预备费, 不可预见费]
   definition: Money reserved in an estimate or contract for unforeseen work and risks.
   definitionZh: 在估算或合約內為不可預見的工程及風險預留的款項。
@@ -618,7 +618,7 @@
   zh: 生命周期成本計算
   abbreviations: [LCC]
   synonyms: [whole life cost, life cycle cost]
-  zhSynonyms: [全生命周期成本]
+  zhSynonyms: [全生命周期成本, 生命週期成本]
   mainland: [全寿命周期成本]
   definition: Comparing options by the present value of their construction, operation, maintenance and disposal costs.
   definitionZh: 以建造、營運、保養及處置費用的現值比較不同方案的方法。
@@ -653,8 +653,6 @@
   related: [budget, cost-control]
 - en: cost saving
   zh: 節省成本
-  synonyms: [cost saving design]
-  site: [慳錢]
   definition: A reduction in cost from a change of design, material or method, which some contracts share between the parties.
   definitionZh: 因更改設計、物料或施工方法而減少的費用；部分合約訂明由雙方分享。
   related: [value-engineering, omission]
@@ -688,7 +686,6 @@
   zh: 掙值管理
   abbreviations: [EVM]
   synonyms: [earned value]
-  zhSynonyms: [實獲值管理]
   mainland: [赢得值法]
   definition: Measuring performance by comparing the budgeted value of completed work with planned value and actual cost.
   definitionZh: 把已完成工作的預算價值與計劃價值及實際成本比較，以衡量表現的方法。
@@ -756,6 +753,7 @@
 - en: tendering
   zh: 招標
   synonyms: [bidding, tender exercise, competitive tendering]
+  zhSynonyms: [招投標]
   site: [出標]
   mainland: [招投标]
   definition: Inviting competing offers for a contract and choosing among them.
@@ -797,7 +795,7 @@
 - en: two-envelope system
   zh: 雙信封制
   synonyms: [two-envelope tendering]
-  zhSynonyms: [雙信封制度, 雙信封招標]
+  zhSynonyms: [雙信封制度, 雙信封招標, 雙封套制度]
   definition: Submitting technical and price proposals separately so that quality is marked before prices are seen.
   definitionZh: 技術建議與價格建議分開提交，先評技術、後看價格的制度。
   related: [technical-proposal, marking-scheme]
@@ -812,7 +810,7 @@
 - en: expression of interest
   zh: 意向表達書
   abbreviations: [EOI]
-  zhSynonyms: [參與意向書]
+  zhSynonyms: [參與意向書, 意向書]
   definition: A firm's non-binding statement that it wishes to be considered for a contract.
   definitionZh: 公司表示有意競投某合約而不具約束力的文件。
   related: [prequalification, request-for-proposal]
@@ -1016,10 +1014,9 @@
   definitionZh: 價格遠低於合理成本，以致投標者可能無法履約的標書。
   related: [lowest-tender, pre-tender-estimate]
 - en: front loading
-  zh: 前期項目偏高報價
-  synonyms: [front-end loading]
-  mainland: [不平衡报价]
-  definition: Pricing early work high and later work low in order to be paid sooner.
+  zh: 不平衡報價
+  synonyms: [front-end loading, unbalanced bid]
+  definition: Unbalanced pricing that sets rates for early work high and those for later work low in order to be paid sooner.
   definitionZh: 把早期工程的單價調高、後期工程的單價調低，藉以提早收款。
   related: [tender-assessment, cash-flow-forecast]
 - en: arithmetical error
@@ -1032,8 +1029,8 @@
 - en: contract award
   zh: 批出合約
   synonyms: [tender award, award of contract]
-  zhSynonyms: [批標, 中標, 判標]
-  mainland: [定标]
+  zhSynonyms: [批標, 中標, 判標, 授標]
+  mainland: [定标, 授标]
   definition: The acceptance of a tender, which forms the contract with the successful tenderer.
   definitionZh: 接納標書，從而與中標者訂立合約。
   related: [letter-of-acceptance, tender-report]
@@ -1081,7 +1078,7 @@
 - en: contractor's performance rating
   zh: 承建商表現評分
   synonyms: [contractor performance index]
-  zhSynonyms: [承建商表現指數]
+  zhSynonyms: [承建商表現指數, 承建商表現評級]
   definition: A score derived from a contractor's recent performance reports and used in assessing its public works tenders.
   definitionZh: 根據承建商近期表現報告得出的分數，用於評審其工務工程標書。
   related: [formula-approach, adverse-report]
@@ -1123,14 +1120,13 @@
   related: [invoice, materials-on-site]
 - en: invoice
   zh: 發票
-  zhSynonyms: [帳單]
-  site: [開單]
+  zhSynonyms: [帳單, 賬單]
   definition: A seller's written request for payment for goods or services supplied.
   definitionZh: 賣方就已提供的貨品或服務要求付款的單據。
   related: [receipt, purchase-order]
 - en: receipt
   zh: 收據
-  zhSynonyms: [收條]
+  site: [收條]
   definition: A written acknowledgement that money has been received.
   definitionZh: 確認已收到款項的書面憑證。
   related: [invoice, substantiation]
@@ -1176,7 +1172,7 @@
   related: [progress-payment, payment-application, payment-certificate]
 - en: payment application
   zh: 付款申請
-  synonyms: [interim payment application, interim statement, monthly statement]
+  synonyms: [interim payment application, interim statement, monthly statement, application for payment, pay application]
   zhSynonyms: [糧款申請]
   site: [糧單, 上糧, 入糧單]
   mainland: [进度款申请]
@@ -1241,7 +1237,7 @@
 - en: retention money
   zh: 保留金
   synonyms: [retention, retainage, retention fund]
-  zhSynonyms: [保固金, 扣留金]
+  zhSynonyms: [保固金, 扣留金, 工程保留金, 工程保固金]
   mainland: [质量保证金, 质保金]
   definition: A percentage held back from each payment as security for completion and the repair of defects.
   definitionZh: 從每期付款扣起的某個百分率，作為完成工程及修妥缺陷的保證。
@@ -1282,7 +1278,6 @@
 - en: overpayment
   zh: 多付款項
   synonyms: [over-certification]
-  site: [出多咗糧]
   mainland: [超付]
   definition: Payment above the true value of the work, normally recovered in a later certificate.
   definitionZh: 超出工程實際價值的付款，通常在其後的證書中扣回。
@@ -1305,7 +1300,7 @@
 - en: price fluctuation
   zh: 價格調整
   abbreviations: [CPF]
-  synonyms: [contract price fluctuation, fluctuations, price adjustment]
+  synonyms: [contract price fluctuation, fluctuations, price adjustment, escalation, price escalation]
   zhSynonyms: [合約價格調整, 價格波動]
   mainland: [调差, 价差调整]
   definition: Adjustment of payments up or down for changes in labour and material prices after tender.
@@ -1329,7 +1324,6 @@
   zh: 工程變更估價
   synonyms: [variation assessment, VO assessment]
   zhSynonyms: [更改工程估值]
-  site: [計VO]
   mainland: [变更估价]
   definition: Pricing changed work at contract rates, adjusted rates, fair rates or daywork, as the contract directs.
   definitionZh: 按合約規定，以合約單價、經調整單價、公平單價或計日工評估變更工程的價值。
@@ -1363,7 +1357,7 @@
 - en: omission
   zh: 刪減工程
   synonyms: [omitted work]
-  zhSynonyms: [減帳]
+  zhSynonyms: [減帳, 減賬]
   site: [減數]
   definition: Work removed from the contract by instruction, and the resulting reduction in price.
   definitionZh: 按指示從合約刪除的工程，以及因而減少的價款。
@@ -1371,7 +1365,7 @@
 - en: addition
   zh: 增加工程
   synonyms: [additional work, extra work]
-  zhSynonyms: [額外工程, 加帳]
+  zhSynonyms: [額外工程, 加帳, 加賬]
   site: [後加, 加數]
   mainland: [增项]
   definition: Work added to the contract by instruction, and the resulting increase in price.
@@ -1386,7 +1380,7 @@
 - en: final account
   zh: 工程結算
   abbreviations: [FA]
-  zhSynonyms: [最終帳目, 最後結算, 決算]
+  zhSynonyms: [最終帳目, 最後結算, 決算, 最終賬目, 最終結算, 結算]
   site: [埋數, 埋尾數]
   mainland: [竣工结算]
   definition: The closing calculation of the contract price, taking in variations, remeasurement, fluctuations and claims.
@@ -1458,6 +1452,7 @@
 - en: open-book accounting
   zh: 公開帳目
   synonyms: [open book]
+  zhSynonyms: [公開賬目]
   definition: An arrangement under which the employer may inspect the contractor's actual cost records.
   definitionZh: 僱主可查閱承建商實際成本記錄的安排。
   related: [defined-cost, cost-reimbursable-contract]
@@ -1469,15 +1464,113 @@
   definition: An estimate of the cost of demolishing and rebuilding a property, used to set the sum insured.
   definitionZh: 估算拆卸及重建物業所需的費用，用以釐定投保額。
   related: [insurance-policy, construction-cost]
-- en: cost-reimbursable item
-  zh: 實報實銷項目
-  synonyms: [reimbursable, reimbursable expenses]
-  definition: An expense that is repaid at actual cost on production of receipts.
-  definitionZh: 憑單據按實際開支發還的項目。
-  related: [receipt, professional-fee]
 - en: working capital
   zh: 營運資金
   zhSynonyms: [流動資金, 周轉資金]
   definition: Current assets less current liabilities, checked to see whether a contractor can finance its workload.
   definitionZh: 流動資產減去流動負債的淨額，用以審核承建商是否有財力應付手上工程。
   related: [cash-flow-forecast, prequalification]
+- en: feasibility study
+  zh: 可行性研究
+  abbreviations: [FS]
+  definition: An early study of whether a project is technically, financially and environmentally workable.
+  definitionZh: 在項目早期就技術、財務及環境方面是否可行而進行的研究。
+  related: [technical-feasibility-statement, rough-indication-of-cost]
+- en: Finance Committee
+  zh: 財務委員會
+  abbreviations: [FC]
+  zhSynonyms: [財委會, 立法會財務委員會]
+  definition: The Legislative Council committee that examines and approves public spending proposals, including major public works.
+  definitionZh: 審核及批准公共開支建議的立法會委員會，審批範圍包括大型工務工程。
+  related: [funding-approval, public-works-subcommittee]
+- en: Public Works Subcommittee
+  zh: 工務小組委員會
+  abbreviations: [PWSC]
+  zhSynonyms: [工務小組]
+  definition: The subcommittee that examines funding proposals for public works and makes recommendations to the Finance Committee.
+  definitionZh: 審核工務工程撥款建議，並向財務委員會提出建議的小組委員會。
+  related: [finance-committee, public-works-programme]
+- en: assistant quantity surveyor
+  zh: 助理工料測量師
+  abbreviations: [AQS]
+  synonyms: [assistant QS]
+  definition: A junior member of the cost team who measures work and prepares valuations under a quantity surveyor.
+  definitionZh: 在工料測量師指導下計量工程及擬備估值的初級人員。
+  related: [quantity-surveyor, taking-off]
+- en: successful tenderer
+  zh: 中標者
+  synonyms: [successful bidder, winning bidder]
+  zhSynonyms: [中標承建商]
+  mainland: [中标人]
+  definition: The tenderer whose tender is accepted.
+  definitionZh: 標書獲接納的投標者。
+  related: [contract-award, letter-of-acceptance]
+- en: shortlist
+  zh: 入圍名單
+  synonyms: [shortlisting]
+  mainland: [短名单]
+  definition: The firms chosen from a larger field to tender or to go on to the next stage of assessment.
+  definitionZh: 從眾多公司中選出，可參與投標或進入下一輪評審的公司名單。
+  related: [prequalification, selective-tendering]
+- en: request for quotation
+  zh: 報價邀請
+  abbreviations: [RFQ]
+  synonyms: [invitation to quote]
+  zhSynonyms: [邀請報價, 索取報價]
+  site: [問價]
+  mainland: [询价]
+  definition: A request to suppliers or subcontractors to price stated goods or work.
+  definitionZh: 邀請供應商或分包商就指明貨品或工作報價。
+  related: [quotation, purchase-order]
+- en: price proposal
+  zh: 價格建議書
+  synonyms: [fee proposal]
+  zhSynonyms: [費用建議書]
+  mainland: [商务标]
+  definition: The priced part of a tender, opened after the technical proposal has been marked under a two-envelope system.
+  definitionZh: 標書內載有價格的部分；在雙信封制下，於技術建議書評分後才開啟。
+  related: [technical-proposal, two-envelope-system]
+- en: payment terms
+  zh: 付款條款
+  synonyms: [terms of payment]
+  zhSynonyms: [付款條件, 付款方式]
+  definition: The agreed rules on when, how and in what instalments a price is paid.
+  definitionZh: 有關何時、如何及分多少期支付價款的協定。
+  related: [interim-payment, deposit]
+- en: free-issue material
+  zh: 僱主供應物料
+  synonyms: [employer-supplied material, owner-furnished material]
+  zhSynonyms: [業主供應物料]
+  mainland: [甲供材料, 甲供材]
+  definition: Material that the employer buys and gives to the contractor to fix without charge.
+  definitionZh: 由僱主購買，免費交予承建商安裝的物料。
+  related: [labour-only, wastage]
+- en: capital cost
+  zh: 建設費用
+  abbreviations: [CAPEX]
+  synonyms: [capital expenditure]
+  zhSynonyms: [資本開支, 非經常開支]
+  mainland: [资本性支出]
+  definition: The one-off cost of creating an asset, as distinct from the cost of running it.
+  definitionZh: 建造資產的一次性費用，有別於營運該資產的開支。
+  related: [recurrent-cost, life-cycle-costing]
+- en: recurrent cost
+  zh: 經常開支
+  abbreviations: [OPEX]
+  synonyms: [recurrent expenditure, operating cost, running cost]
+  zhSynonyms: [經常費用, 營運成本]
+  mainland: [运营成本]
+  definition: The cost, arising every year, of operating and maintaining a completed facility.
+  definitionZh: 已落成設施每年所需的營運及保養開支。
+  related: [capital-cost, life-cycle-costing]
+- en: inflation
+  zh: 通脹
+  zhSynonyms: [通貨膨脹]
+  definition: A general rise in prices, allowed for in estimates by forecasting to the time of payment.
+  definitionZh: 物價普遍上升；估算時按預計付款時間把升幅計算在內。
+  related: [money-of-the-day-prices, price-fluctuation]
+- en: depreciation
+  zh: 折舊
+  definition: The loss in value of plant or a building through age and use, charged as a cost over its life.
+  definitionZh: 機械或建築物因年期及使用而減少的價值，在其使用期內分攤為成本。
+  related: [plant-cost, depreciated-replacement-cost]
