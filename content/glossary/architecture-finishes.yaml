@@ -15,7 +15,7 @@
   related: [storey, screed, finished-floor-level]
 - en: storey
   zh: 樓層
-  synonyms: [story, floor level]
+  synonyms: [story, floor]
   zhSynonyms: [層]
   chapter: 123F
   definition: One level of a building, from a floor to the floor or roof above it.
@@ -102,7 +102,7 @@
 - en: parapet
   zh: 護牆
   synonyms: [parapet wall]
-  zhSynonyms: [女兒牆, 矮牆, 欄河牆]
+  zhSynonyms: [女兒牆, 矮牆]
   definition: A low wall at the edge of a roof, balcony or bridge that stops people from falling.
   definitionZh: 設於天台、露台或橋樑邊緣、防止人墮下的矮牆。
   related: [coping, balustrade, flat-roof]
@@ -123,6 +123,7 @@
 - en: balcony
   zh: 露台
   zhSynonyms: [陽台]
+  site: [騎樓]
   chapter: 123F
   definition: An open platform projecting from an external wall and reached from a room.
   definitionZh: 從外牆伸出、可由室內進出的開敞平台。
@@ -258,7 +259,6 @@
 - en: planter
   zh: 花槽
   synonyms: [planter box]
-  zhSynonyms: [花圃]
   mainland: [花池, 种植池]
   chapter: 123N
   definition: A built container with soil and drainage for growing plants.
@@ -267,10 +267,9 @@
 - en: staircase
   zh: 樓梯
   synonyms: [stair, stairs, stairway]
-  zhSynonyms: [梯級]
   definition: A series of steps and landings connecting floors.
   definitionZh: 由梯級及梯台組成、連接各樓層的通道。
-  related: [tread, flight, landing, handrail]
+  related: [tread, flight, landing, step]
 - en: tread
   zh: 踏板
   synonyms: [stair tread]
@@ -375,8 +374,8 @@
 - en: flat
   zh: 住宅單位
   synonyms: [apartment, residential unit]
-  zhSynonyms: [單位]
-  mainland: [套房, 公寓]
+  zhSynonyms: [單位, 樓宇單位]
+  mainland: [公寓, 单元房]
   chapter: 123F
   definition: A self-contained home occupying part of a building.
   definitionZh: 佔建築物一部分、設備獨立的居所。
@@ -509,7 +508,7 @@
 - en: guard house
   zh: 警衞室
   synonyms: [guard booth, guard room]
-  zhSynonyms: [更亭, 保安亭]
+  zhSynonyms: [更亭, 保安亭, 警衛室]
   mainland: [门卫室, 岗亭]
   definition: A small building at an entrance from which guards control access.
   definitionZh: 設於入口、供保安員管制出入的小屋。
@@ -591,7 +590,7 @@
 - en: shop drawing
   zh: 製配圖
   synonyms: [fabrication drawing]
-  zhSynonyms: [施工詳圖, 裝配圖]
+  zhSynonyms: [施工詳圖, 裝配圖, 施工圖]
   mainland: [深化图, 加工图]
   definition: A contractor's or supplier's detailed drawing for making and installing an item, submitted for approval.
   definitionZh: 由承建商或供應商繪製並提交審批、供製造及安裝用的詳圖。
@@ -661,7 +660,6 @@
   zh: 修訂版
   abbreviations: [Rev]
   synonyms: [drawing revision]
-  site: [改圖]
   definition: A numbered or lettered reissue of a drawing, with the changes usually marked by clouds.
   definitionZh: 以數字或字母編號重新發出的圖則，改動處通常以雲線圈出。
   related: [title-block, document-controller]
@@ -894,10 +892,10 @@
   definitionZh: 門、窗及櫃所用的鉸、鎖、拉手等金屬配件。
   related: [hinge, lockset, door-closer]
 - en: hinge
-  zh: 鉸鏈
+  zh: 門鉸
   synonyms: [butt hinge, door hinge]
-  zhSynonyms: [門鉸]
-  site: [鉸, 較]
+  zhSynonyms: [鉸鏈]
+  site: [鉸, 較, 門較]
   mainland: [合页]
   definition: A jointed fitting on which a door or lid turns.
   definitionZh: 讓門扇或蓋板轉動的連接配件。
@@ -1113,6 +1111,7 @@
   zh: 窗拉手
   synonyms: [window fastener]
   zhSynonyms: [窗鎖, 窗把手]
+  site: [七字鎖]
   mainland: [窗执手]
   definition: The handle that opens a sash and locks it to the frame.
   definitionZh: 用以開啟窗扇及把它鎖緊於窗框的拉手。
@@ -1127,7 +1126,7 @@
 - en: fixing lug
   zh: 固定碼
   synonyms: [window lug, lug]
-  site: [窗碼]
+  site: [窗碼, 磨耳]
   mainland: [固定片]
   definition: A metal strap that anchors a window or door frame to the wall.
   definitionZh: 把窗框或門框錨固於牆身的金屬片。
@@ -1252,7 +1251,7 @@
   related: [tempered-glass, heat-strengthened-glass]
 - en: facade
   zh: 外立面
-  synonyms: [façade, building envelope]
+  synonyms: [façade]
   zhSynonyms: [立面, 外牆立面]
   definition: The outer face of a building, with its walls, windows and cladding.
   definitionZh: 建築物的外表，包括外牆、窗戶及覆蓋層。
@@ -1322,7 +1321,7 @@
 - en: spandrel
   zh: 窗間牆
   synonyms: [spandrel panel]
-  zhSynonyms: [拱肩, 層間板]
+  zhSynonyms: [拱肩, 層間板, 窗下牆]
   mainland: [窗槛墙]
   definition: The opaque part of a facade between the windows of one floor and the next.
   definitionZh: 外牆上下兩層窗戶之間的不透視部分。
@@ -1362,11 +1361,11 @@
   related: [marble, cladding, marble-worker]
 - en: cast-in embed
   zh: 預埋件
-  synonyms: [embed, cast-in channel, cast-in anchor]
+  synonyms: [embed, cast-in anchor]
   site: [預埋碼]
   definition: A steel plate or channel cast into concrete for fixing brackets later.
   definitionZh: 預先澆築於混凝土內、供日後固定支架的鋼板或槽鋼。
-  related: [curtain-wall, mullion]
+  related: [curtain-wall, mullion, cast-in-channel]
 - en: structural sealant
   zh: 結構密封膠
   synonyms: [structural silicone]
@@ -1378,7 +1377,7 @@
 - en: sealant
   zh: 密封膠
   synonyms: [silicone sealant, mastic, caulking]
-  zhSynonyms: [填縫膠, 矽膠, 密封劑]
+  zhSynonyms: [填縫膠, 矽膠, 密封劑, 填縫劑]
   site: [玻璃膠, 唧膠]
   mainland: [硅酮胶, 耐候胶]
   definition: A paste gunned into a joint that cures to a flexible, watertight seal.
@@ -1622,13 +1621,6 @@
   definition: A sheet that stops water vapour from entering insulation and condensing.
   definitionZh: 阻止水汽進入隔熱層而凝結的薄膜。
   related: [condensation, thermal-insulation]
-- en: angle fillet
-  zh: 三角線
-  synonyms: [mortar fillet]
-  zhSynonyms: [角位填角]
-  definition: A triangular mortar strip in an internal corner that eases the bend of a membrane.
-  definitionZh: 做於陰角的三角形砂漿條，使防水膜平順轉折。
-  related: [upstand, waterproofing-membrane]
 - en: upstand
   zh: 擋水基
   synonyms: [concrete curb, water curb]
@@ -1636,7 +1628,7 @@
   mainland: [反坎, 翻边]
   definition: A low raised edge that retains water or receives a turned-up membrane.
   definitionZh: 用以擋水或供防水膜上翻的矮壆。
-  related: [angle-fillet, threshold]
+  related: [threshold, waterproofing-membrane]
 - en: ponding test
   zh: 蓄水測試
   synonyms: [flood test, flooding test, water ponding test]
@@ -1665,7 +1657,7 @@
 - en: sunken slab
   zh: 下沉式樓板
   zhSynonyms: [沉箱式樓板, 下沉式地台]
-  mainland: [降板]
+  mainland: [降板, 沉箱]
   definition: A lowered slab under a bathroom or kitchen that keeps drain pipes within the flat.
   definitionZh: 浴室或廚房下降低的樓板，使排水管留在本單位內。
   related: [bathroom, structural-floor-level]
@@ -1704,13 +1696,12 @@
   related: [lightweight-block, brickwork, wall-tie]
 - en: lightweight block
   zh: 輕質磚
-  abbreviations: [AAC]
-  synonyms: [aerated concrete block, autoclaved aerated concrete]
+  synonyms: [aerated concrete block, AAC block]
   site: [輕磚]
   mainland: [加气混凝土砌块, 加气块]
   definition: A low-density block that reduces the weight of partitions.
   definitionZh: 可減輕間隔牆重量的低密度砌塊。
-  related: [blockwork, partition]
+  related: [blockwork, partition, autoclaved-aerated-concrete]
 - en: brick bond
   zh: 砌磚法
   synonyms: [bonding pattern]
@@ -1812,7 +1803,7 @@
 - en: spatterdash
   zh: 撒沙仔
   synonyms: [spatter dash]
-  site: [沙仔, 掟沙仔]
+  site: [沙仔, 掟沙仔, 撒砂仔]
   mainland: [甩浆, 拉毛]
   definition: A rich cement and sand slurry thrown on to concrete to give plaster a key.
   definitionZh: 甩在混凝土面的濃水泥砂漿，使批盪易於黏附。
@@ -1843,8 +1834,8 @@
   related: [plaster, tile-trim]
 - en: screed
   zh: 地台批盪
-  synonyms: [floor screed, screeding, cement sand screed]
-  zhSynonyms: [砂漿底層, 沙漿底層]
+  synonyms: [floor screed, screeding, cement sand screed, floor screeding]
+  zhSynonyms: [砂漿底層, 沙漿底層, 地台批蕩]
   site: [盪地台]
   mainland: [找平层]
   definition: A cement and sand layer that brings a floor to level or to falls.
@@ -1857,13 +1848,6 @@
   definition: A fluid mortar that spreads by itself into a smooth base for flooring.
   definitionZh: 能自行流動攤平、形成平滑地板底層的漿料。
   related: [screed, vinyl-flooring]
-- en: granolithic finish
-  zh: 石米混凝土飾面
-  synonyms: [grano, granolithic screed]
-  mainland: [细石混凝土面层]
-  definition: A hard-wearing topping of cement and granite chippings.
-  definitionZh: 以水泥及花崗石碎粒製成的耐磨面層。
-  related: [screed, terrazzo]
 - en: terrazzo
   zh: 水磨石
   zhSynonyms: [磨石]
@@ -1996,7 +1980,6 @@
   related: [polished-finish, stone-cladding]
 - en: polished finish
   zh: 光面
-  synonyms: [polishing]
   zhSynonyms: [拋光面, 磨光面]
   definition: A glossy surface produced by progressively finer grinding.
   definitionZh: 經逐步細磨而成的光亮表面。
@@ -2301,9 +2284,9 @@
   definitionZh: 把處所或受工程影響的表面回復原狀。
   related: [bare-shell, making-good]
 - en: joinery
-  zh: 細木工
+  zh: 細木工程
   synonyms: [woodwork, millwork]
-  zhSynonyms: [木器, 細木工程]
+  zhSynonyms: [木器, 細木工]
   mainland: [木作]
   definition: Finished woodwork such as doors, cabinets and panelling.
   definitionZh: 門、櫃及牆板等精製木作。
@@ -2449,6 +2432,7 @@
 - en: letter box
   zh: 信箱
   synonyms: [mailbox]
+  zhSynonyms: [郵箱]
   mainland: [信报箱]
   definition: A lockable box for a unit's mail, usually grouped in the entrance lobby.
   definitionZh: 供各單位收取郵件的有鎖箱，通常集中設於入口大堂。
@@ -2614,7 +2598,6 @@
   zh: 不垂直
   synonyms: [off plumb]
   zhSynonyms: [垂直度偏差]
-  site: [唔企直]
   definition: Leaning away from true vertical.
   definitionZh: 偏離真正垂直方向的狀態。
   related: [alignment, workmanship]
@@ -2651,3 +2634,251 @@
   definition: Small local repairs to paint or other finishes.
   definitionZh: 對油漆或其他飾面作小範圍修補。
   related: [snag-list, scratch]
+- en: basement
+  zh: 地庫
+  abbreviations: [B/F]
+  synonyms: [basement floor]
+  zhSynonyms: [地牢, 地庫層]
+  mainland: [地下室]
+  chapter: 123F
+  definition: A storey wholly or partly below ground level.
+  definitionZh: 全部或部分位於地面以下的樓層。
+  related: [storey, tanking, car-park]
+- en: headroom
+  zh: 淨空高度
+  synonyms: [clear headroom, clear height, ceiling height]
+  zhSynonyms: [通行高度, 淨高]
+  site: [樓底]
+  definition: The clear vertical distance from a floor or stair to the lowest obstruction above it.
+  definitionZh: 由地面或梯級至上方最低障礙物的垂直淨距離。
+  related: [floor-to-floor-height, false-ceiling]
+- en: step
+  zh: 梯級
+  synonyms: [stair step]
+  zhSynonyms: [級]
+  mainland: [踏步, 台阶]
+  definition: One tread and its riser in a stair or at a change of level.
+  definitionZh: 樓梯或高低差位置中，由一塊踏板及一塊豎板組成的一級。
+  related: [tread, stair-riser, staircase]
+- en: fair-faced concrete
+  zh: 清水混凝土
+  synonyms: [fair-faced finish, exposed concrete]
+  site: [清水石屎]
+  definition: Concrete cast to a high surface standard and left without plaster or tiles.
+  definitionZh: 表面澆築得平整美觀、不加批盪或瓷磚的混凝土。
+  related: [formwork, tie-hole, finishes]
+- en: penthouse
+  zh: 頂層單位
+  synonyms: [penthouse flat]
+  zhSynonyms: [頂層特色單位]
+  mainland: [顶层公寓]
+  definition: A flat on the top floor of a building, often larger than the rest and with its own roof terrace.
+  definitionZh: 位於大廈頂層的單位，面積通常較大，並常連私人天台或平台。
+  related: [flat, duplex]
+- en: studio flat
+  zh: 開放式單位
+  synonyms: [studio, studio apartment]
+  mainland: [开间]
+  definition: A flat whose living and sleeping areas share one room.
+  definitionZh: 起居與睡眠空間同在一室、不設獨立睡房的單位。
+  related: [flat, open-kitchen]
+- en: master bedroom
+  zh: 主人房
+  abbreviations: [MBR]
+  zhSynonyms: [主人睡房]
+  mainland: [主卧]
+  definition: The largest bedroom of a home, often with its own bathroom.
+  definitionZh: 住宅內最大的睡房，常附設獨立浴室。
+  related: [bedroom, bathroom]
+- en: office
+  zh: 辦公室
+  zhSynonyms: [寫字樓]
+  definition: A room or premises used for clerical, professional or administrative work.
+  definitionZh: 用作文書、專業或行政工作的房間或處所。
+  related: [commercial-building, raised-floor, pantry]
+- en: shopping mall
+  zh: 商場
+  synonyms: [shopping centre, shopping arcade]
+  zhSynonyms: [購物中心]
+  definition: A building or podium of shops arranged along shared internal walkways.
+  definitionZh: 商舖沿共用室內通道排列的建築物或平台樓層。
+  related: [podium, shopfront, atrium]
+- en: changing room
+  zh: 更衣室
+  synonyms: [locker room]
+  definition: A room for changing clothes, usually with lockers and showers.
+  definitionZh: 供更換衣服的房間，通常設有貯物櫃及淋浴設備。
+  related: [clubhouse, shower-cubicle]
+- en: swimming pool
+  zh: 游泳池
+  synonyms: [pool]
+  zhSynonyms: [泳池]
+  definition: A waterproofed tank for swimming, served by a filtration and disinfection plant.
+  definitionZh: 供游泳用、配有過濾及消毒設備的防水水池。
+  related: [clubhouse, waterproofing]
+- en: parking space
+  zh: 泊車位
+  synonyms: [car parking space, parking bay]
+  zhSynonyms: [車位, 停車位]
+  definition: A marked area for parking one vehicle.
+  definitionZh: 劃定供停泊一輛車的位置。
+  related: [car-park, loading-and-unloading-bay]
+- en: loading and unloading bay
+  zh: 上落客貨車位
+  abbreviations: [L/UL]
+  synonyms: [loading and unloading space]
+  zhSynonyms: [上落客貨處, 上落貨區]
+  site: [上落貨位]
+  mainland: [装卸车位]
+  definition: A space within a development where vehicles stop to load or unload.
+  definitionZh: 發展項目內供車輛停下上落客貨的位置。
+  related: [parking-space, car-park]
+- en: refuse chute
+  zh: 垃圾槽
+  synonyms: [rubbish chute, garbage chute]
+  mainland: [垃圾道]
+  definition: A vertical duct down which refuse drops from each floor to a collection chamber.
+  definitionZh: 讓各樓層的垃圾下落至垃圾房的垂直管道。
+  related: [refuse-storage-and-material-recovery-chamber, pipe-duct]
+- en: location plan
+  zh: 位置圖
+  zhSynonyms: [位置平面圖]
+  mainland: [区位图]
+  definition: A small-scale plan showing where a site lies in its district.
+  definitionZh: 顯示地盤在所屬地區中位置的小比例圖則。
+  related: [site-plan, block-plan]
+- en: flatness
+  zh: 平整度
+  synonyms: [surface regularity, evenness]
+  definition: How closely a surface follows a true plane, usually checked by the gap under a straightedge.
+  definitionZh: 表面接近真正平面的程度，通常以壓尺下的空隙量度。
+  related: [tolerance, straightedge, screed]
+- en: natural stone
+  zh: 天然石材
+  synonyms: [dimension stone]
+  zhSynonyms: [石材, 天然石]
+  definition: Quarried rock, such as granite or marble, cut into slabs or blocks for building.
+  definitionZh: 開採後切成板或塊作建築用途的岩石，例如花崗石或雲石。
+  related: [marble, granite, artificial-stone]
+- en: honed finish
+  zh: 啞光面
+  zhSynonyms: [啞面]
+  mainland: [亚光面]
+  definition: A stone surface ground smooth but not polished to a gloss.
+  definitionZh: 磨至平滑而未拋光的石材表面。
+  related: [polished-finish, flamed-finish]
+- en: concrete block
+  zh: 混凝土磚
+  synonyms: [concrete masonry unit]
+  zhSynonyms: [混凝土砌塊]
+  site: [石屎磚, 沙磚]
+  definition: A solid or hollow precast unit for building walls, larger than a clay brick.
+  definitionZh: 用以砌牆的實心或空心預製混凝土塊，體積比紅磚大。
+  related: [blockwork, lightweight-block]
+- en: sound insulation
+  zh: 隔音
+  synonyms: [soundproofing, acoustic insulation]
+  zhSynonyms: [隔聲]
+  definition: Reducing the sound that passes through a wall, floor, door or window.
+  definitionZh: 減少聲音穿過牆、樓板、門或窗。
+  related: [acoustic-panel, mineral-wool]
+- en: metalwork
+  zh: 金屬工程
+  synonyms: [architectural metalwork, metal works]
+  zhSynonyms: [鐵器工程]
+  site: [鐵器]
+  definition: Non-structural metal items such as railings, gates, ladders and grilles.
+  definitionZh: 欄杆、閘、爬梯及格柵等非結構金屬製品的工程。
+  related: [metal-worker, balustrade, metal-gate]
+- en: chain-link fence
+  zh: 鐵絲網圍欄
+  synonyms: [chain-link fencing]
+  zhSynonyms: [鐵絲網]
+  mainland: [勾花网]
+  definition: A fence of interwoven steel wire in a diamond pattern, stretched between posts.
+  definitionZh: 以鋼絲織成菱形網、張掛於立柱之間的圍欄。
+  related: [fence-wall, metalwork]
+- en: shower screen
+  zh: 浴屏
+  zhSynonyms: [淋浴屏]
+  mainland: [淋浴隔断]
+  definition: A glass or plastic panel that keeps water within a shower or bath.
+  definitionZh: 防止水濺出淋浴間或浴缸的玻璃或塑膠屏板。
+  related: [shower-cubicle, tempered-glass]
+- en: insect screen
+  zh: 防蚊網
+  synonyms: [fly screen, mosquito screen]
+  zhSynonyms: [蚊網]
+  mainland: [纱窗]
+  definition: Fine mesh across a window or vent that keeps insects out.
+  definitionZh: 裝於窗戶或通風口、阻止昆蟲進入的幼網。
+  related: [window, window-grille]
+- en: electronic lock
+  zh: 電子鎖
+  synonyms: [digital lock, smart lock]
+  zhSynonyms: [電子門鎖, 智能門鎖]
+  definition: A lock released by a code, card or fingerprint.
+  definitionZh: 以密碼、智能卡或指紋開啟的鎖。
+  related: [lockset, access-control-system]
+- en: furniture
+  zh: 傢俬
+  synonyms: [loose furniture]
+  zhSynonyms: [家具, 傢具, 傢俱]
+  definition: Tables, chairs, beds, cabinets and similar items that equip a room.
+  definitionZh: 配置於房間的枱、椅、床、櫃等物件。
+  related: [built-in-furniture, interior-design]
+- en: shelf
+  zh: 層板
+  synonyms: [shelving]
+  zhSynonyms: [層架]
+  mainland: [搁板]
+  definition: A horizontal board on a wall or in a cabinet for holding things.
+  definitionZh: 裝於牆身或櫃內、供放置物件的橫板。
+  related: [built-in-furniture, wardrobe]
+- en: mortise and tenon joint
+  zh: 榫接
+  synonyms: [mortice and tenon joint]
+  zhSynonyms: [榫卯]
+  site: [入榫]
+  definition: A timber joint in which a tongue on one piece fits a socket in the other.
+  definitionZh: 把一件木料的榫頭插入另一件木料榫眼的接合方法。
+  related: [joinery, tongue-and-groove]
+- en: tongue and groove
+  zh: 企口
+  abbreviations: [T&G]
+  synonyms: [tongued and grooved joint]
+  definition: An edge joint in which a ridge on one board fits a slot in the next.
+  definitionZh: 一塊板的凸邊嵌入相鄰板凹槽的拼接方式。
+  related: [timber-flooring, mortise-and-tenon-joint]
+- en: acrylic sheet
+  zh: 亞加力膠板
+  synonyms: [acrylic, Perspex]
+  zhSynonyms: [亞加力膠]
+  site: [亞加力]
+  mainland: [亚克力板, 有机玻璃]
+  definition: A clear or coloured rigid plastic sheet used for signs, screens and light diffusers.
+  definitionZh: 用於標誌、屏板及燈罩的透明或有色硬膠板。
+  related: [polycarbonate, signage]
+- en: spray painting
+  zh: 噴漆
+  zhSynonyms: [噴塗]
+  site: [噴油]
+  definition: Applying paint as a fine mist from a spray gun.
+  definitionZh: 以噴槍把油漆霧化後塗於表面。
+  related: [paint, spray-gun]
+- en: anti-rust paint
+  zh: 防銹漆
+  synonyms: [anti-corrosion paint]
+  zhSynonyms: [防鏽漆]
+  site: [防銹油]
+  definition: Paint that protects iron and steel against rusting.
+  definitionZh: 防止鋼鐵生銹的油漆。
+  related: [primer, zinc-rich-primer]
+- en: flat inspection
+  zh: 驗樓
+  synonyms: [handover inspection, snagging]
+  zhSynonyms: [收樓檢驗]
+  mainland: [验房]
+  definition: Checking a flat's finishes, fittings and services for defects at handover.
+  definitionZh: 交收單位時檢查飾面、裝置及設備有否缺陷。
+  related: [snag-list, hammer-tapping-test, handover]

@@ -27,15 +27,15 @@
   zh: 建築信息模擬經理
   abbreviations: [CCBM]
   zhSynonyms: [BIM經理]
-  definition: The person who leads a project's or firm's BIM strategy and standards. The Construction Industry Council certifies the role.
-  definitionZh: 領導項目或公司建築信息模擬策略及標準的人；建造業議會設有此職的認可資格。
+  definition: The person who leads a project's or firm's BIM strategy and standards. One certified by the Construction Industry Council is a CCBM.
+  definitionZh: 領導項目或公司建築信息模擬策略及標準的人；獲建造業議會認可者簡稱CCBM。
   related: [bim-coordinator, bim-execution-plan]
 - en: BIM coordinator
   zh: 建築信息模擬協調員
   abbreviations: [CCBC]
   zhSynonyms: [BIM協調員]
-  definition: The person who checks a discipline's models and coordinates them with the others.
-  definitionZh: 檢查所屬專業的模型並與其他專業協調的人。
+  definition: The person who checks a discipline's models and coordinates them with the others. One certified by the Construction Industry Council is a CCBC.
+  definitionZh: 檢查所屬專業的模型並與其他專業協調的人；獲建造業議會認可者簡稱CCBC。
   related: [bim-manager, clash-detection]
 - en: BIM modeller
   zh: 建築信息模擬建模員
@@ -72,7 +72,7 @@
 - en: common data environment
   zh: 共用數據環境
   abbreviations: [CDE]
-  zhSynonyms: [通用數碼共用平台, 通用數據環境]
+  zhSynonyms: [通用數據環境, 綜合數碼共用平台]
   mainland: [公共数据环境]
   definition: The agreed platform and workflow through which a project's information is stored, shared and approved.
   definitionZh: 項目各方協定用以儲存、分享及審批信息的平台和流程。
@@ -288,7 +288,6 @@
   zh: 五維模擬
   synonyms: [5D BIM]
   zhSynonyms: [成本模擬]
-  mainland: [BIM算量]
   definition: Linking model quantities to cost data for estimating and cash flow forecasts.
   definitionZh: 把模型工程量連結至成本數據，以作估算及現金流預測。
   related: [4d-modelling, bim-use]
@@ -733,11 +732,10 @@
   related: [lifting-point, module-installation]
 - en: lifting point
   zh: 吊點
-  synonyms: [lifting eye, lifting lug]
-  zhSynonyms: [吊耳]
+  synonyms: [lifting eye]
   definition: A designed attachment at which a component is slung.
   definitionZh: 構件上經設計、供繫上吊索的位置。
-  related: [lifting-frame, rigger]
+  related: [lifting-frame, rigger, lifting-lug]
 - en: trial assembly
   zh: 試裝
   synonyms: [trial stacking, trial installation]
@@ -764,9 +762,8 @@
   definitionZh: 安排物件運抵即安裝，毋須在工地存放。
   related: [holding-yard, lean-construction]
 - en: wide load permit
-  zh: 闊載許可證
+  zh: 運載特闊貨物許可證
   abbreviations: [WLP]
-  zhSynonyms: [運載特闊貨物許可證]
   mainland: [超限运输许可]
   definition: A Transport Department permit to carry a load wider than normally allowed, often needed for modules.
   definitionZh: 運輸署准許車輛運載超出一般闊度貨物的許可證，運送組件時經常需要。
@@ -885,3 +882,29 @@
   definition: The Housing Authority's library of standard flat layouts, combined to suit each site.
   definitionZh: 房屋委員會的標準單位設計，可按個別地盤情況組合。
   related: [standardisation, flat]
+- en: Common Spatial Data Infrastructure
+  zh: 空間數據共享平台
+  abbreviations: [CSDI]
+  mainland: [空间数据基础设施]
+  definition: The government platform through which departments and the public share map-based data.
+  definitionZh: 供政府部門及公眾共享地理空間數據的政府平台。
+  related: [geographic-information-system, digital-twin]
+- en: appointed party
+  zh: 受委任方
+  mainland: [受托方]
+  definition: The ISO 19650 term for a party that provides information, such as a consultant or subcontractor.
+  definitionZh: ISO 19650中提供信息的一方，例如顧問或分包商。
+  related: [appointing-party, lead-appointed-party]
+- en: mixed reality
+  zh: 混合實境
+  abbreviations: [MR]
+  mainland: [混合现实]
+  definition: Anchoring interactive virtual objects in the real surroundings seen through a headset.
+  definitionZh: 透過頭戴裝置，把可互動的虛擬物件定位於真實環境的技術。
+  related: [augmented-reality, virtual-reality]
+- en: exoskeleton
+  zh: 外骨骼
+  zhSynonyms: [機械外骨骼]
+  definition: A wearable frame that supports the body to reduce strain in lifting or overhead work.
+  definitionZh: 穿戴於身上、在提舉或舉手工作時減輕身體負荷的支架。
+  related: [manual-handling, construction-robot]

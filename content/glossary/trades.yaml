@@ -1,11 +1,9 @@
 - en: trade
   zh: 工種
-  synonyms: [trade division, craft]
-  zhSynonyms: [工種分項]
-  site: [行頭]
+  synonyms: [craft]
   definition: A branch of construction work with its own skills, such as plastering or plumbing.
   definitionZh: 具備專門技能的建造工作類別，例如批盪或水喉。
-  related: [skilled-worker, trade-test]
+  related: [skilled-worker, trade-test, trade-division]
 - en: construction worker
   zh: 建造業工人
   synonyms: [worker, site worker, workman]
@@ -55,9 +53,9 @@
   related: [master-craftsman, hong-kong-institute-of-construction]
 - en: bar bender and fixer
   zh: 鋼筋屈紮工
-  synonyms: [steel fixer, bar bender, rebar fixer]
-  zhSynonyms: [紮鐵工人, 扎鐵工人]
-  site: [紮鐵佬, 扎鐵佬, 紮鐵師傅]
+  synonyms: [steel fixer, bar bender, rebar fixer, ironworker]
+  zhSynonyms: [紮鐵工人, 扎鐵工人, 鋼筋屈扎工]
+  site: [紮鐵佬, 扎鐵佬, 紮鐵師傅, 扎鐵師傅]
   mainland: [钢筋工]
   definition: A worker who cuts, bends and ties reinforcement to the drawings.
   definitionZh: 按圖則切割、屈曲及綁紮鋼筋的工人。
@@ -88,9 +86,9 @@
   definitionZh: 負責切割及裝嵌木料的工人。
   related: [joiner, formwork-carpenter]
 - en: joiner
-  zh: 細木工人
+  zh: 細木工
   synonyms: [cabinet maker]
-  zhSynonyms: [細木工, 裝修木工]
+  zhSynonyms: [裝修木工, 細木工人]
   site: [幼木師傅]
   definition: A woodworker who makes and installs doors, cabinets and other finished timberwork.
   definitionZh: 製作及安裝門、櫃等精細木器的工人。
@@ -98,7 +96,7 @@
 - en: plasterer
   zh: 批盪工
   zhSynonyms: [批蕩工, 泥水工人]
-  site: [泥水佬, 泥水師傅, 批盪佬]
+  site: [泥水佬, 泥水師傅, 批盪佬, 坭水佬, 批盪師傅]
   mainland: [抹灰工]
   definition: A worker who applies plaster, render and screed.
   definitionZh: 負責牆身、天花及地台批盪的工人。
@@ -159,9 +157,9 @@
   definitionZh: 敷設地下排水渠及建造沙井的工人。
   related: [plumber, pipelayer]
 - en: electrician
-  zh: 電氣裝配工
+  zh: 電工
   synonyms: [electrical fitter]
-  zhSynonyms: [電工, 電器技工]
+  zhSynonyms: [電器技工, 電氣裝配工, 電業工人]
   site: [電燈佬, 電燈師傅]
   definition: A worker who installs, tests and repairs wiring and electrical equipment.
   definitionZh: 安裝、測試及修理電線和電力設備的工人。
@@ -170,7 +168,7 @@
   zh: 竹棚工
   synonyms: [scaffolder]
   zhSynonyms: [搭棚工人, 棚架工人]
-  site: [搭棚佬, 搭棚師傅, 棚仔]
+  site: [搭棚佬, 搭棚師傅]
   definition: A worker who erects, alters and dismantles bamboo scaffolds.
   definitionZh: 搭建、更改及拆卸竹棚架的工人。
   related: [metal-scaffolder, lo-pan]
@@ -323,7 +321,7 @@
 - en: driller
   zh: 鑽探工
   synonyms: [ground investigation operator]
-  zhSynonyms: [鑽井工]
+  zhSynonyms: [鑽井工, 岩土勘探工]
   site: [鑽探師傅]
   definition: A worker who operates a drilling rig to sink holes and recover samples.
   definitionZh: 操作鑽機鑽孔及取樣的工人。
@@ -459,6 +457,7 @@
   zh: 工頭
   synonyms: [gang leader, chargehand]
   zhSynonyms: [領班]
+  site: [蛇頭]
   mainland: [班组长]
   definition: The working leader of a gang, who allocates tasks and often recruits its members.
   definitionZh: 親身參與工作的小隊領班，負責分派工作，亦常負責招募工人。
@@ -474,6 +473,7 @@
   related: [general-foreman, ganger, site-agent]
 - en: general foreman
   zh: 總管工
+  abbreviations: [GF]
   synonyms: [chief foreman]
   site: [大科文, 總科文]
   definition: The senior foreman who coordinates all trades and foremen on a site.
@@ -719,6 +719,7 @@
   related: [building-services-coordinator, building-services-inspector]
 - en: building surveyor
   zh: 建築測量師
+  abbreviations: [BS]
   zhSynonyms: [屋宇測量師]
   definition: A professional in building control, condition surveys, maintenance and alterations.
   definitionZh: 專長於建築物管制、狀況勘測、保養及改建的專業人士。
@@ -1168,7 +1169,7 @@
   zh: 超時工作
   abbreviations: [OT]
   zhSynonyms: [加班]
-  site: [開OT, 補鐘]
+  site: [開OT, 加鐘]
   definition: Time worked beyond normal hours, usually at a higher rate.
   definitionZh: 正常工時以外的工作，工資率通常較高。
   related: [night-work, daily-wage]
@@ -1235,7 +1236,6 @@
   abbreviations: [SEP]
   synonyms: [self-employed]
   zhSynonyms: [自僱]
-  mainland: [个体户]
   definition: A person who works on their own account and not as an employee.
   definitionZh: 自行經營而非以僱員身分工作的人。
   related: [labour-only-subcontractor, mandatory-provident-fund]
@@ -1251,7 +1251,7 @@
   zh: 欠薪
   synonyms: [unpaid wages, arrears of wages]
   zhSynonyms: [拖欠工資]
-  site: [拖糧, 走數]
+  site: [拖糧]
   definition: Wages that are due but unpaid. A principal contractor can be liable for part of those owed by its subcontractors.
   definitionZh: 到期而未付的工資；總承判商可能須代償次承判商的部分欠薪。
   related: [labour-relations-officer, pay-day]
@@ -1326,7 +1326,6 @@
   zh: 輸入勞工
   synonyms: [imported worker, labour importation]
   site: [外勞]
-  mainland: [外来劳务]
   definition: Workers recruited from outside Hong Kong under a government scheme.
   definitionZh: 根據政府計劃從香港以外招聘的工人。
   related: [labour-shortage, illegal-worker]
@@ -1385,8 +1384,8 @@
 - en: labour-only subcontractor
   zh: 勞務分包商
   synonyms: [labour subcontractor]
-  site: [包工頭, 包工不包料]
-  mainland: [劳务分包, 包清工]
+  site: [包工不包料]
+  mainland: [劳务分包, 包清工, 包工头]
   definition: A subcontractor that supplies workers while others provide the materials.
   definitionZh: 只提供工人、物料由他方供應的分包商。
   related: [gang, piece-rate]
@@ -1396,3 +1395,140 @@
   definition: The Construction Industry Council's register of subcontractors that meet set standards in their trades.
   definitionZh: 建造業議會為符合所屬行業既定標準的分包商而設的註冊制度。
   related: [construction-industry-council, labour-only-subcontractor]
+- en: building trades
+  zh: 建造行業
+  synonyms: [construction trades]
+  site: [三行]
+  definition: The construction crafts taken together. The Cantonese name, meaning three trades, is commonly taken to cover carpentry, wet trades and painting.
+  definitionZh: 各建造工種的統稱；俗稱「三行」，一般指木工、泥水及油漆。
+  related: [trade, wet-trades, lo-pan]
+- en: paving block layer
+  zh: 地磚鋪砌工
+  synonyms: [paviour]
+  definition: A worker who prepares the bed for paving blocks and lays and compacts them.
+  definitionZh: 整理底層並鋪砌及壓實路磚的工人。
+  related: [paving-block, mason]
+- en: prestressing operative
+  zh: 預應力工
+  mainland: [张拉工]
+  definition: A worker who installs, stresses and grouts prestressing tendons.
+  definitionZh: 負責預應力鋼索的安裝、張拉及灌漿的工人。
+  related: [post-tensioning, tendon]
+- en: trackworker
+  zh: 鋪軌工
+  synonyms: [platelayer]
+  mainland: [线路工]
+  definition: A worker who lays and maintains railway track.
+  definitionZh: 鋪設及保養鐵路軌道的工人。
+  related: [permanent-way, rail]
+- en: structural steel welder
+  zh: 結構鋼材焊接工
+  definition: A welder qualified by test to weld load-bearing steelwork.
+  definitionZh: 通過測試、合資格焊接承重鋼結構的焊接工。
+  related: [welder, welder-qualification-test]
+- en: assistant engineer
+  zh: 助理工程師
+  abbreviations: [AE]
+  definition: A junior engineer who works under an engineer, usually before gaining professional qualification.
+  definitionZh: 在工程師指導下工作、通常尚未取得專業資格的初級工程師。
+  related: [graduate-engineer, engineer]
+- en: senior inspector of works
+  zh: 高級工程督察
+  abbreviations: [SIOW]
+  definition: The senior site inspector who leads the inspectors and works supervisors on civil engineering works.
+  definitionZh: 在土木工程中帶領工程督察及監工的高級工地人員。
+  related: [inspector-of-works, resident-site-staff]
+- en: surveyor
+  zh: 測量師
+  definition: A professional in land, quantity, building or general practice surveying.
+  definitionZh: 從事土地測量、工料測量、建築測量或產業測量的專業人士。
+  related: [quantity-surveyor, land-surveyor, building-surveyor, general-practice-surveyor]
+- en: architectural firm
+  zh: 建築師事務所
+  synonyms: [architectural practice, architect's office]
+  zhSynonyms: [建築師樓]
+  site: [則樓]
+  mainland: [建筑设计院]
+  definition: A firm that provides architectural design and contract administration services.
+  definitionZh: 提供建築設計及合約管理服務的公司。
+  related: [architect, consultant]
+- en: Institution of Civil Engineers
+  zh: 英國土木工程師學會
+  abbreviations: [ICE]
+  definition: The British professional body for civil engineers, which has many members in Hong Kong.
+  definitionZh: 英國的土木工程師專業團體，在香港有不少會員。
+  related: [civil-engineer, chartered-engineer]
+- en: Institution of Structural Engineers
+  zh: 英國結構工程師學會
+  abbreviations: [IStructE]
+  definition: The British professional body for structural engineers, known for its membership examination in design.
+  definitionZh: 英國的結構工程師專業團體，以其會員資格設計考試著稱。
+  related: [structural-engineer, chartered-engineer]
+- en: Chartered Institute of Building
+  zh: 英國特許建造學會
+  abbreviations: [CIOB]
+  zhSynonyms: [特許建造學會]
+  mainland: [英国皇家特许建造学会]
+  definition: The British professional body for construction management.
+  definitionZh: 英國的建造管理專業團體。
+  related: [construction-manager, hong-kong-institute-of-construction-managers]
+- en: Hong Kong Institute of Construction Managers
+  zh: 香港營造師學會
+  abbreviations: [HKICM]
+  definition: The professional body for construction managers in Hong Kong.
+  definitionZh: 香港建造管理人員的專業團體。
+  related: [construction-manager, site-agent]
+- en: Vocational Training Council
+  zh: 職業訓練局
+  abbreviations: [VTC]
+  zhSynonyms: [職訓局]
+  definition: The statutory body for vocational education, which runs technician courses and apprenticeship training.
+  definitionZh: 提供職業教育、開辦技術員課程及學徒訓練的法定機構。
+  related: [apprentice, hong-kong-institute-of-construction]
+- en: manpower
+  zh: 人手
+  synonyms: [labour, workforce, labor]
+  zhSynonyms: [人力, 勞動力]
+  definition: The number of workers available for or employed on a job.
+  definitionZh: 可供調配或受僱於某項工程的工人數目。
+  related: [man-day, labour-shortage]
+- en: work sequence
+  zh: 施工次序
+  synonyms: [sequence of works, construction sequence]
+  zhSynonyms: [施工程序, 工序]
+  mainland: [施工顺序]
+  definition: The order in which operations are carried out.
+  definitionZh: 各項施工作業進行的先後次序。
+  related: [method-statement, follow-on-trade]
+- en: concealed works
+  zh: 隱蔽工程
+  synonyms: [hidden works, covered-up work]
+  definition: Work that later construction covers, and so must be inspected first.
+  definitionZh: 會被其後工序遮蓋、因而須事先檢查的工程。
+  related: [request-for-inspection, hold-point]
+- en: Employment Ordinance
+  zh: 僱傭條例
+  synonyms: [Cap. 57]
+  site: [勞工法例]
+  definition: The main law on wages, leave, termination and other terms of employment.
+  definitionZh: 規管工資、假期、終止僱傭及其他僱傭條件的主要法例。
+  related: [statutory-holiday, severance-payment, wage-arrears]
+- en: long service payment
+  zh: 長期服務金
+  abbreviations: [LSP]
+  definition: A statutory payment to an eligible long-serving employee whose employment ends other than by redundancy, such as on dismissal or retirement.
+  definitionZh: 長期受僱的合資格僱員因裁員以外的原因（例如遭解僱或年老退休）離職時獲得的法定款項。
+  related: [severance-payment, employment-ordinance]
+- en: payslip
+  zh: 工資單
+  synonyms: [pay slip, wage slip]
+  site: [糧單]
+  mainland: [工资条]
+  definition: A statement of a worker's wages and deductions for one pay period.
+  definitionZh: 列明工人某一工資期的工資及扣款的單據。
+  related: [pay-day, daily-wage]
+- en: Labour Importation Scheme for the Construction Sector
+  zh: 建造業輸入勞工計劃
+  definition: The Development Bureau's scheme under which main contractors apply for quotas to import workers in trades with a shortage.
+  definitionZh: 發展局的計劃，總承建商可就人手短缺的工種申請配額輸入勞工。
+  related: [imported-labour, labour-shortage]
