@@ -65,12 +65,12 @@
   related: [inertia-block, builders-work]
 - en: pipe hanger
   zh: 喉管吊架
-  synonyms: [pipe support, pipe bracket]
-  site: [吊碼, 喉碼]
+  synonyms: [pipe support]
+  site: [吊碼]
   mainland: [管道支吊架]
   definition: A rod and clip or bracket that supports pipework from a slab or wall.
   definitionZh: 把喉管固定於樓板或牆身的吊桿、管夾或托架。
-  related: [threaded-rod, strut-channel]
+  related: [threaded-rod, strut-channel, pipe-bracket]
 - en: strut channel
   zh: 槽形支架
   synonyms: [Unistrut, slotted channel]
@@ -190,7 +190,6 @@
 - en: energisation
   zh: 通電
   synonyms: [energization, power on]
-  zhSynonyms: [供電]
   site: [上電]
   mainland: [送电]
   definition: The first connection of a tested installation to its electricity supply.
@@ -268,22 +267,20 @@
   definitionZh: 按電力公司要求建造，用以安放其變壓器及高壓開關設備的房間。
   related: [transformer, switch-room, ring-main-unit]
 - en: switch room
-  zh: 開關房
-  synonyms: [main switch room, LV switch room]
-  zhSynonyms: [電掣房, 總掣房]
+  zh: 電掣房
+  synonyms: [main switch room, LV switch room, switchroom]
+  zhSynonyms: [總掣房, 開關房]
   site: [掣房]
   mainland: [配电室]
-  chapter: 406E
   definition: A locked room that houses a building's switchboards and main protective devices.
   definitionZh: 安放大廈掣櫃及主要保護器件的上鎖房間。
   related: [switchboard, transformer-room]
 - en: switchboard
-  zh: 開關盤
+  zh: 電掣櫃
   synonyms: [LV switchboard, main switchboard, cubicle switchboard]
-  zhSynonyms: [配電盤, 電掣櫃, 低壓掣櫃]
+  zhSynonyms: [配電盤, 低壓掣櫃, 開關盤]
   site: [掣櫃, 總掣櫃]
   mainland: [配电柜, 开关柜]
-  chapter: 59W
   definition: A floor-standing assembly of busbars and circuit breakers that divides the incoming supply among sub-mains.
   definitionZh: 由匯流排及斷路器組成的座地裝置，把輸入電源分配至各分支幹線。
   related: [switch-room, air-circuit-breaker, busbar]
@@ -348,7 +345,7 @@
   related: [switchboard, moulded-case-circuit-breaker]
 - en: residual current device
   zh: 電流式漏電斷路器
-  abbreviations: [RCD, RCCB, ELCB]
+  abbreviations: [RCD, RCCB, ELCB, GFCI]
   synonyms: [earth leakage circuit breaker, residual current circuit breaker]
   zhSynonyms: [漏電斷路器]
   site: [漏電掣, 水氣掣]
@@ -373,7 +370,7 @@
   related: [circuit-breaker, fused-connection-unit]
 - en: isolator
   zh: 隔離器
-  synonyms: [isolating switch, disconnector]
+  synonyms: [isolating switch, disconnector, disconnect switch]
   zhSynonyms: [隔離開關]
   site: [隔離掣]
   definition: A manual, usually lockable switch that separates equipment from its supply for safe work.
@@ -400,12 +397,12 @@
   related: [busbar-trunking, switchboard]
 - en: busbar trunking
   zh: 匯流排槽
-  synonyms: [busduct, busway, electrical rising main]
-  zhSynonyms: [匯流排線槽, 上升總線]
+  synonyms: [busduct, busway]
+  zhSynonyms: [匯流排線槽]
   mainland: [母线槽]
   definition: Factory-made enclosed busbars with tap-off points, often run up a building to supply each floor.
   definitionZh: 廠製的封閉式匯流排，設有分接點，常垂直敷設以向各層供電。
-  related: [busbar, meter-room]
+  related: [busbar, meter-room, electrical-rising-main]
 - en: electricity meter
   zh: 電錶
   synonyms: [kWh meter, tariff meter]
@@ -598,7 +595,7 @@
 - en: circuit protective conductor
   zh: 電路保護導體
   abbreviations: [CPC]
-  synonyms: [earth wire, earth conductor]
+  synonyms: [earth wire, earth conductor, ground wire]
   zhSynonyms: [地線, 接地線]
   site: [水線]
   mainland: [保护接地线, PE线]
@@ -731,7 +728,6 @@
   related: [cable-tray, armoured-cable]
 - en: cable gland
   zh: 電纜封套
-  zhSynonyms: [電纜接頭]
   mainland: [格兰头, 电缆密封套]
   definition: A fitting that grips and seals a cable where it enters an enclosure, and earths its armour.
   definitionZh: 在電纜進入箱體處加以夾緊、密封並把裝甲接地的配件。
@@ -780,9 +776,9 @@
   related: [cable, conduit, final-circuit]
 - en: socket outlet
   zh: 插座
-  synonyms: [socket, power point, 13A socket]
+  synonyms: [socket, power point, 13A socket, receptacle]
   zhSynonyms: [電源插座]
-  site: [插蘇, 蘇位]
+  site: [插蘇, 蘇位, 插蘇位]
   definition: A fixed outlet that receives a plug; Hong Kong mainly uses the three-pin 13 A pattern.
   definitionZh: 供插頭插入的固定電源出口，香港主要採用13安培三腳式。
   related: [plug, ring-final-circuit, residual-current-device]
@@ -810,8 +806,9 @@
   related: [luminaire, back-box]
 - en: emergency generator
   zh: 應急發電機
-  synonyms: [standby generator]
+  synonyms: [standby generator, emergency genset]
   zhSynonyms: [緊急發電機, 後備發電機]
+  mainland: [应急柴油发电机]
   definition: A permanent diesel generator that starts on mains failure to supply fire services and other essential loads.
   definitionZh: 在市電中斷時自動啟動，向消防及其他必要負載供電的固定柴油發電機。
   related: [automatic-transfer-switch, essential-power-supply]
@@ -841,7 +838,7 @@
 - en: electric motor
   zh: 電動機
   synonyms: [motor]
-  zhSynonyms: [馬達]
+  zhSynonyms: [馬達, 摩托]
   site: [摩打]
   mainland: [电机]
   definition: A machine that turns electrical energy into rotation to drive pumps, fans and lifts.
@@ -887,9 +884,9 @@
   definitionZh: 裝於泊車位，為電動車供電及控制充電的固定設備。
   related: [maximum-demand, final-circuit]
 - en: luminaire
-  zh: 照明器
+  zh: 燈具
   synonyms: [light fitting, lighting fixture]
-  zhSynonyms: [燈具]
+  zhSynonyms: [照明器, 燈飾]
   site: [燈盤]
   definition: A complete lighting unit with its light source, housing and control gear.
   definitionZh: 包括光源、外殼及控制器的完整照明組件。
@@ -958,7 +955,7 @@
   zh: 電熱水器
   site: [電熱水爐]
   definition: An appliance that heats water electrically, either in a storage vessel or as it flows.
-  definitionZh: 以電力加熱食水的器具，分為儲水式及即熱式。
+  definitionZh: 以電力把水加熱的器具，分為儲水式及即熱式。
   related: [gas-water-heater, calorifier]
 - en: MVAC
   zh: 機械通風及空調
@@ -972,12 +969,12 @@
 - en: air conditioning
   zh: 空氣調節
   abbreviations: [AC, A/C]
-  synonyms: [air con, air conditioner]
+  synonyms: [air con]
   zhSynonyms: [空調]
   site: [冷氣]
   definition: The control of the temperature, humidity and cleanliness of indoor air.
   definitionZh: 控制室內空氣的溫度、濕度及潔淨程度。
-  related: [central-air-conditioning, split-type-air-conditioner]
+  related: [central-air-conditioning, split-type-air-conditioner, air-conditioner]
 - en: central air conditioning
   zh: 中央空調
   zhSynonyms: [中央空調系統]
@@ -1025,11 +1022,10 @@
   related: [cooling-tower, legionnaires-disease]
 - en: legionnaires' disease
   zh: 退伍軍人病
-  synonyms: [legionella]
   zhSynonyms: [退伍軍人症]
   mainland: [军团病]
-  definition: A pneumonia caught from contaminated water droplets, for example from poorly kept cooling towers or hot water systems.
-  definitionZh: 因吸入受污染水霧而感染的肺炎，源頭可以是保養欠佳的冷卻塔或熱水系統。
+  definition: A pneumonia caught by inhaling water droplets that carry legionella bacteria, for example from poorly kept cooling towers or hot water systems.
+  definitionZh: 因吸入帶有退伍軍人桿菌的水霧而感染的肺炎，源頭可以是保養欠佳的冷卻塔或熱水系統。
   related: [cooling-tower, chemical-dosing]
 - en: district cooling system
   zh: 區域供冷系統
@@ -1148,7 +1144,7 @@
   synonyms: [air handler]
   zhSynonyms: [空氣處理機組]
   site: [風櫃]
-  mainland: [组合式空调机组]
+  mainland: [组合式空调机组, 空气处理机组]
   definition: A casing with fan, filters and coils that conditions air and delivers it through ducts.
   definitionZh: 內置風機、過濾器及盤管，處理空氣後經風喉送出的機組。
   related: [primary-air-unit, cooling-coil, air-duct]
@@ -1173,7 +1169,7 @@
   zh: 分體式冷氣機
   synonyms: [split unit, split AC]
   zhSynonyms: [分體式空調機]
-  site: [分體機]
+  site: [分體機, 分體冷氣]
   mainland: [分体空调]
   definition: An air conditioner with separate indoor and outdoor units joined by refrigerant pipes.
   definitionZh: 室內機與室外機分開，以製冷劑管連接的冷氣機。
@@ -1181,7 +1177,7 @@
 - en: window-type air conditioner
   zh: 窗口式冷氣機
   synonyms: [window unit]
-  site: [窗口機]
+  site: [窗口機, 窗口冷氣]
   mainland: [窗式空调]
   definition: A one-piece air conditioner mounted through a window or wall opening.
   definitionZh: 安裝於窗口或牆洞的一體式冷氣機。
@@ -1251,6 +1247,7 @@
   synonyms: [diffuser, linear diffuser]
   zhSynonyms: [出風口]
   site: [風咀, 風嘴]
+  mainland: [送风口]
   definition: An outlet that spreads supply air so that it mixes with room air without draughts.
   definitionZh: 把送風擴散，使其與室內空氣均勻混合的風口。
   related: [air-grille, supply-air]
@@ -1378,6 +1375,8 @@
   related: [kitchen-exhaust-hood, air-filter]
 - en: air curtain
   zh: 風幕機
+  zhSynonyms: [風簾機]
+  site: [風閘]
   mainland: [空气幕]
   definition: A fan unit that blows a sheet of air across a doorway to keep conditioned air in.
   definitionZh: 在門口吹出一道氣流，以減少冷氣流失的風機。
@@ -1480,7 +1479,7 @@
   zh: 升降機
   synonyms: [elevator]
   zhSynonyms: [電梯]
-  site: [𨋢]
+  site: [𨋢, 軚]
   chapter: "618"
   definition: A powered machine that carries people or goods between levels in a guided car or platform.
   definitionZh: 以沿導軌運行的機廂或平台，在不同樓層之間運載人或貨物的機器。
@@ -1584,9 +1583,9 @@
   related: [car-door, guide-rail]
 - en: lift shaft
   zh: 升降機槽
-  synonyms: [lift well, hoistway, liftway]
-  zhSynonyms: [升降機井道, 電梯槽]
-  site: [𨋢槽]
+  synonyms: [lift well, hoistway, liftway, elevator shaft]
+  zhSynonyms: [升降機井道, 電梯槽, 電梯井, 升降機井]
+  site: [𨋢槽, 軚槽]
   mainland: [电梯井, 井道]
   definition: The vertical enclosure in which a lift car and counterweight travel.
   definitionZh: 供升降機機廂及對重上下運行的垂直圍封空間。
@@ -1871,14 +1870,13 @@
   definitionZh: 記錄用戶用氣量的儀錶。
   related: [gas-riser, town-gas]
 - en: gas riser
-  zh: 氣體上給供氣分喉
+  zh: 煤氣立管
   synonyms: [gas service riser]
-  zhSynonyms: [煤氣立管]
-  site: [煤氣喉]
+  zhSynonyms: [氣體立管, 上給供氣分喉]
   mainland: [燃气立管]
   definition: A vertical pipe, usually on an outside wall, that supplies gas to the floors of a building.
   definitionZh: 向大廈各層供氣的垂直喉管，通常敷設於外牆。
-  related: [gas-meter, town-gas]
+  related: [gas-meter, town-gas, riser]
 - en: gas water heater
   zh: 氣體熱水爐
   zhSynonyms: [煤氣熱水爐]
@@ -1955,6 +1953,7 @@
   zh: 閉路電視
   abbreviations: [CCTV]
   synonyms: [surveillance camera]
+  site: [天眼]
   mainland: [视频监控系统]
   definition: Cameras, recorders and monitors on a private network for watching premises.
   definitionZh: 以專用網絡連接攝影機、錄影機及顯示屏的監察系統。
@@ -2236,9 +2235,269 @@
   definition: Scheduled inspection and servicing meant to stop breakdowns from happening.
   definitionZh: 為避免故障而按計劃進行的檢查及保養。
   related: [operation-and-maintenance-manual, building-management-system]
-- en: MiMEP
-  zh: 機電裝備合成法
-  synonyms: [multi-trade integrated MEP, multi-trade integrated mechanical electrical and plumbing]
-  definition: Building services of several trades assembled into modules in a factory and then installed on site.
-  definitionZh: 把多個工種的屋宇裝備在工廠組裝成組件，再運到工地安裝的方法。
-  related: [building-services, combined-services-drawing]
+- en: riser
+  zh: 立管
+  synonyms: [riser pipe, service riser]
+  zhSynonyms: [豎管, 直立喉管]
+  site: [企喉]
+  definition: A vertical pipe, duct or cable run that carries a service between the floors of a building.
+  definitionZh: 在建築物各樓層之間垂直敷設，輸送水、氣體、空氣或電力的管線。
+  related: [pipe-duct, gas-riser, wet-riser, electrical-rising-main]
+- en: electrical rising main
+  zh: 上升總線
+  synonyms: [electrical riser, rising mains]
+  definition: The busbars or cables that run up a building and feed the meters on each floor.
+  definitionZh: 沿大廈垂直敷設，向各層電錶供電的匯流排或電纜。
+  related: [riser, busbar-trunking, meter-room]
+- en: circuit
+  zh: 電路
+  synonyms: [electric circuit]
+  mainland: [回路]
+  chapter: 406E
+  definition: The conductors and equipment that are fed from one source and protected by the same fuse or circuit breaker.
+  definitionZh: 由同一電源供電，並受同一熔斷器或斷路器保護的導體及設備。
+  related: [final-circuit, circuit-breaker]
+- en: conductor
+  zh: 導體
+  zhSynonyms: [導線]
+  chapter: 406E
+  definition: The copper or aluminium wire or bar that carries electric current.
+  definitionZh: 用以傳導電流的銅線、鋁線或金屬條。
+  related: [cable, phase-conductor, busbar]
+- en: substation
+  zh: 電力分站
+  zhSynonyms: [變電站, 變壓站, 電力支站]
+  chapter: 406E
+  definition: Premises where electricity is transformed or switched between parts of a supply network.
+  definitionZh: 供電網絡內用以變壓或開關電力的處所。
+  related: [transformer-room, high-voltage]
+- en: switch
+  zh: 開關
+  zhSynonyms: [電掣, 開關掣]
+  site: [掣]
+  definition: A device that makes and breaks an electric circuit in normal use.
+  definitionZh: 在正常使用時接通及切斷電路的器件。
+  related: [light-switch, main-switch, isolator]
+- en: control panel
+  zh: 控制箱
+  abbreviations: [LCP]
+  synonyms: [local control panel]
+  zhSynonyms: [控制板, 控制櫃]
+  definition: An enclosure with the switches, relays and indicators that operate an item of plant.
+  definitionZh: 裝有開關、繼電器及指示燈，用以操作設備的箱。
+  related: [motor-control-centre, relay]
+- en: alternating current
+  zh: 交流電
+  abbreviations: [AC]
+  definition: Current that reverses direction periodically; Hong Kong's mains supply is at 50 Hz.
+  definitionZh: 方向周期性改變的電流，香港市電的頻率為50赫茲。
+  related: [direct-current, three-phase-supply]
+- en: direct current
+  zh: 直流電
+  abbreviations: [DC]
+  definition: Current that flows in one direction only, as from a battery or solar panel.
+  definitionZh: 只循單一方向流動的電流，例如電池或太陽能板的輸出。
+  related: [alternating-current, inverter]
+- en: ampere
+  zh: 安培
+  synonyms: [amp]
+  definition: The unit of electric current, in which sockets, breakers and supplies are rated.
+  definitionZh: 電流的單位，用以標示插座、斷路器及供電的額定值。
+  related: [current, voltage]
+- en: kilowatt
+  zh: 千瓦
+  abbreviations: [kW]
+  definition: A unit of power equal to 1,000 watts, used for electrical load and cooling capacity.
+  definitionZh: 功率單位，等於1,000瓦特，用以表示電力負載及製冷量。
+  related: [kilovolt-ampere, refrigeration-ton]
+- en: kilovolt-ampere
+  zh: 千伏安
+  abbreviations: [kVA]
+  definition: The unit of apparent power, in which transformers and generators are rated.
+  definitionZh: 視在功率的單位，用以標示變壓器及發電機的容量。
+  related: [kilowatt, power-factor, transformer]
+- en: horsepower
+  zh: 馬力
+  abbreviations: [HP]
+  site: [匹, 匹數]
+  definition: A unit of motor power, about 746 W. In Hong Kong it is also the customary size rating of a room air conditioner.
+  definitionZh: 電動機功率單位，約等於746瓦特。在香港亦慣用以表示冷氣機的大小。
+  related: [kilowatt, air-conditioner]
+- en: approved loading
+  zh: 允許負載量
+  chapter: 406E
+  definition: The greatest current demand that the electricity supplier has agreed for an installation.
+  definitionZh: 供電商就某電力裝置批准的最高電流需求量。
+  related: [maximum-demand, electricity-supplier]
+- en: current-carrying capacity
+  zh: 載流量
+  synonyms: [ampacity]
+  chapter: 406E
+  definition: The current that a cable can carry continuously, as installed, without overheating.
+  definitionZh: 電纜在其安裝條件下可持續承載而不致過熱的電流。
+  related: [cable, voltage-drop]
+- en: power failure
+  zh: 停電
+  synonyms: [power cut, power outage, blackout]
+  zhSynonyms: [電力中斷]
+  site: [冇電]
+  definition: A loss of the electricity supply to an installation.
+  definitionZh: 電力裝置的供電中斷。
+  related: [emergency-generator, uninterruptible-power-supply]
+- en: battery
+  zh: 電池
+  zhSynonyms: [蓄電池]
+  definition: Cells that store energy chemically and deliver direct current to standby equipment and cordless tools.
+  definitionZh: 以化學方式儲存能量，向後備設備及充電式工具供應直流電的裝置。
+  related: [uninterruptible-power-supply, emergency-lighting]
+- en: surface conduit
+  zh: 明敷導管
+  synonyms: [exposed conduit]
+  site: [明喉]
+  mainland: [明敷线管]
+  definition: Conduit fixed with saddles to the face of a wall or soffit and left in view.
+  definitionZh: 以喉碼固定於牆面或樓板底，外露可見的導管。
+  related: [conduit, concealed-conduit]
+- en: terminal block
+  zh: 接線端子
+  synonyms: [connector block]
+  zhSynonyms: [接線座]
+  mainland: [端子排]
+  definition: An insulated strip of screw or spring connectors for joining wires.
+  definitionZh: 設有螺絲或彈簧接點，用以接駁電線的絕緣座。
+  related: [junction-box, wiring]
+- en: cable tie
+  zh: 索帶
+  synonyms: [zip tie]
+  mainland: [扎带]
+  definition: A self-locking nylon or steel strap that bundles cables or fixes them to a tray.
+  definitionZh: 用以捆紮電線或把電線固定於線架的自鎖尼龍帶或鋼帶。
+  related: [cable-tray, cable]
+- en: insulating tape
+  zh: 絕緣膠布
+  synonyms: [electrical tape, insulation tape]
+  site: [電線膠布]
+  mainland: [电工胶带]
+  definition: Adhesive PVC tape for insulating and colour-marking conductors.
+  definitionZh: 用以包裹導體作絕緣及顏色標記的聚氯乙烯膠布。
+  related: [cable, wiring]
+- en: lighting
+  zh: 照明
+  synonyms: [lighting installation]
+  zhSynonyms: [照明裝置, 照明系統]
+  definition: The luminaires, wiring and controls that provide artificial light.
+  definitionZh: 提供人工光線的燈具、線路及控制裝置。
+  related: [luminaire, illuminance, emergency-lighting]
+- en: lighting point
+  zh: 燈位
+  synonyms: [light point]
+  definition: A position where the fixed wiring ends for a luminaire, often the unit by which wiring is priced.
+  definitionZh: 固定線路上供接駁燈具的位置，常用作電線工程的計價單位。
+  related: [luminaire, light-switch]
+- en: light bulb
+  zh: 燈泡
+  synonyms: [bulb, lamp]
+  site: [燈膽]
+  definition: A replaceable light source with a screw or bayonet cap.
+  definitionZh: 設有螺口或卡口燈頭，可更換的光源。
+  related: [luminaire, led-lighting]
+- en: spotlight
+  zh: 射燈
+  definition: A narrow-beam luminaire that is aimed at an object or small area.
+  definitionZh: 以窄光束照射物件或小範圍的燈具。
+  related: [downlight, floodlight]
+- en: dimmer
+  zh: 調光器
+  synonyms: [dimmer switch]
+  site: [光暗掣]
+  definition: A control that varies the light output of lamps.
+  definitionZh: 調節燈光亮度的控制器。
+  related: [light-switch, lighting]
+- en: air conditioner
+  zh: 冷氣機
+  synonyms: [AC unit, room cooler]
+  zhSynonyms: [空調機]
+  mainland: [空调器]
+  definition: A self-contained or split appliance that cools and dehumidifies a room.
+  definitionZh: 為房間降溫及抽濕的一體式或分體式器具。
+  related: [split-type-air-conditioner, window-type-air-conditioner]
+- en: outdoor unit
+  zh: 室外機
+  synonyms: [condensing unit]
+  site: [散熱機]
+  definition: The part of a split air conditioner that holds the compressor and condenser and rejects heat outside.
+  definitionZh: 分體式冷氣機內置壓縮機及冷凝器，把熱量排出室外的部分。
+  related: [indoor-unit, air-conditioner-platform]
+- en: indoor unit
+  zh: 室內機
+  definition: The part of a split air conditioner that blows room air over the evaporator coil.
+  definitionZh: 分體式冷氣機把室內空氣吹過蒸發器盤管的部分。
+  related: [outdoor-unit, condensate-drain]
+- en: ventilation
+  zh: 通風
+  definition: The replacement of indoor air with outdoor air, through openings or by fans.
+  definitionZh: 經開口或以風機把室內空氣換成室外空氣。
+  related: [mechanical-ventilation, air-change-rate]
+- en: fan
+  zh: 風機
+  zhSynonyms: [風扇]
+  definition: A machine with a rotating impeller that moves air.
+  definitionZh: 以旋轉葉輪推動空氣的機器。
+  related: [centrifugal-fan, axial-fan, exhaust-fan]
+- en: dehumidifier
+  zh: 抽濕機
+  mainland: [除湿机]
+  definition: An appliance that removes water vapour from air by cooling it or passing it over a desiccant.
+  definitionZh: 以冷卻或吸濕劑除去空氣中水汽的器具。
+  related: [relative-humidity, condensation]
+- en: range hood
+  zh: 抽油煙機
+  synonyms: [cooker hood]
+  mainland: [吸油烟机]
+  definition: A domestic fan and grease filter above a hob that extracts cooking fumes.
+  definitionZh: 裝於家用爐具上方，設有風扇及隔油網以抽走油煙的器具。
+  related: [kitchen-exhaust-hood, exhaust-fan]
+- en: pump
+  zh: 泵
+  synonyms: [water pump]
+  zhSynonyms: [水泵]
+  definition: A machine that moves liquid through pipework by raising its pressure.
+  definitionZh: 提升液體壓力，使其沿喉管流動的機器。
+  related: [pump-room, booster-pump, submersible-pump]
+- en: pump room
+  zh: 泵房
+  synonyms: [pump house]
+  zhSynonyms: [水泵房]
+  definition: A plant room that houses water pumps and their controls.
+  definitionZh: 安放水泵及其控制設備的機房。
+  related: [pump, plant-room]
+- en: sensor
+  zh: 感應器
+  zhSynonyms: [感測器]
+  mainland: [传感器]
+  definition: A device that measures a condition such as temperature or pressure and sends it as a signal to a controller.
+  definitionZh: 量度溫度、壓力等狀況，並把訊號傳送至控制器的器件。
+  related: [actuator, direct-digital-controller]
+- en: actuator
+  zh: 執行器
+  zhSynonyms: [驅動器]
+  definition: A motor unit that moves a valve or damper in response to a control signal.
+  definitionZh: 按控制訊號推動閥門或風閘的驅動裝置。
+  related: [motorised-valve, sensor]
+- en: gas pipe
+  zh: 氣體喉管
+  zhSynonyms: [煤氣喉管]
+  site: [煤氣喉]
+  mainland: [燃气管道]
+  definition: A pipe that carries town gas or liquefied petroleum gas to meters and appliances.
+  definitionZh: 把煤氣或石油氣輸送至氣體錶及用具的喉管。
+  related: [gas-riser, gas-meter, gas-main]
+- en: building maintenance unit
+  zh: 外牆維修吊船
+  abbreviations: [BMU]
+  synonyms: [permanent gondola]
+  zhSynonyms: [永久吊船]
+  mainland: [擦窗机]
+  definition: A permanent roof-mounted machine with a suspended cradle for cleaning and repairing a facade.
+  definitionZh: 永久裝於天台，懸吊工作台以清潔及維修外牆的機械。
+  related: [suspended-working-platform, curtain-wall]

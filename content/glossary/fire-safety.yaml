@@ -84,6 +84,7 @@
   zh: 最低限度之消防裝置及設備守則
   synonyms: [Code of Practice for Minimum Fire Service Installations and Equipment, red book]
   zhSynonyms: [消防裝置守則]
+  site: [紅皮書]
   definition: The Fire Services Department's code that lists the installations each type of premises needs and how they are specified.
   definitionZh: 消防處的守則，列明各類處所須設置的消防裝置及其規格。
   related: [fire-safety-code, fire-service-installation]
@@ -203,7 +204,6 @@
   related: [fire-drill, fire-engineering]
 - en: fire load
   zh: 燃燒負荷
-  synonyms: [fire load density]
   zhSynonyms: [火荷載]
   mainland: [火灾荷载]
   definition: The heat that all the combustible contents of a space could release.
@@ -218,7 +218,6 @@
 - en: heat release rate
   zh: 熱釋放率
   abbreviations: [HRR]
-  synonyms: [design fire size]
   mainland: [热释放速率]
   definition: The power of a fire, in kilowatts or megawatts, used to define a design fire.
   definitionZh: 火在單位時間內釋放的熱量，以千瓦或兆瓦表示，用以界定設計火災。
@@ -303,13 +302,11 @@
   related: [smoke-door, required-staircase]
 - en: protected exit
   zh: 防護出口
-  mainland: [安全出口]
   definition: A stair or passage enclosed by fire barriers that leads to an ultimate place of safety.
   definitionZh: 以防火屏障圍封，通往最終安全地點的樓梯或通道。
   related: [required-staircase, ultimate-place-of-safety]
 - en: protected corridor
   zh: 防護走廊
-  mainland: [疏散走道]
   definition: A corridor separated from the adjoining rooms by fire resisting walls and doors.
   definitionZh: 以耐火牆及防火門與毗鄰房間分隔的走廊。
   related: [protected-exit, fire-door]
@@ -387,6 +384,7 @@
   related: [exit-door, evacuation]
 - en: exit sign
   zh: 出口指示牌
+  zhSynonyms: [出路指示牌]
   site: [出路牌, 出路燈箱]
   mainland: [安全出口标志]
   definition: An illuminated sign that marks an exit and stays lit when the mains fails.
@@ -448,7 +446,7 @@
   related: [integrity, insulation-criterion, fire-resistance-test]
 - en: fire compartment
   zh: 防火間
-  synonyms: [compartmentation]
+  synonyms: [compartmentation, compartment]
   zhSynonyms: [防火隔室]
   mainland: [防火分区]
   chapter: "572"
@@ -479,6 +477,7 @@
 - en: smoke door
   zh: 防煙門
   synonyms: [smoke stop door]
+  site: [煙門]
   definition: A self-closing door that keeps smoke out of stairs and lobbies and must not be wedged open.
   definitionZh: 阻止煙霧進入樓梯及門廊的自動關閉門，不得楔開。
   related: [fire-door, smoke-seal]
@@ -522,7 +521,7 @@
 - en: fire shutter
   zh: 防火捲閘
   synonyms: [fire roller shutter]
-  zhSynonyms: [防火閘]
+  zhSynonyms: [防火閘, 防火卷閘]
   mainland: [防火卷帘]
   definition: A fire resisting roller shutter that descends automatically to close a large opening in a compartment.
   definitionZh: 火警時自動降下，以封閉防火間大型開口的耐火捲閘。
@@ -551,7 +550,7 @@
   related: [fire-damper, fire-shutter]
 - en: fire stopping
   zh: 防火封堵
-  synonyms: [firestop, penetration seal, fire seal]
+  synonyms: [firestop, penetration seal, fire seal, fire stop]
   zhSynonyms: [擋火物, 防火填料]
   definition: Material that seals joints and gaps round services so that a fire barrier keeps its rating.
   definitionZh: 封堵接縫及管線周圍空隙，使防火屏障維持耐火效能的物料。
@@ -671,7 +670,7 @@
   related: [means-of-access, fire-appliance]
 - en: fireman's lift
   zh: 消防員升降機
-  synonyms: [firefighting lift, firefighter's lift]
+  synonyms: [firefighting lift, firefighter's lift, fire lift]
   zhSynonyms: [消防升降機]
   site: [消防𨋢]
   mainland: [消防电梯]
@@ -713,7 +712,7 @@
 - en: fire control centre
   zh: 消防控制中心
   abbreviations: [FCC]
-  synonyms: [fire control room]
+  synonyms: [fire control room, fire command centre]
   zhSynonyms: [消防控制室]
   definition: A room near the entrance that holds the fire panels and serves as the firefighters' command point.
   definitionZh: 位於入口附近，設有消防控制板並供消防員指揮行動的房間。
@@ -729,6 +728,7 @@
   zh: 花灑系統
   synonyms: [automatic sprinkler system, sprinkler, wet pipe sprinkler system]
   zhSynonyms: [自動花灑系統, 自動灑水系統, 消防花灑]
+  site: [花灑]
   mainland: [自动喷水灭火系统, 喷淋系统]
   definition: Pipework with heat-operated heads that spray water on a fire and raise the alarm.
   definitionZh: 設有感熱花灑頭的管網，能自動向火源灑水並發出警報。
@@ -859,7 +859,7 @@
   related: [foam-extinguisher, dangerous-goods-store]
 - en: hazard classification
   zh: 危險級別
-  synonyms: [sprinkler hazard class, ordinary hazard]
+  synonyms: [sprinkler hazard class]
   mainland: [火灾危险等级]
   definition: The grading of an occupancy as light, ordinary or high hazard, which sets sprinkler density and water storage.
   definitionZh: 把處所分為輕度、普通或高度危險，以決定花灑的灑水密度及貯水量。
@@ -906,6 +906,7 @@
 - en: fire hydrant and hose reel system
   zh: 消防栓及喉轆系統
   abbreviations: [FH/HR]
+  zhSynonyms: [消防栓/喉轆系統]
   mainland: [消火栓系统]
   definition: The tank, pumps, rising mains, inlets, hydrants and hose reels that give water for firefighting on every floor.
   definitionZh: 由水缸、水泵、上水喉管、入水掣、消防栓及喉轆組成，向各層供應滅火用水的系統。
@@ -959,7 +960,7 @@
   mainland: [湿式消防竖管]
   definition: A vertical fire main that is kept full of water.
   definitionZh: 長期注滿水的垂直消防喉管。
-  related: [dry-riser, fire-hydrant]
+  related: [dry-riser, fire-hydrant, riser]
 - en: dry riser
   zh: 乾式上水喉管
   synonyms: [dry rising main]
@@ -967,18 +968,19 @@
   mainland: [干式消防竖管]
   definition: A vertical fire main that stays empty until a fire appliance charges it.
   definitionZh: 平時不注水，由消防車在需要時供水的垂直消防喉管。
-  related: [wet-riser, fire-service-inlet]
+  related: [wet-riser, fire-service-inlet, riser]
 - en: fire hose
   zh: 消防喉
   synonyms: [delivery hose]
   zhSynonyms: [滅火喉]
+  site: [救火喉]
   mainland: [消防水带]
   definition: A lay-flat hose that carries water from a hydrant or pump to a nozzle.
   definitionZh: 把水由消防栓或水泵輸送至喉筆的扁平軟喉。
   related: [fire-nozzle, fire-hydrant]
 - en: fire nozzle
   zh: 消防噴嘴
-  synonyms: [branch pipe nozzle]
+  synonyms: [branch, hose nozzle]
   site: [喉筆]
   mainland: [消防水枪]
   definition: The fitting at the end of a hose that shapes the water into a jet or spray.
@@ -992,12 +994,6 @@
   definition: A pipe that supplies water only to fire service installations.
   definitionZh: 專為消防裝置供水的喉管。
   related: [fire-service-tank, wet-riser]
-- en: temporary fire water relay system
-  zh: 臨時消防泵水接力系統
-  synonyms: [water relaying system, water relay facilities]
-  definition: Temporary pumps and pipework that bring firefighting water to the upper floors of a tall building under construction.
-  definitionZh: 把滅火用水送往興建中高層建築物上層的臨時水泵及喉管。
-  related: [intermediate-booster-pump, fire-hydrant]
 - en: gas flooding system
   zh: 氣體滅火系統
   synonyms: [gaseous extinguishing system, total flooding system, FM200 system]
@@ -1048,7 +1044,7 @@
   related: [fire-extinguisher, foam-system]
 - en: fire blanket
   zh: 滅火氈
-  zhSynonyms: [滅火毯, 防火氈]
+  zhSynonyms: [滅火毯, 防火氈, 滅火氊]
   definition: A sheet of fire resisting fabric laid over a small fire to cut off its air.
   definitionZh: 覆蓋小火以隔絕空氣的耐火布。
   related: [fire-extinguisher, sand-bucket]
@@ -1070,7 +1066,7 @@
   zh: 火警警報系統
   abbreviations: [AFA, MFA]
   synonyms: [fire alarm, automatic fire alarm, manual fire alarm]
-  zhSynonyms: [火警鐘系統]
+  zhSynonyms: [火警鐘系統, 自動火警警報系統, 手動火警警報系統]
   mainland: [火灾自动报警系统]
   definition: Call points, detectors, a panel and sounders that warn occupants of fire.
   definitionZh: 由手動火警掣、偵測器、控制板及警鐘組成，向佔用人示警的系統。
@@ -1143,7 +1139,7 @@
 - en: manual call point
   zh: 手動火警掣
   abbreviations: [MCP, BGU]
-  synonyms: [break glass unit, breakglass]
+  synonyms: [break glass unit, breakglass, pull station]
   zhSynonyms: [火警鐘掣, 手動火警鐘掣]
   site: [警鐘掣]
   mainland: [手动火灾报警按钮]
@@ -1209,6 +1205,7 @@
 - en: audio/visual advisory system
   zh: 聲響及視像警報系統
   abbreviations: [AVAS]
+  zhSynonyms: [聲響/視象警報系統]
   mainland: [消防应急广播及疏散指示系统]
   definition: Recorded messages and flashing signs that direct people in large public premises to the exits.
   definitionZh: 以錄音廣播及閃動指示引導大型公眾場所內的人前往出口的系統。
@@ -1293,3 +1290,89 @@
   definition: Vertical air movement in a shaft or tall building caused by temperature difference, which can carry smoke and flame.
   definitionZh: 溫差在豎井或高樓內引起的垂直氣流，可帶動煙霧及火焰蔓延。
   related: [staircase-pressurisation, smoke-extraction-system]
+- en: fire
+  zh: 火警
+  zhSynonyms: [火災]
+  site: [火燭]
+  definition: Uncontrolled burning that threatens people or property.
+  definitionZh: 失控並危及人命或財產的燃燒。
+  related: [fire-safety, fire-hazard, firefighting]
+- en: firefighting
+  zh: 滅火
+  site: [救火]
+  definition: The work of controlling and putting out a fire.
+  definitionZh: 控制及撲滅火警的工作。
+  related: [firefighter, fire-extinguisher]
+- en: firefighter
+  zh: 消防員
+  synonyms: [fireman]
+  zhSynonyms: [消防人員]
+  definition: A member of the Fire Services Department who fights fires and carries out rescues.
+  definitionZh: 消防處負責滅火及救援的人員。
+  related: [fire-services-department, fire-appliance]
+- en: ignition source
+  zh: 火源
+  synonyms: [source of ignition]
+  zhSynonyms: [火種, 燃點源]
+  mainland: [点火源]
+  definition: A flame, spark or hot surface that can start a fire.
+  definitionZh: 可引起火警的火焰、火花或高溫表面。
+  related: [hot-work, combustible-material]
+- en: fire spread
+  zh: 火勢蔓延
+  synonyms: [spread of fire]
+  mainland: [火灾蔓延]
+  definition: The movement of a fire from where it started to other rooms, floors or buildings.
+  definitionZh: 火勢由起火處擴散至其他房間、樓層或建築物。
+  related: [fire-compartment, surface-spread-of-flame]
+- en: Fire Services Ordinance
+  zh: 消防條例
+  synonyms: [Cap. 95]
+  definition: The law that constitutes the Fire Services Department and provides for abating fire hazards and regulating installation contractors.
+  definitionZh: 訂明消防處的組織及權力，並就消除火警危險及規管消防裝置承辦商作出規定的法例。
+  related: [fire-services-department, fire-hazard-abatement-notice]
+- en: Dangerous Goods Ordinance
+  zh: 危險品條例
+  abbreviations: [DGO]
+  synonyms: [Cap. 295]
+  definition: The law that classifies dangerous goods and licenses their manufacture, storage, conveyance and use.
+  definitionZh: 把危險品分類，並以發牌規管其製造、貯存、運送及使用的法例。
+  related: [dangerous-goods, dangerous-goods-store]
+- en: fire hazard order
+  zh: 火警危險令
+  chapter: 95F
+  definition: A magistrate's order to abate a fire hazard or prevent it from recurring.
+  definitionZh: 裁判官飭令消除火警危險或防止其再次出現的命令。
+  related: [fire-hazard, fire-hazard-abatement-notice]
+- en: prohibition order
+  zh: 禁止令
+  chapter: "572"
+  definition: A court order that bars the occupation or a specified use of premises because of fire risk.
+  definitionZh: 法院因火警風險而禁止佔用處所，或禁止把處所作指明用途的命令。
+  related: [fire-safety-compliance-order, fire-safety-direction]
+- en: fire safety improvement works
+  zh: 消防安全改善工程
+  chapter: "572"
+  definition: Works that upgrade the fire service installations and construction of an older building to meet a fire safety direction.
+  definitionZh: 為遵從消防安全指示而提升舊式建築物消防裝置及消防安全建造的工程。
+  related: [fire-safety-direction, fire-safety-improvement-works-subsidy-scheme]
+- en: fire pump room
+  zh: 消防泵房
+  synonyms: [FS pump room]
+  mainland: [消防水泵房]
+  definition: A fire-separated plant room that houses fire pumps and their control panels.
+  definitionZh: 安放消防泵及其控制箱，設有防火分隔的機房。
+  related: [fixed-fire-pump, sprinkler-pump]
+- en: pressure switch
+  zh: 壓力開關
+  site: [壓力掣]
+  definition: A switch that operates at a set pressure, for example to start a sprinkler pump when the pressure falls.
+  definitionZh: 在設定壓力下動作的開關，例如在壓力下降時啟動花灑泵。
+  related: [sprinkler-pump, flow-switch]
+- en: fire curtain
+  zh: 防火幕
+  synonyms: [safety curtain]
+  zhSynonyms: [防火簾]
+  definition: A fire resisting screen that drops on an alarm to close an opening, such as that of a theatre stage.
+  definitionZh: 火警時降下以封閉開口的耐火屏幕，例如用於劇院舞台口。
+  related: [fire-shutter, smoke-curtain]

@@ -268,7 +268,6 @@
 - en: sling
   zh: 吊索
   synonyms: [lifting sling]
-  mainland: [索具]
   definition: A length of wire rope, chain or webbing that attaches a load to a hook.
   definitionZh: 把負荷物繫於吊鈎的鋼纜、鏈條或纖維帶。
   related: [wire-rope-sling, webbing-sling, chain-sling]
@@ -336,19 +335,17 @@
   related: [wire-rope, shackle]
 - en: spreader beam
   zh: 吊樑
-  synonyms: [lifting beam, lifting frame]
-  zhSynonyms: [吊架]
+  synonyms: [lifting beam]
   mainland: [平衡梁, 吊装扁担]
   definition: A beam or frame below the hook that holds slings apart for a long or fragile load.
   definitionZh: 設於吊鈎下方撐開吊索的樑或框架，用於長身或易損的負荷物。
-  related: [sling, lifting-lug]
+  related: [sling, lifting-lug, lifting-frame]
 - en: lifting lug
   zh: 吊耳
   synonyms: [lifting eye, padeye]
-  zhSynonyms: [吊點]
   definition: A plate with a hole, fixed to a load for attaching a shackle.
   definitionZh: 固定於負荷物上，供連接鈎環的有孔鋼板。
-  related: [shackle, eyebolt]
+  related: [shackle, eyebolt, lifting-point]
 - en: plate clamp
   zh: 鋼板吊夾
   synonyms: [lifting clamp]
@@ -359,7 +356,7 @@
 - en: chain block
   zh: 鏈動滑車
   synonyms: [chain hoist, manual chain hoist]
-  zhSynonyms: [鏈滑車, 鏈式吊重滑車]
+  zhSynonyms: [鏈滑車, 鏈式吊重滑車, 手拉葫蘆]
   mainland: [手拉葫芦, 倒链]
   definition: A geared hoist that raises a load when its hand chain is pulled.
   definitionZh: 拉動手鏈，經齒輪升起負荷物的起重工具。
@@ -404,6 +401,7 @@
   zh: 物料吊重機
   synonyms: [goods hoist, hoist]
   zhSynonyms: [吊重機]
+  site: [開士]
   mainland: [物料提升机]
   definition: A guided platform that raises materials up a building and may not carry people.
   definitionZh: 沿導架把物料運上樓層的平台，不得載人。
@@ -439,7 +437,7 @@
   zh: 液壓千斤頂
   synonyms: [jack]
   zhSynonyms: [千斤頂, 油壓千斤頂]
-  site: [油壓積, 積]
+  site: [油壓積, 積, 油壓唧, 油唧]
   definition: A cylinder that uses oil pressure to exert a large force over a short stroke.
   definitionZh: 利用油壓在短行程內產生巨大推力的油缸。
   related: [strand-jack, hydraulic-power-pack]
@@ -475,10 +473,10 @@
   related: [lifting-appliance, sling, shackle]
 - en: mobile elevating work platform
   zh: 流動式升降工作台
-  abbreviations: [MEWP, PEWP]
+  abbreviations: [MEWP, PEWP, AWP]
   synonyms: [power-operated elevating work platform, aerial platform]
   zhSynonyms: [動力操作升降工作台, 升降工作台]
-  site: [升降台]
+  site: [升降台, 升降車]
   mainland: [高空作业平台]
   definition: A mobile machine that raises workers on a guarded platform.
   definitionZh: 以設有護欄的平台把工人升至高處的流動機械。
@@ -502,7 +500,7 @@
 - en: suspended working platform
   zh: 吊船
   abbreviations: [SWP]
-  synonyms: [gondola, cradle]
+  synonyms: [gondola, cradle, swing stage]
   mainland: [吊篮, 高处作业吊篮]
   chapter: 59AC
   definition: A platform hung on wire ropes and raised by climbers or winches for work on facades.
@@ -512,7 +510,7 @@
   zh: 挖土機
   synonyms: [backhoe, digger, hydraulic excavator]
   zhSynonyms: [挖掘機, 挖泥機]
-  site: [雞頭, 掘機]
+  site: [雞頭, 掘泥機, 挖泥車]
   definition: A slewing machine, usually tracked, that digs with a bucket on a hydraulic arm.
   definitionZh: 以油壓臂上的挖斗挖掘，機身可迴轉並多以履帶行走的機械。
   related: [excavator-bucket, hydraulic-breaker, mini-excavator]
@@ -666,9 +664,9 @@
   definitionZh: 把熱瀝青均勻攤鋪並初步壓實的機械。
   related: [milling-machine, road-roller]
 - en: milling machine
-  zh: 路面刨機
+  zh: 刨路機
   synonyms: [road planer, cold planer]
-  zhSynonyms: [刨路機]
+  zhSynonyms: [路面刨機]
   mainland: [铣刨机]
   definition: A machine with a toothed drum that removes a set depth of old road surfacing.
   definitionZh: 以帶齒滾筒刨去指定厚度舊路面的機械。
@@ -747,9 +745,9 @@
   definitionZh: 夾持已壓入的鋼板樁作反力，以低噪音、低震動壓入下一支樁的機械。
   related: [vibratory-hammer, hydraulic-power-pack]
 - en: casing oscillator
-  zh: 套管搖管機
+  zh: 磨樁機
   synonyms: [oscillator]
-  site: [磨樁機, 搖管機]
+  zhSynonyms: [搖管機]
   mainland: [搓管机]
   definition: A hydraulic clamp that twists a bored pile casing back and forth while pushing it down or pulling it out.
   definitionZh: 夾緊鑽孔樁套管來回扭動，同時將其壓入或拔出的油壓機械。
@@ -771,7 +769,7 @@
   related: [hammer-grab, drill-bit]
 - en: hammer grab
   zh: 錘式抓斗
-  synonyms: [grab, clamshell grab]
+  synonyms: [grab]
   zhSynonyms: [抓斗]
   site: [夾斗]
   mainland: [冲抓斗]
@@ -824,7 +822,7 @@
   synonyms: [hydromill, hydrofraise]
   mainland: [双轮铣槽机]
   definition: A machine with counter-rotating cutter wheels that excavates diaphragm wall panels under slurry.
-  definitionZh: 以反向旋轉的銑輪在泥漿中開挖隔牆槽段的機械。
+  definitionZh: 以反向旋轉的銑輪在泥漿中開挖地下連續牆槽段的機械。
   related: [desander, hammer-grab]
 - en: desander
   zh: 除砂機
@@ -865,7 +863,7 @@
   related: [grout-pump, paddle-mixer]
 - en: concrete mixer truck
   zh: 混凝土攪拌車
-  synonyms: [truck mixer, ready-mix truck, concrete lorry]
+  synonyms: [truck mixer, ready-mix truck, concrete lorry, transit mixer]
   zhSynonyms: [混凝土車]
   site: [田螺車, 石屎車]
   mainland: [混凝土罐车, 搅拌运输车]
@@ -978,7 +976,7 @@
   zh: 鋼筋車牙機
   mainland: [钢筋套丝机, 滚丝机]
   definition: A machine that cuts or rolls threads on bar ends for couplers.
-  definitionZh: 在鋼筋末端車出或滾出螺紋，以配合螺絲帽的機器。
+  definitionZh: 在鋼筋末端車出或滾出螺紋，以接駁鋼筋連接器的機器。
   related: [bar-cutter, pipe-threading-machine]
 - en: vibrating screed
   zh: 震動整平尺
@@ -1019,11 +1017,11 @@
   related: [dump-truck, crane-lorry]
 - en: flatbed lorry
   zh: 平板貨車
-  synonyms: [flatbed truck, lorry]
+  synonyms: [flatbed truck]
   site: [平板車, 平斗車]
   definition: A lorry with an open deck for reinforcement, pipes and other long loads.
   definitionZh: 設有開敞載貨台，運載鋼筋、喉管等長身物料的貨車。
-  related: [crane-lorry, low-loader]
+  related: [crane-lorry, low-loader, lorry]
 - en: low loader
   zh: 低架拖車
   synonyms: [low-bed trailer]
@@ -1040,7 +1038,7 @@
   definitionZh: 向運料路灑水抑塵或運水的缸車。
   related: [road-sweeper, vacuum-tanker]
 - en: vacuum tanker
-  zh: 真空吸缸車
+  zh: 真空吸污車
   synonyms: [gully emptier, suction tanker]
   zhSynonyms: [吸污車]
   site: [吸糞車]
@@ -1050,6 +1048,7 @@
 - en: forklift
   zh: 叉式起重車
   synonyms: [fork-lift truck]
+  zhSynonyms: [叉車]
   site: [鏟車, 剷車]
   mainland: [叉车]
   chapter: 59AG
@@ -1081,7 +1080,7 @@
   related: [hand-trolley, shovel]
 - en: hand trolley
   zh: 手推車
-  synonyms: [trolley, platform trolley]
+  synonyms: [trolley, platform trolley, hand truck]
   site: [車仔, 板車]
   definition: A flat wheeled platform pushed by hand to move materials.
   definitionZh: 以人手推動，搬運物料的有輪平台。
@@ -1381,15 +1380,7 @@
   mainland: [气钉枪]
   definition: An air or battery tool that drives nails into timber.
   definitionZh: 以壓縮空氣或電池把釘打入木材的工具。
-  related: [cartridge-operated-tool, air-compressor]
-- en: cartridge-operated tool
-  zh: 槍彈推動打釘工具
-  synonyms: [cartridge-operated fixing tool, powder-actuated tool, Hilti gun]
-  site: [石屎槍, 火藥槍]
-  mainland: [射钉枪]
-  definition: A tool that fires pins into concrete or steel with an explosive cartridge, for use only by certified operators.
-  definitionZh: 以火藥彈把釘射入混凝土或鋼材的工具，只限持證人員使用。
-  related: [nail-gun, power-tool]
+  related: [cartridge-operated-fixing-tool, air-compressor]
 - en: heat gun
   zh: 熱風槍
   synonyms: [hot air gun]
@@ -1422,16 +1413,16 @@
 - en: electrode holder
   zh: 焊鉗
   zhSynonyms: [電焊鉗]
-  site: [焊把]
+  mainland: [焊把]
   definition: The insulated clamp that grips a welding electrode and carries current to it.
   definitionZh: 夾持焊枝並向其導電的絕緣鉗。
   related: [welding-machine, cutting-torch]
 - en: cutting torch
-  zh: 氣割炬
+  zh: 割炬
   synonyms: [oxy-acetylene torch, gas cutting torch]
-  zhSynonyms: [吹管]
+  zhSynonyms: [吹管, 風煤吹管]
   site: [風煤, 風煤槍]
-  mainland: [割炬, 割枪]
+  mainland: [割枪]
   definition: A torch that burns fuel gas with oxygen to cut steel.
   definitionZh: 以燃氣混合氧氣燃燒來切割鋼材的工具。
   related: [gas-cylinder, welding-machine]
@@ -1452,12 +1443,12 @@
   related: [pipe-cutter, pipe-wrench]
 - en: cable reel
   zh: 電線捲盤
-  synonyms: [extension reel, extension lead]
-  site: [拖轆, 拖板]
+  synonyms: [extension reel]
+  site: [拖轆]
   mainland: [电缆盘]
   definition: An extension cable wound on a drum with sockets.
   definitionZh: 捲於附有插座的捲筒上的延長電線。
-  related: [flexible-cord, power-tool]
+  related: [flexible-cord, power-tool, extension-socket]
 - en: hole saw
   zh: 開孔器
   synonyms: [hole cutter]
@@ -1570,7 +1561,6 @@
   related: [shovel, hoe]
 - en: hoe
   zh: 鋤頭
-  synonyms: [mattock]
   definition: A blade set across a long handle for digging, trimming soil and mixing mortar.
   definitionZh: 刃口與長柄垂直，用以掘土、修坡及拌砂漿的工具。
   related: [shovel, pickaxe]
@@ -1661,13 +1651,6 @@
   definition: Pliers that lock on to the work with a toggle action.
   definitionZh: 能以肘節機構鎖緊工件的鉗。
   related: [pliers, g-clamp]
-- en: rebar nippers
-  zh: 紮鐵鉗
-  synonyms: [steel fixer's nips, tower pincers]
-  mainland: [绑扎钳]
-  definition: End-cutting pincers for twisting and cutting tie wire.
-  definitionZh: 用以扭緊及剪斷紮線的頂切鉗。
-  related: [rebar-tying-hook, pliers]
 - en: rebar tying hook
   zh: 紮鐵鈎
   synonyms: [wire twister]
@@ -1675,7 +1658,7 @@
   mainland: [钢筋钩, 扎钩]
   definition: A small cranked hook for twisting tie wire round reinforcing bars.
   definitionZh: 把紮線扭緊於鋼筋上的小彎鈎。
-  related: [rebar-nippers, bar-bender]
+  related: [tying-wire, bar-bender]
 - en: bolt cutter
   zh: 斷線鉗
   synonyms: [bolt cropper]
@@ -1734,17 +1717,18 @@
   definitionZh: 以固定刀片把木材刨平刨直的工具。
   related: [wood-chisel, router]
 - en: utility knife
-  zh: 美工刀
-  synonyms: [cutter, Stanley knife]
-  site: [鎅刀, 界刀]
+  zh: 鎅刀
+  synonyms: [cutter, Stanley knife, box cutter]
+  zhSynonyms: [界刀, 美工刀]
   mainland: [壁纸刀]
   definition: A knife with a retractable replaceable blade for boards and sheet materials.
   definitionZh: 刀片可伸縮及更換，用以裁切板材及卷材的刀。
   related: [scraper, glass-cutter]
 - en: trowel
-  zh: 鏝刀
+  zh: 灰匙
   synonyms: [steel trowel, plastering trowel, steel float]
-  site: [灰匙, 批匙]
+  zhSynonyms: [鏝刀]
+  site: [批匙]
   mainland: [抹子, 抹泥刀]
   definition: A flat steel blade with a handle for spreading and smoothing plaster or concrete.
   definitionZh: 用以塗抹及抹平批盪或混凝土的有柄鋼片。
@@ -1965,3 +1949,113 @@
   definition: A hand pump that forces grease into the pins and bearings of plant.
   definitionZh: 把潤滑脂壓入機械插銷及軸承的手動泵。
   related: [excavator, preventive-maintenance]
+- en: lorry
+  zh: 貨車
+  synonyms: [truck, goods vehicle]
+  mainland: [卡车]
+  definition: A road vehicle for carrying materials and plant.
+  definitionZh: 在道路運載物料及機械的車輛。
+  related: [flatbed-lorry, crane-lorry, dump-truck]
+- en: barge
+  zh: 躉船
+  zhSynonyms: [駁船]
+  definition: A flat-bottomed vessel, usually towed, that carries materials or plant on water.
+  definitionZh: 在水上運載物料或機械的平底船，通常須由拖船拖行。
+  related: [flat-top-barge, hopper-barge, derrick-lighter]
+- en: roadheader
+  zh: 懸臂式掘進機
+  definition: A tracked machine that excavates a tunnel face with a rotating cutter on a boom.
+  definitionZh: 以懸臂上的旋轉切削頭開挖隧道工作面的履帶機械。
+  related: [drilling-jumbo, mined-tunnel]
+- en: hydraulic oil
+  zh: 液壓油
+  synonyms: [hydraulic fluid]
+  site: [油壓油]
+  definition: The oil that transmits pressure from the pump to the rams and motors of plant.
+  definitionZh: 把壓力由油泵傳至機械油缸及馬達的油。
+  related: [hydraulic-power-pack, hydraulic-jack]
+- en: petrol
+  zh: 汽油
+  synonyms: [gasoline]
+  site: [電油]
+  definition: A highly flammable fuel for small engines such as those of chainsaws and portable generators.
+  definitionZh: 高度易燃的燃油，用於鏈鋸及手提發電機等小型引擎。
+  related: [diesel, flammable-liquid]
+- en: rope
+  zh: 繩索
+  synonyms: [fibre rope]
+  zhSynonyms: [纖維纜索]
+  site: [繩]
+  definition: Twisted or braided fibre cord for tying, hauling and guiding loads.
+  definitionZh: 以纖維扭成或編成，用以捆綁、拖拉及引導負荷物的繩。
+  related: [wire-rope, tag-line]
+- en: extension socket
+  zh: 拖板
+  synonyms: [extension lead, extension unit, power strip]
+  mainland: [插线板, 排插]
+  definition: A portable row of sockets on a flexible cord with a plug.
+  definitionZh: 以軟電線連接插頭的可移動多位插座。
+  related: [cable-reel, socket-outlet]
+- en: grinding disc
+  zh: 磨片
+  site: [磨碟]
+  mainland: [砂轮片]
+  definition: A thick abrasive disc for dressing welds and smoothing metal or concrete.
+  definitionZh: 用以打磨焊縫、金屬或混凝土的厚砂輪片。
+  related: [angle-grinder, cutting-disc, abrasive-wheel]
+- en: saw blade
+  zh: 鋸片
+  zhSynonyms: [鋸條]
+  definition: The replaceable toothed disc or strip of a saw.
+  definitionZh: 鋸上可更換的帶齒圓片或長條。
+  related: [circular-saw, hacksaw]
+- en: electric planer
+  zh: 電刨
+  synonyms: [power planer, planer]
+  definition: A hand-held power tool whose rotating cutter shaves timber, for example to fit a door.
+  definitionZh: 以旋轉刀頭刨削木材的手提電動工具，例如用以修整門扇。
+  related: [hand-plane, router]
+- en: scabbler
+  zh: 鑿毛機
+  synonyms: [scabbling machine]
+  definition: A percussive tool that roughens or removes the surface of hardened concrete.
+  definitionZh: 以撞擊方式打花或鑿去已硬化混凝土表層的工具。
+  related: [needle-gun, construction-joint]
+- en: axe
+  zh: 斧頭
+  synonyms: [hatchet]
+  mainland: [斧子]
+  definition: A wedge-shaped blade on a handle for splitting and trimming timber.
+  definitionZh: 裝有楔形刃，用以劈開及修削木材的有柄工具。
+  related: [handsaw, hammer]
+- en: scissors
+  zh: 剪刀
+  site: [鉸剪, 較剪]
+  definition: A pair of pivoted blades for cutting wallpaper, fabric and thin sheet.
+  definitionZh: 以兩片鉸接刀刃剪裁牆紙、布料及薄片的工具。
+  related: [utility-knife, tin-snips]
+- en: rake
+  zh: 耙
+  mainland: [耙子]
+  definition: A toothed bar on a long handle for spreading asphalt, soil or gravel.
+  definitionZh: 長柄末端設有排齒，用以攤平瀝青、泥土或碎石的工具。
+  related: [shovel, hoe]
+- en: broom
+  zh: 掃帚
+  site: [掃把]
+  definition: A long-handled brush for sweeping floors or texturing fresh concrete.
+  definitionZh: 用以掃地或在新澆混凝土面掃出紋理的長柄刷。
+  related: [shovel, housekeeping]
+- en: torch
+  zh: 電筒
+  synonyms: [flashlight]
+  zhSynonyms: [手電筒]
+  definition: A hand-held battery lamp for inspecting dark places.
+  definitionZh: 用以照明及檢查暗處的手提電池燈。
+  related: [temporary-lighting, toolbox]
+- en: feeler gauge
+  zh: 塞尺
+  zhSynonyms: [測隙規]
+  definition: A set of steel blades of known thickness for measuring narrow gaps.
+  definitionZh: 由多片已知厚度的鋼片組成，用以量度窄縫的量具。
+  related: [vernier-caliper, straightedge]
