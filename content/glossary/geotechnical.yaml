@@ -8,6 +8,7 @@
 - en: Geotechnical Engineering Office
   zh: 土力工程處
   abbreviations: [GEO]
+  synonyms: [Geotechnical Control Office]
   site: [土力處]
   definition: The office of the Civil Engineering and Development Department responsible for slope safety and geotechnical control.
   definitionZh: 土木工程拓展署轄下負責斜坡安全及岩土工程管制的部門。
@@ -33,7 +34,7 @@
 - en: ground investigation
   zh: 土地勘測
   abbreviations: [GI]
-  zhSynonyms: [探土, 地質勘探]
+  zhSynonyms: [探土, 地質勘探, 場地勘探, 土地勘探]
   mainland: [岩土工程勘察, 地勘]
   chapter: 123
   definition: Drilling, digging, sampling and testing to find out the soil, rock and groundwater beneath a site.
@@ -65,7 +66,7 @@
 - en: borehole
   zh: 鑽孔
   abbreviations: [BH, DH]
-  synonyms: [drillhole]
+  synonyms: [drillhole, drill hole, boring]
   zhSynonyms: [探孔, 勘探孔]
   definition: A narrow hole drilled into the ground to take samples, run tests or install instruments.
   definitionZh: 為取樣、測試或安裝儀器而鑽入地下的小孔。
@@ -95,7 +96,7 @@
   related: [borehole, rock-core]
 - en: predrilling
   zh: 預鑽
-  synonyms: [pre-drill hole]
+  synonyms: [pre-drill hole, pre-drilling]
   zhSynonyms: [預先鑽探]
   mainland: [超前钻]
   definition: Drilling at a pile position before construction to fix the level of suitable founding rock.
@@ -111,7 +112,7 @@
   zh: 界面取芯
   synonyms: [interface proof drilling, interface core]
   zhSynonyms: [接合面鑽探]
-  mainland: [桩底钻芯]
+  mainland: [钻芯法]
   definition: Coring through the base of a bored pile to check that its concrete is in sound contact with the rock.
   definitionZh: 鑽穿鑽孔樁底部取芯，檢查混凝土與岩石是否緊密接觸。
   related: [bored-pile, proof-drilling]
@@ -154,11 +155,17 @@
   definition: A soil sample that keeps its natural structure and moisture for strength or compressibility tests.
   definitionZh: 保持天然結構及含水量、供強度或壓縮測試的泥土樣本。
   related: [mazier-sample, oedometer-test]
+- en: disturbed sample
+  zh: 擾動土樣
+  zhSynonyms: [擾動樣本]
+  definition: A soil sample whose natural structure has been lost, suitable for classification and compaction tests.
+  definitionZh: 天然結構已被破壞的泥土樣本，可作分類及擊實試驗。
+  related: [undisturbed-sample, particle-size-distribution]
 - en: standard penetration test
   zh: 標準貫入試驗
   abbreviations: [SPT]
   synonyms: [SPT N-value, N-value]
-  zhSynonyms: [標準貫入測試]
+  zhSynonyms: [標準貫入測試, N值]
   mainland: [标贯]
   definition: A borehole test counting the hammer blows needed to drive a sampler 300 mm, giving the N-value of the soil.
   definitionZh: 在鑽孔內記錄把取樣器打入300毫米所需錘數的試驗，所得為泥土的N值。
@@ -168,14 +175,14 @@
   abbreviations: [CPT, CPTU]
   synonyms: [piezocone test]
   zhSynonyms: [圓錐貫入試驗]
+  mainland: [静探]
   definition: A test that pushes an instrumented cone steadily into soft ground to profile its resistance.
   definitionZh: 把裝有感應器的錐頭勻速壓入軟土，以量度各深度阻力的試驗。
   related: [standard-penetration-test, marine-deposit]
 - en: GCO probe
-  zh: GCO探測
+  zh: 輕型動力觸探
   synonyms: [GCO probing, dynamic probing]
-  zhSynonyms: [動力觸探]
-  mainland: [轻型动力触探]
+  zhSynonyms: [動力觸探, GCO探測]
   definition: A hand-operated drop-weight probe used in Hong Kong to compare the compactness of shallow soil and fill.
   definitionZh: 香港常用的人手落錘探桿測試，用以比較淺層泥土及填土的密實程度。
   related: [loose-fill, standard-penetration-test]
@@ -218,12 +225,6 @@
   definition: Mapping the ground indirectly from seismic, electrical, magnetic or radar measurements.
   definitionZh: 利用震波、電、磁或雷達量度結果間接探測地下狀況。
   related: [ground-investigation, karst]
-- en: slope stripping
-  zh: 坡面剝露
-  synonyms: [surface stripping, chunam stripping]
-  definition: Removing a narrow strip of slope cover so that the ground beneath can be logged.
-  definitionZh: 移除一窄條斜坡護面，以記錄其下的岩土狀況。
-  related: [trial-pit, chunam]
 - en: soil
   zh: 泥土
   synonyms: [earth]
@@ -233,6 +234,13 @@
   definition: Loose or weakly bonded mineral particles with water and air in the spaces between them.
   definitionZh: 鬆散或黏結力弱的礦物顆粒，孔隙中含有水和空氣。
   related: [clay, silt, soil-mechanics]
+- en: rock
+  zh: 岩石
+  zhSynonyms: [巖石]
+  site: [石]
+  definition: Hard natural mineral material that cannot be broken down by hand, in Hong Kong usually taken as decomposition Grades I to III.
+  definitionZh: 不能用手弄碎的堅硬天然礦物體，在香港一般指風化等級第I至III級的物料。
+  related: [bedrock, weathering-grade, granite]
 - en: clay
   zh: 黏土
   zhSynonyms: [粘土]
@@ -259,14 +267,14 @@
   related: [gravel, boulder]
 - en: boulder
   zh: 巨礫
-  zhSynonyms: [孤石, 大石]
+  zhSynonyms: [孤石, 大石, 巨石]
   mainland: [漂石]
   definition: A large detached rock, which may obstruct piling or threaten to roll from a hillside.
   definitionZh: 脫離岩體的大石塊，可阻礙打樁或從山坡滾下。
   related: [corestone, rockfall]
 - en: fill
   zh: 填土
-  synonyms: [made ground, fill material, general fill]
+  synonyms: [made ground, fill material]
   zhSynonyms: [填料]
   site: [填泥]
   definition: Soil or rock placed by people to raise or level the ground.
@@ -302,6 +310,7 @@
 - en: residual soil
   zh: 殘積土
   synonyms: [Grade VI]
+  zhSynonyms: [殘餘土]
   definition: Rock weathered in place so fully that its original texture has gone.
   definitionZh: 岩石在原地徹底風化、原有紋理已消失而成的泥土。
   related: [saprolite, weathering-grade]
@@ -316,7 +325,7 @@
   zh: 全風化花崗岩
   abbreviations: [CDG]
   synonyms: [Grade V granite]
-  zhSynonyms: [完全風化花崗岩]
+  zhSynonyms: [完全風化花崗岩, 全風化花崗石]
   definition: Granite weathered to a sandy soil that keeps its rock texture but crumbles by hand.
   definitionZh: 已風化成砂質泥土的花崗岩，保留岩石紋理但可用手捏碎。
   related: [saprolite, highly-decomposed-granite, weathering-grade]
@@ -349,9 +358,16 @@
   zh: 風化等級
   synonyms: [decomposition grade, rock grade]
   zhSynonyms: [風化程度]
-  definition: The six-step scale from fresh rock, Grade I, to residual soil, Grade VI.
+  definition: The six-step scale of rock decomposition from fresh rock, Grade I, to residual soil, Grade VI.
   definitionZh: 由第I級新鮮岩石至第VI級殘積土的六級分類。
   related: [saprolite, bedrock]
+- en: weathering
+  zh: 風化
+  synonyms: [decomposition]
+  zhSynonyms: [風化作用]
+  definition: The chemical and physical breakdown of rock in place, which can extend tens of metres deep in Hong Kong.
+  definitionZh: 岩石在原地受化學及物理作用而分解，在香港可深達數十米。
+  related: [weathering-grade, saprolite]
 - en: corestone
   zh: 核心石
   zhSynonyms: [石核]
@@ -361,7 +377,6 @@
   related: [boulder, rockhead]
 - en: bedrock
   zh: 基岩
-  synonyms: [rock]
   zhSynonyms: [岩層, 基岩層]
   site: [石層]
   definition: The continuous solid rock beneath the soil.
@@ -377,7 +392,7 @@
   related: [bedrock, predrilling]
 - en: granite
   zh: 花崗岩
-  zhSynonyms: [花崗石]
+  zhSynonyms: [花崗石, 花岡岩]
   site: [麻石]
   definition: A hard, coarse crystalline igneous rock that underlies much of urban Hong Kong and is used as aggregate and building stone.
   definitionZh: 堅硬、晶粒粗的火成岩，遍布香港市區地下，亦用作骨料及建築石材。
@@ -563,21 +578,21 @@
 - en: active earth pressure
   zh: 主動土壓力
   abbreviations: [Ka]
-  definition: The minimum soil pressure, reached when a wall moves away from the soil it retains.
-  definitionZh: 牆身離開所擋泥土移動時達到的最小土壓力。
+  definition: The minimum soil pressure, reached when a wall moves away from the soil it retains; its coefficient is Ka.
+  definitionZh: 牆身離開所擋泥土移動時達到的最小土壓力，其系數以Ka表示。
   related: [passive-earth-pressure, retaining-wall]
 - en: passive earth pressure
   zh: 被動土壓力
   abbreviations: [Kp]
   synonyms: [passive resistance]
-  definition: The maximum resistance of soil to a wall being pushed into it.
-  definitionZh: 牆身推向泥土時泥土所能提供的最大抗力。
+  definition: The maximum resistance of soil to a wall being pushed into it; its coefficient is Kp.
+  definitionZh: 牆身推向泥土時泥土所能提供的最大抗力，其系數以Kp表示。
   related: [active-earth-pressure, sheet-pile]
 - en: at-rest earth pressure
   zh: 靜止土壓力
   abbreviations: [K0]
-  definition: The soil pressure on a wall that does not move, such as a propped basement wall.
-  definitionZh: 作用於不移動的牆上的土壓力，例如有樓板支撐的地庫牆。
+  definition: The soil pressure on a wall that does not move, such as a rigid basement wall; its coefficient is K0.
+  definitionZh: 作用於不移動的牆（例如剛性地庫牆）上的土壓力，其系數以K0表示。
   related: [earth-pressure, active-earth-pressure]
 - en: surcharge
   zh: 附加荷載
@@ -599,6 +614,14 @@
   definition: The volume of the voids in a soil divided by the volume of its solids.
   definitionZh: 泥土中孔隙體積與固體顆粒體積之比。
   related: [consolidation, porosity]
+- en: unit weight
+  zh: 單位重量
+  synonyms: [bulk unit weight]
+  zhSynonyms: [容重]
+  mainland: [重度]
+  definition: The weight of soil or another material per unit volume, in kilonewtons per cubic metre.
+  definitionZh: 泥土或其他材料每單位體積的重量，以每立方米千牛頓表示。
+  related: [density, earth-pressure]
 - en: soil suction
   zh: 土壤吸力
   synonyms: [matric suction]
@@ -609,6 +632,7 @@
 - en: overburden
   zh: 覆蓋層
   zhSynonyms: [覆土, 表土層]
+  chapter: 59F
   definition: The soil and weathered material lying above rock or above a tunnel.
   definitionZh: 覆蓋於岩層或隧道之上的泥土及風化物。
   related: [rockhead, effective-stress]
@@ -630,10 +654,10 @@
 - en: foundation
   zh: 基礎
   synonyms: [foundation works]
-  zhSynonyms: [地基, 地基工程]
+  zhSynonyms: [地基, 地基工程, 基礎工程]
   chapter: 123Q
-  definition: The lowest part of a structure, which passes its loads into the ground.
-  definitionZh: 結構最底下、把荷載傳入岩土的部分。
+  definition: The lowest part of a structure, which passes its loads into the ground. Hong Kong commonly calls it 地基, which on the Mainland means the ground beneath it.
+  definitionZh: 結構最底下、把荷載傳入岩土的部分。香港通稱地基；內地所稱的地基則指基礎之下的岩土。
   related: [shallow-foundation, pile, substructure]
 - en: shallow foundation
   zh: 淺基礎
@@ -652,7 +676,7 @@
 - en: footing
   zh: 基腳
   synonyms: [spread footing]
-  zhSynonyms: [擴展基腳]
+  zhSynonyms: [擴展基腳, 地腳]
   mainland: [扩展基础]
   definition: A widened concrete base that spreads the load of a column or wall onto the ground.
   definitionZh: 把柱或牆的荷載分散至地層的擴大混凝土底座。
@@ -671,6 +695,12 @@
   definition: A continuous footing under a wall or row of columns.
   definitionZh: 沿牆或一排柱連續設置的基腳。
   related: [footing, raft-foundation]
+- en: combined footing
+  zh: 聯合基腳
+  mainland: [联合基础]
+  definition: One footing shared by two or more columns that are close together or near a boundary.
+  definitionZh: 由兩條或以上相距甚近或貼近地界的柱共用的基腳。
+  related: [pad-footing, strap-beam]
 - en: raft foundation
   zh: 筏式基礎
   synonyms: [raft, mat foundation]
@@ -719,6 +749,15 @@
   definition: The work of installing piles by driving, boring or jacking.
   definitionZh: 以錘擊、鑽孔或壓入方式設置樁柱的工程。
   related: [pile, piling-record]
+- en: percussive piling
+  zh: 撞擊式打樁工程
+  synonyms: [pile driving]
+  zhSynonyms: [撞擊式打樁]
+  mainland: [锤击沉桩]
+  chapter: 400
+  definition: Driving piles with hammer blows, which in Hong Kong needs a construction noise permit setting the hours of work.
+  definitionZh: 以錘擊方式把樁打入地下的工程，在香港須領有訂明施工時間的建築噪音許可證。
+  related: [driven-pile, construction-noise-permit, hydraulic-hammer]
 - en: pile cap
   zh: 樁帽
   zhSynonyms: [樁承台]
@@ -736,7 +775,7 @@
 - en: bored pile
   zh: 鑽孔樁
   synonyms: [replacement pile, cast-in-place pile]
-  zhSynonyms: [鑽孔灌注樁]
+  zhSynonyms: [鑽孔灌注樁, 灌注樁]
   site: [磨樁]
   definition: A pile made by excavating a shaft, lowering a steel cage and filling it with concrete.
   definitionZh: 先挖出樁孔，再放入鋼筋籠並灌注混凝土而成的樁。
@@ -744,15 +783,14 @@
 - en: large-diameter bored pile
   zh: 大直徑鑽孔樁
   abbreviations: [LDBP]
-  zhSynonyms: [大口徑鑽孔樁]
-  site: [大孔樁]
+  zhSynonyms: [大口徑鑽孔樁, 大孔徑鑽孔樁]
   definition: A bored pile over 750 mm across, usually founded on rock to carry a tall building or bridge.
   definitionZh: 直徑超過750毫米的鑽孔樁，通常建於岩層上以承托高樓或橋樑。
   related: [bored-pile, bell-out, interface-coring]
 - en: driven pile
   zh: 打入樁
   synonyms: [percussive pile, displacement pile]
-  zhSynonyms: [撞擊式樁, 錘擊樁]
+  zhSynonyms: [撞擊式樁, 錘擊樁, 撞擊樁]
   definition: A steel or precast pile hammered into the ground.
   definitionZh: 以樁錘打入地下的鋼樁或預製樁。
   related: [final-set, steel-h-pile]
@@ -766,8 +804,8 @@
   related: [driven-pile, socketed-h-pile]
 - en: socketed H-pile
   zh: 嵌岩工字樁
-  synonyms: [socketed steel H-pile, rock-socketed H-pile, prebored H-pile]
-  zhSynonyms: [預鑽孔工字樁, 嵌岩工字鋼樁]
+  synonyms: [socketed steel H-pile, rock-socketed H-pile, prebored H-pile, socket H-pile]
+  zhSynonyms: [預鑽孔工字樁, 嵌岩工字鋼樁, 套接工字樁]
   definition: A steel H-section lowered into a hole drilled into rock and grouted in place.
   definitionZh: 把工字鋼放入鑽至岩層的孔內再灌漿而成的樁。
   related: [rock-socket, steel-h-pile]
@@ -779,9 +817,9 @@
   definitionZh: 在永久套管內放入鋼筋、灌漿並嵌入岩層的小直徑樁，適用於狹窄地盤。
   related: [rock-socket, casing]
 - en: barrette
-  zh: 矩形樁
+  zh: 方形樁
   synonyms: [barrette pile]
-  zhSynonyms: [方形樁, 壁板樁]
+  zhSynonyms: [矩形樁, 壁板樁]
   definition: A rectangular cast-in-place pile dug under slurry with diaphragm wall equipment.
   definitionZh: 以連續牆機械在泥漿護壁下挖掘並澆築的長方形樁。
   related: [diaphragm-wall, shaft-grouting]
@@ -864,7 +902,6 @@
 - en: rock socket
   zh: 嵌岩段
   synonyms: [socket length]
-  zhSynonyms: [岩石套接]
   site: [入石]
   definition: The length of a pile formed within rock, which transfers load by bond on its sides.
   definitionZh: 樁嵌入岩層的一段，靠側面黏結傳遞荷載。
@@ -898,6 +935,14 @@
   definition: A steel fitting that protects the toe of a driven pile in hard ground.
   definitionZh: 在堅硬地層中保護打入樁底端的鋼配件。
   related: [driven-pile, pile-toe]
+- en: pile splice
+  zh: 樁接頭
+  synonyms: [pile splicing, pile joint]
+  site: [駁樁]
+  mainland: [接桩]
+  definition: The joint, usually a butt weld in steel piles, by which one length of pile is added to another.
+  definitionZh: 把兩段樁首尾連接的接頭，鋼樁通常採用對接焊。
+  related: [steel-h-pile, butt-weld]
 - en: cut-off level
   zh: 截樁水平
   abbreviations: [COL]
@@ -906,6 +951,14 @@
   definition: The level to which a pile is trimmed before the cap is cast.
   definitionZh: 澆築樁帽前把樁截至的水平。
   related: [pile-head, pile-cap]
+- en: pile trimming
+  zh: 截樁
+  synonyms: [pile head trimming, pile cropping]
+  site: [打樁頭]
+  mainland: [破桩头]
+  definition: Breaking or cutting a pile down to cut-off level so that sound material is built into the cap.
+  definitionZh: 把樁鑿低或切割至截樁水平，使完好的樁身嵌入樁帽。
+  related: [cut-off-level, pile-head]
 - en: final set
   zh: 最終貫入度
   synonyms: [pile set, set]
@@ -915,9 +968,9 @@
   definitionZh: 打入樁在最後數錘的貫入量，用以證明已達所需阻力。
   related: [hiley-formula, driven-pile]
 - en: Hiley formula
-  zh: 希利公式
+  zh: Hiley打樁公式
   synonyms: [pile driving formula, dynamic formula]
-  zhSynonyms: [打樁公式]
+  zhSynonyms: [打樁公式, 希利公式]
   definition: A formula estimating a driven pile's resistance from hammer energy, set and temporary compression.
   definitionZh: 根據錘擊能量、貫入度及彈性壓縮量估算打入樁阻力的公式。
   related: [final-set, dynamic-pile-test]
@@ -929,6 +982,14 @@
   definition: The resistance developed between the side of a pile and the ground.
   definitionZh: 樁側與周圍岩土之間產生的阻力。
   related: [friction-pile, negative-skin-friction]
+- en: end bearing
+  zh: 端承力
+  synonyms: [base resistance, toe resistance]
+  zhSynonyms: [樁底承載力]
+  mainland: [桩端阻力]
+  definition: The resistance that a pile gains from the ground beneath its base.
+  definitionZh: 樁從樁底之下的岩土取得的承托力。
+  related: [end-bearing-pile, shaft-friction]
 - en: negative skin friction
   zh: 負摩擦力
   abbreviations: [NSF]
@@ -975,9 +1036,10 @@
   related: [diaphragm-wall, barrette]
 - en: pile load test
   zh: 樁荷載測試
+  abbreviations: [SLT]
   synonyms: [static load test, pile loading test]
-  zhSynonyms: [樁柱負荷測試, 靜荷載測試]
-  site: [壓樁, 試樁]
+  zhSynonyms: [樁柱負荷測試, 靜荷載測試, 靜載試驗]
+  site: [試樁]
   mainland: [单桩静载试验]
   definition: Loading a pile by jack and measuring its settlement to prove its capacity.
   definitionZh: 以千斤頂向樁加載並量度沉降，以驗證其承載力。
@@ -986,7 +1048,7 @@
   zh: 樁動力測試
   abbreviations: [PDA]
   synonyms: [PDA test, dynamic load test, CAPWAP]
-  mainland: [高应变检测]
+  mainland: [高应变检测, 大应变]
   definition: Measuring strain and acceleration under hammer blows to estimate a pile's capacity and integrity.
   definitionZh: 量度樁在錘擊下的應變及加速度，以估算承載力及完整性。
   related: [driven-pile, pile-load-test]
@@ -1003,7 +1065,7 @@
   zh: 樁完整性測試
   abbreviations: [PIT]
   synonyms: [low strain test]
-  mainland: [低应变检测]
+  mainland: [低应变检测, 小应变]
   definition: Tapping a pile head and reading the echo to detect cracks or necking.
   definitionZh: 敲擊樁頂並分析回波，以偵測裂縫或縮頸。
   related: [sonic-logging, dynamic-pile-test]
@@ -1032,7 +1094,7 @@
   zh: 挖掘
   synonyms: [digging, excavation works]
   zhSynonyms: [挖掘工程, 開挖]
-  site: [掘泥, 挖泥]
+  site: [掘泥, 挖泥, 掘地]
   mainland: [土方开挖, 基坑]
   definition: Removing soil or rock from the ground, or the hole that results.
   definitionZh: 從地面移走泥土或岩石，亦指所形成的坑。
@@ -1042,19 +1104,25 @@
   synonyms: [mass excavation]
   mainland: [大开挖]
   chapter: 123Q
-  definition: General lowering of the ground over a wide area, as for a basement, rather than digging for trenches or piles.
-  definitionZh: 大範圍挖低地面的工程，例如開挖地庫，有別於挖掘坑道或樁孔。
+  definition: Excavation of the ground in volume, as for a basement, as distinct from digging for ground investigation, utility trenches, drains or piles.
+  definitionZh: 大量挖走岩土的工程，例如開挖地庫，有別於為土地勘測、公用設施坑道、渠道或樁柱而作的挖掘。
   related: [excavation, site-formation]
+- en: open cut excavation
+  zh: 明挖
+  synonyms: [open cut, open excavation]
+  zhSynonyms: [露天挖掘]
+  mainland: [放坡开挖]
+  definition: Excavation from the surface, in foundation work usually with sloping sides instead of retaining walls.
+  definitionZh: 由地面向下開挖；在地基工程中通常指不設擋土牆、以斜坡保持坑壁穩定的挖掘。
+  related: [excavation, excavation-and-lateral-support]
 - en: site formation
-  zh: 工地平整工程
-  synonyms: [site formation works]
-  zhSynonyms: [地盤平整, 地盤平整工程, 土地平整]
+  zh: 地盤平整
+  zhSynonyms: [工地平整, 土地平整, 工地平整工程]
   site: [開山]
   mainland: [场地平整]
-  chapter: 311R
   definition: Cutting, filling and retaining the ground to create platforms for development.
   definitionZh: 以削土、填土及擋土工程開闢發展用的平台。
-  related: [cut-and-fill, formation-level]
+  related: [cut-and-fill, formation-level, site-formation-works]
 - en: earthworks
   zh: 土方工程
   zhSynonyms: [土工工程]
@@ -1111,16 +1179,36 @@
   mainland: [基坑支护]
   definition: An excavation together with the walls, struts or anchors that hold its sides and protect nearby ground.
   definitionZh: 挖掘工程連同用以支撐坑壁及保護鄰近土地的擋土牆、支撐或錨杆。
-  related: [sheet-pile, strut, dewatering]
+  related: [sheet-pile, strut, dewatering, waling]
+- en: king post
+  zh: 中間立柱
+  zhSynonyms: [中柱, 中間樁]
+  mainland: [立柱桩, 支撑立柱]
+  definition: A vertical steel post inside an excavation that carries long struts or a temporary deck and stops the struts buckling.
+  definitionZh: 設於挖掘坑內的垂直鋼柱，承托長支撐或臨時平台，並防止支撐屈曲。
+  related: [strut, waling, excavation-and-lateral-support]
+- en: waling
+  zh: 橫擋
+  synonyms: [waler, wale, waling beam]
+  zhSynonyms: [橫檔, 腰樑, 圍檁]
+  mainland: [围檩, 腰梁]
+  definition: A horizontal beam along the face of an excavation wall that collects earth pressure and passes it to struts or anchors.
+  definitionZh: 沿挖掘坑擋土牆面設置的水平樑，把土壓力傳至支撐或地錨。
+  related: [strut, sheet-pile, king-post]
 - en: sheet pile
   zh: 鋼板樁
-  synonyms: [sheet piling, sheet pile wall, steel sheet pile]
+  synonyms: [sheet piling, sheet pile wall, steel sheet pile, sheetpile]
   zhSynonyms: [板樁]
   site: [閘板]
-  mainland: [拉森钢板桩]
+  mainland: [拉森钢板桩, 拉森桩]
   definition: An interlocking steel section driven in a row to retain soil and water.
   definitionZh: 互相扣連、成排打入地下以擋土及止水的鋼材。
   related: [excavation-and-lateral-support, pipe-pile-wall]
+- en: cofferdam
+  zh: 圍堰
+  definition: A temporary enclosure, often of sheet piles, that keeps out water and soil so that work can be done in the dry.
+  definitionZh: 多以鋼板樁築成的臨時圍封結構，用以擋水擋土，以便在乾爽環境施工。
+  related: [sheet-pile, dewatering]
 - en: pipe pile wall
   zh: 管樁牆
   synonyms: [pipe pile]
@@ -1136,6 +1224,13 @@
   definition: A wall of spaced steel piles with boards or plates fitted between them as digging proceeds.
   definitionZh: 由相隔的鋼樁及隨挖掘裝於其間的擋板組成的擋土牆。
   related: [excavation-and-lateral-support, pipe-pile-wall]
+- en: lagging
+  zh: 擋板
+  synonyms: [lagging plate]
+  zhSynonyms: [擋土板]
+  definition: Steel plates or boards fixed between spaced piles to hold back the soil as excavation proceeds.
+  definitionZh: 隨挖掘裝於各樁之間以擋住泥土的鋼板或木板。
+  related: [soldier-pile-wall, pipe-pile-wall]
 - en: secant pile wall
   zh: 咬合樁牆
   synonyms: [secant pile]
@@ -1154,7 +1249,7 @@
 - en: diaphragm wall
   zh: 地下連續牆
   synonyms: [D-wall, slurry wall]
-  zhSynonyms: [連續牆, 隔牆, 膜壁]
+  zhSynonyms: [連續牆, 隔牆, 膜壁, 垂直隔牆]
   mainland: [地连墙]
   definition: A reinforced concrete wall cast panel by panel in deep slurry-filled trenches.
   definitionZh: 在注滿泥漿的深槽內逐段澆築而成的鋼筋混凝土牆。
@@ -1178,12 +1273,19 @@
   definition: Building a basement downward, using each permanent slab to prop the walls while digging beneath it.
   definitionZh: 由上而下建造地庫，以各層永久樓板支撐外牆，再在其下挖掘。
   related: [diaphragm-wall, excavation-and-lateral-support]
+- en: bottom-up construction
+  zh: 順作法
+  synonyms: [bottom-up method]
+  zhSynonyms: [由下而上建築法]
+  definition: Excavating to full depth under temporary struts, then building the basement upward from its lowest slab.
+  definitionZh: 先在臨時支撐下挖至坑底，再由最底層樓板向上建造地庫。
+  related: [top-down-construction, strut]
 - en: dewatering
-  zh: 降水
+  zh: 降低地下水位
   synonyms: [groundwater lowering]
-  zhSynonyms: [抽走地下水, 降低地下水位]
+  zhSynonyms: [降水, 抽走地下水, 抽水]
   site: [泵水]
-  mainland: [基坑降水]
+  mainland: [降水, 基坑降水]
   definition: Pumping out groundwater so that an excavation stays dry and stable.
   definitionZh: 抽走地下水，使挖掘坑保持乾爽穩定。
   related: [well-point, drawdown, recharge-well]
@@ -1228,6 +1330,14 @@
   definition: A band of grouted ground that cuts off groundwater flow.
   definitionZh: 經灌漿而能截斷地下水流的一道地層。
   related: [grouting, pipe-pile-wall]
+- en: tube-a-manchette
+  zh: 袖閥管
+  abbreviations: [TAM]
+  synonyms: [TAM grouting, sleeve pipe]
+  zhSynonyms: [袖閥管灌漿]
+  definition: A grout pipe with rubber-sleeved ports that lets chosen depths of ground be injected repeatedly.
+  definitionZh: 出漿孔外包橡膠套的灌漿管，可在選定深度重複注漿。
+  related: [grouting, grout-curtain]
 - en: jet grouting
   zh: 高壓噴射灌漿
   zhSynonyms: [噴射灌漿]
@@ -1289,9 +1399,8 @@
   definitionZh: 在軟土上堆放臨時填料，使其在施工前先行沉降；亦指向支撐預加軸力以限制牆身位移。
   related: [surcharge, prefabricated-vertical-drain]
 - en: ground freezing
-  zh: 凍土法
-  zhSynonyms: [地層凍結]
-  mainland: [冻结法]
+  zh: 地層凍結法
+  zhSynonyms: [凍土法, 凍結法]
   definition: Circulating coolant through pipes to freeze wet ground into a temporary watertight support.
   definitionZh: 以喉管循環冷凍液，把含水地層凍結成臨時的止水支護。
   related: [ground-improvement, grouting]
@@ -1311,7 +1420,7 @@
 - en: ground anchor
   zh: 地錨
   synonyms: [tieback, prestressed ground anchor, rock anchor]
-  zhSynonyms: [預應力地錨, 錨杆]
+  zhSynonyms: [預應力地錨, 錨杆, 錨桿, 岩錨]
   mainland: [锚索]
   definition: A tendon grouted into stable ground and tensioned to hold a wall or structure.
   definitionZh: 灌漿固定於穩定地層並加以張拉、用以拉住牆或結構的鋼索或鋼桿。
@@ -1325,7 +1434,6 @@
   related: [cut-slope, fill-slope, slope-stability]
 - en: cut slope
   zh: 削土坡
-  synonyms: [cutting]
   zhSynonyms: [削坡, 切削斜坡]
   mainland: [挖方边坡]
   definition: A slope formed by excavating into a hillside.
@@ -1402,9 +1510,9 @@
 - en: landslide
   zh: 山泥傾瀉
   synonyms: [landslip, slope failure]
-  zhSynonyms: [塌坡, 山崩]
+  zhSynonyms: [塌坡, 山崩, 山坡崩塌, 斜坡崩塌]
   site: [冧山泥, 塌山泥]
-  mainland: [滑坡]
+  mainland: [滑坡, 山体滑坡]
   definition: The downhill movement of soil or rock, in Hong Kong usually set off by heavy rain.
   definitionZh: 泥土或岩石沿坡下移，在香港多由暴雨觸發。
   related: [debris-flow, landslip-warning]
@@ -1483,27 +1591,27 @@
   mainland: [清危]
   definition: Prising loose blocks off a rock face or tunnel roof.
   definitionZh: 撬除岩面或隧道頂部的鬆脫石塊。
-  related: [rock-slope, dentition]
-- en: dentition
-  zh: 岩面填補
-  mainland: [嵌补]
-  definition: Filling hollows or weak seams in a rock face with concrete or masonry.
-  definitionZh: 以混凝土或砌石填塞岩面的凹洞或軟弱夾層。
-  related: [buttress, scaling]
+  related: [rock-slope, rockfall]
 - en: buttress
   zh: 扶壁
   synonyms: [concrete buttress]
   zhSynonyms: [支墩, 扶垛]
   definition: A mass of concrete or masonry built against a wall or overhanging rock to support it.
   definitionZh: 緊靠牆身或懸空岩塊建造以作支承的混凝土或砌石體。
-  related: [dentition, retaining-wall]
+  related: [rock-slope, retaining-wall]
 - en: chunam
   zh: 灰泥護面
   synonyms: [chunam plaster]
-  zhSynonyms: [灰泥]
+  zhSynonyms: [灰泥, 灰泥批盪]
   definition: A traditional soil, cement and lime plaster spread on slopes to keep rain out.
   definitionZh: 以泥土、水泥及石灰拌成、鋪於斜坡以防雨水滲入的傳統護面。
   related: [shotcrete, slope-maintenance]
+- en: stone pitching
+  zh: 砌石護面
+  zhSynonyms: [砌石護坡]
+  definition: A facing of stones laid closely by hand, usually in mortar, to protect a slope or channel from erosion.
+  definitionZh: 以人手緊密鋪砌石塊（通常用砂漿坐砌）而成的護面，防止斜坡或渠道受沖蝕。
+  related: [erosion, chunam]
 - en: hydroseeding
   zh: 噴草
   zhSynonyms: [噴播草種]
@@ -1528,7 +1636,8 @@
   related: [weephole, groundwater-table]
 - en: weephole
   zh: 疏水孔
-  zhSynonyms: [排水孔]
+  synonyms: [weep hole]
+  zhSynonyms: [排水孔, 洩水孔]
   mainland: [泄水孔]
   definition: A small outlet through a wall or slope cover that relieves water pressure behind it.
   definitionZh: 穿過牆身或斜坡護面、用以釋放背後水壓的小孔。
@@ -1578,9 +1687,15 @@
   definition: A reinforced concrete stem on a base slab, held steady by the soil resting on the base.
   definitionZh: 由鋼筋混凝土牆身及底板組成、藉底板上泥土重量保持穩定的擋土牆。
   related: [retaining-wall, shear-key]
+- en: counterfort retaining wall
+  zh: 扶壁式擋土牆
+  synonyms: [counterfort wall]
+  definition: A tall reinforced concrete wall whose stem is tied to its base by ribs on the soil side.
+  definitionZh: 在靠泥一側以肋牆連接牆身與底板的較高鋼筋混凝土擋土牆。
+  related: [cantilever-retaining-wall, buttress]
 - en: masonry retaining wall
   zh: 砌石擋土牆
-  synonyms: [masonry wall, stone wall]
+  synonyms: [stone wall]
   zhSynonyms: [石砌擋土牆, 石牆]
   mainland: [浆砌石挡墙]
   definition: A gravity wall of stone blocks, common in Hong Kong's older hillside districts.
@@ -1615,6 +1730,14 @@
   definition: Regular clearing of drains and repair of slope cover, the duty of the party responsible for the slope.
   definitionZh: 定期清理排水渠及修補斜坡護面，由斜坡的負責一方承擔。
   related: [routine-maintenance-inspection, engineer-inspection-for-maintenance]
+- en: slope upgrading works
+  zh: 斜坡鞏固工程
+  synonyms: [slope stabilisation, slope works]
+  zhSynonyms: [斜坡加固工程, 斜坡工程]
+  mainland: [边坡加固, 边坡治理]
+  definition: Works such as soil nailing, trimming or recompaction that bring a substandard slope up to current safety standards.
+  definitionZh: 以打泥釘、削坡或重新壓實等方法，使不合標準的斜坡達到現行安全標準的工程。
+  related: [soil-nail, landslip-prevention-and-mitigation-programme]
 - en: Catalogue of Slopes
   zh: 斜坡記錄冊
   synonyms: [slope catalogue]
@@ -1622,6 +1745,12 @@
   definition: The government's register of sizeable man-made slopes and retaining walls in Hong Kong.
   definitionZh: 政府為香港具相當規模的人造斜坡及擋土牆編製的登記冊。
   related: [slope-registration-number, man-made-slope]
+- en: Slope Information System
+  zh: 斜坡資訊系統
+  abbreviations: [SIS]
+  definition: The Geotechnical Engineering Office's online database of the registered man-made slopes and retaining walls.
+  definitionZh: 土力工程處載列已登記人造斜坡及擋土牆資料的網上資料庫。
+  related: [catalogue-of-slopes, slope-registration-number]
 - en: slope registration number
   zh: 斜坡登記編號
   synonyms: [feature number, slope number]
@@ -1633,7 +1762,7 @@
   zh: 長遠防治山泥傾瀉計劃
   abbreviations: [LPMitP, LPM]
   synonyms: [Landslip Preventive Measures]
-  zhSynonyms: [防止山泥傾瀉計劃]
+  zhSynonyms: [防止山泥傾瀉計劃, 防治山泥傾瀉計劃]
   definition: The government's rolling programme to upgrade its man-made slopes, screen private ones and mitigate natural terrain risk.
   definitionZh: 政府持續鞏固其人造斜坡、篩選研究私人斜坡及緩減天然山坡風險的計劃。
   related: [geotechnical-engineering-office, natural-terrain-hazard-study]
@@ -1669,8 +1798,7 @@
   definitionZh: 按斜坡崩塌引致傷亡的可能性劃分的類別，決定所需的安全標準。
   related: [factor-of-safety, slope-stability]
 - en: prescriptive measures
-  zh: 預設措施
-  zhSynonyms: [指定措施]
+  zh: 習用措施
   definition: Standard, conservative slope improvement works applied from experience without detailed investigation or analysis.
   definitionZh: 按經驗制訂、毋須詳細勘測或分析即可採用的保守標準斜坡改善工程。
   related: [soil-nail, raking-drain]
@@ -1726,30 +1854,30 @@
   related: [settlement, alert-alarm-action-levels]
 - en: tiltmeter
   zh: 傾斜計
-  synonyms: [tilt plate]
   mainland: [倾角仪]
   definition: An instrument fixed to a structure to measure small changes in its lean.
   definitionZh: 裝於結構上以量度細微傾斜變化的儀器。
-  related: [differential-settlement, inclinometer]
-- en: tell-tale
-  zh: 裂縫監測計
-  synonyms: [crack gauge, crack monitor]
-  zhSynonyms: [裂縫計]
-  definition: A gauge fixed across a crack to show whether it is moving.
-  definitionZh: 橫跨裂縫安裝、顯示裂縫有否變動的量具。
-  related: [crack, geotechnical-instrumentation]
+  related: [differential-settlement, inclinometer, tilt-marker]
 - en: peak particle velocity
   zh: 最高質點速度
   abbreviations: [PPV]
-  zhSynonyms: [峰值粒子速度]
+  zhSynonyms: [峰值粒子速度, 質點峰值速度]
   mainland: [质点峰值振动速度]
   definition: The measure of ground vibration, in millimetres per second, used to limit piling and blasting.
   definitionZh: 以每秒毫米表示的地面震動量度值，用以管制打樁及爆破。
   related: [blasting, driven-pile]
+- en: tell-tale
+  zh: 裂縫監測計
+  synonyms: [crack gauge, crack monitor, crackmeter]
+  zhSynonyms: [裂縫計, 裂縫監測器]
+  definition: A gauge fixed across a crack to show whether it is moving.
+  definitionZh: 橫跨裂縫安裝、顯示裂縫有否變動的量具。
+  related: [crack, geotechnical-instrumentation]
 - en: Alert-Alarm-Action levels
   zh: 三級監測預警指標
   abbreviations: [AAA]
-  synonyms: [AAA levels, trigger levels]
+  synonyms: [AAA levels, 3A levels, trigger levels, "alert, alarm and action levels"]
+  zhSynonyms: [三級預警指標]
   mainland: [监测报警值]
   definition: Three rising limits for monitoring readings, each calling for a set response, up to suspending the works.
   definitionZh: 為監測讀數訂立的三個遞升限值，每級均有既定應變措施，最高可致停工。

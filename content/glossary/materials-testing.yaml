@@ -2,7 +2,7 @@
   zh: 混凝土
   synonyms: [conc]
   zhSynonyms: [三合土]
-  site: [石屎]
+  site: [石屎, 石矢]
   mainland: [砼]
   definition: A mixture of cement, aggregate and water that is placed wet and hardens into a stone-like material.
   definitionZh: 由水泥、骨料及水拌成，澆築後硬化如石的材料。
@@ -52,8 +52,8 @@
 - en: pulverised fuel ash
   zh: 粉煤灰
   abbreviations: [PFA]
-  synonyms: [fly ash]
-  zhSynonyms: [煤灰]
+  synonyms: [fly ash, pulverized fuel ash]
+  zhSynonyms: [煤灰, 飛灰]
   definition: Fine ash from coal-fired power stations that replaces part of the cement, lowering heat and permeability.
   definitionZh: 燃煤發電廠產生的幼灰，可取代部分水泥，降低水化熱及滲透性。
   related: [ground-granulated-blast-furnace-slag, cementitious-content]
@@ -75,7 +75,7 @@
   related: [high-strength-concrete, superplasticiser]
 - en: aggregate
   zh: 骨料
-  zhSynonyms: [石料, 集料, 碎石]
+  zhSynonyms: [石料, 集料, 碎石, 粒料]
   site: [沙石]
   definition: The crushed rock, gravel or sand that makes up most of concrete and asphalt.
   definitionZh: 構成混凝土及瀝青物料大部分體積的碎石、礫石或砂。
@@ -90,7 +90,6 @@
   related: [fine-aggregate, flakiness-index]
 - en: fine aggregate
   zh: 細骨料
-  synonyms: [fines]
   zhSynonyms: [幼骨料, 細集料]
   definition: The sand-sized fraction of a mix, which fills the gaps between the stones.
   definitionZh: 拌合料中砂粒大小的部分，用以填充石粒間的空隙。
@@ -130,7 +129,7 @@
 - en: admixture
   zh: 外加劑
   synonyms: [additive]
-  zhSynonyms: [摻合劑, 混合劑, 添加劑]
+  zhSynonyms: [摻合劑, 混合劑, 添加劑, 摻加劑]
   definition: A chemical added in small doses to change how concrete flows, sets or performs.
   definitionZh: 少量加入以改變混凝土流動性、凝結或性能的化學品。
   related: [superplasticiser, retarder, accelerator]
@@ -180,6 +179,7 @@
   zh: 預拌混凝土
   abbreviations: [RMC]
   synonyms: [ready-mix]
+  site: [預拌石屎]
   mainland: [商品混凝土, 商砼]
   definition: Concrete batched at a plant and delivered fresh by mixer truck.
   definitionZh: 在配料廠拌製、以攪拌車運到地盤的混凝土。
@@ -200,14 +200,14 @@
   definitionZh: 選定各成分的比例，以達到所需強度、和易性及耐久性。
   related: [trial-mix, water-cement-ratio]
 - en: designed mix
-  zh: 設計拌合料
+  zh: 設計配比混凝土
   synonyms: [designed mix concrete]
-  zhSynonyms: [設計配比混凝土]
+  zhSynonyms: [設計混合料]
   definition: Concrete specified by performance, with the producer choosing the proportions.
   definitionZh: 按性能訂明、由生產商決定配合比的混凝土。
   related: [prescribed-mix, mix-design]
 - en: prescribed mix
-  zh: 規定配比拌合料
+  zh: 規定配比混凝土
   synonyms: [standard mix]
   zhSynonyms: [標準配比混凝土]
   definition: Concrete specified by fixed proportions, generally for minor work.
@@ -224,7 +224,7 @@
   zh: 水灰比
   abbreviations: [W/C]
   synonyms: [water-binder ratio]
-  mainland: [水胶比]
+  zhSynonyms: [水膠比]
   definition: The mass of free water divided by that of cement; a lower ratio gives stronger, more durable concrete.
   definitionZh: 自由水與水泥的質量比，比值越低混凝土越堅固耐用。
   related: [mix-design, workability]
@@ -261,12 +261,13 @@
   zh: 輕質混凝土
   zhSynonyms: [輕混凝土]
   site: [輕質石屎]
-  mainland: [轻骨料混凝土]
+  mainland: [轻混凝土]
   definition: Concrete made less dense with porous aggregate or air voids.
   definitionZh: 以多孔骨料或氣孔減低密度的混凝土。
   related: [foamed-concrete, autoclaved-aerated-concrete]
 - en: mass concrete
   zh: 大體積混凝土
+  zhSynonyms: [無筋混凝土]
   definition: Concrete cast in bulk, thick enough to need heat control; in Hong Kong also unreinforced concrete used for its weight.
   definitionZh: 體積大至須控制水化熱的混凝土；在香港亦指靠重量發揮作用的無筋混凝土。
   related: [heat-of-hydration, plain-concrete]
@@ -281,13 +282,13 @@
   zh: 貧混凝土
   synonyms: [lean mix]
   definition: Low-strength concrete with little cement, used for filling and road bases.
-  definitionZh: 水泥含量少的低強度混凝土，用於填充及路基。
+  definitionZh: 水泥含量少的低強度混凝土，用於填充及道路基層。
   related: [blinding, plain-concrete]
 - en: blinding
   zh: 墊層
   synonyms: [blinding layer, blinding concrete]
   zhSynonyms: [混凝土墊層]
-  site: [草鞋底]
+  site: [草鞋底, 草鞋]
   definition: A thin layer of concrete on the formation that gives a clean, level surface for fixing reinforcement.
   definitionZh: 鋪於平整面上的薄層混凝土，為紮鐵提供清潔平坦的底面。
   related: [lean-concrete, formation-level]
@@ -385,9 +386,19 @@
   zh: 養護
   synonyms: [concrete curing]
   zhSynonyms: [混凝土養護]
+  site: [淋水]
   definition: Keeping young concrete moist and at a suitable temperature so that it gains strength.
   definitionZh: 使新澆混凝土保持濕潤及適當溫度，讓強度增長。
   related: [curing-compound, hydration]
+- en: concrete compaction
+  zh: 混凝土震搗
+  synonyms: [concrete vibration]
+  zhSynonyms: [震實, 搗實]
+  site: [震石屎]
+  mainland: [振捣]
+  definition: Vibrating fresh concrete to expel trapped air and work it round the bars.
+  definitionZh: 震動新拌混凝土以排出空氣，使其緊密包裹鋼筋。
+  related: [poker-vibrator, honeycombing, concreting]
 - en: curing compound
   zh: 養護劑
   synonyms: [curing membrane]
@@ -415,7 +426,8 @@
   zh: 蜂窩
   synonyms: [honeycomb]
   zhSynonyms: [蜂巢, 蜂窩狀混凝土]
-  site: [黃蜂竇]
+  site: [黃蜂竇, 黃蜂窩]
+  mainland: [蜂窝麻面]
   definition: Stony voids in hardened concrete left by poor compaction or leaking formwork.
   definitionZh: 因震搗不足或模板漏漿而在混凝土留下的露石空洞。
   related: [segregation, concrete-repair]
@@ -434,7 +446,7 @@
 - en: blowhole
   zh: 氣孔
   synonyms: [bughole]
-  mainland: [麻面]
+  mainland: [气泡, 麻面]
   definition: A small surface pit left by air trapped against the formwork.
   definitionZh: 空氣困於模板面而留下的表面小孔。
   related: [honeycombing, concreting]
@@ -501,7 +513,7 @@
   zh: 砂漿
   synonyms: [cement mortar, cement sand mortar]
   zhSynonyms: [水泥砂漿, 沙漿, 灰漿]
-  site: [英泥沙]
+  site: [英泥沙, 英泥砂]
   definition: A mix of cement or lime, sand and water for laying bricks, bedding and rendering.
   definitionZh: 以水泥或石灰、砂及水拌成的材料，用於砌磚、坐底及批盪。
   related: [cement, sand, grout]
@@ -561,10 +573,10 @@
   definitionZh: 容易屈曲及焊接的低碳鋼材。
   related: [plain-round-bar, galvanising]
 - en: high-yield steel bar
-  zh: 高屈服強度鋼筋
+  zh: 高拉力鋼筋
   synonyms: [high tensile bar, ribbed bar, deformed bar, T-bar, Y-bar]
-  zhSynonyms: [高拉力鋼筋, 帶肋鋼筋]
-  site: [竹節鋼]
+  zhSynonyms: [高屈服強度鋼筋, 帶肋鋼筋, 螺紋鋼筋]
+  site: [竹節鋼, 竹節鐵]
   mainland: [螺纹钢]
   definition: Ribbed reinforcement of high yield strength, normally grade 500 in Hong Kong.
   definitionZh: 屈服強度高的帶肋鋼筋，香港一般採用500級。
@@ -573,11 +585,18 @@
   zh: 光面圓鋼筋
   synonyms: [mild steel bar, R-bar]
   zhSynonyms: [軟鋼筋]
-  site: [圓鐵]
-  mainland: [光圆钢筋]
+  site: [圓鐵, 光身鐵]
+  mainland: [光圆钢筋, 圆钢]
   definition: A smooth mild steel reinforcing bar, used for links and dowels.
   definitionZh: 表面光滑的軟鋼鋼筋，用作箍筋及傳力桿。
   related: [mild-steel, high-yield-steel-bar]
+- en: epoxy-coated reinforcement
+  zh: 環氧樹脂塗層鋼筋
+  synonyms: [epoxy-coated rebar]
+  mainland: [环氧涂层钢筋]
+  definition: Bars with a factory-bonded epoxy film that protects them from chlorides.
+  definitionZh: 在工廠塗上環氧樹脂層以抵禦氯化物的鋼筋。
+  related: [reinforcement, chloride-attack]
 - en: high-strength steel
   zh: 高強度鋼
   synonyms: [S690, S960]
@@ -587,8 +606,9 @@
   related: [steel-grade, yield-strength]
 - en: stainless steel
   zh: 不銹鋼
-  abbreviations: [SS]
+  abbreviations: [SS, S/S]
   zhSynonyms: [不鏽鋼]
+  site: [白鋼]
   definition: Steel alloyed with chromium to resist rust; grade 316 suits coastal exposure better than 304.
   definitionZh: 加入鉻以抗銹的鋼材，316級較304級更適合沿海環境。
   related: [corrosion, bimetallic-corrosion]
@@ -605,6 +625,12 @@
   definition: A hard but brittle high-carbon iron cast in moulds, used for drain pipes and covers.
   definitionZh: 以模鑄造、硬而脆的高碳鐵，用作渠管及渠蓋。
   related: [ductile-iron, steel]
+- en: wrought iron
+  zh: 熟鐵
+  zhSynonyms: [鍛鐵]
+  definition: Malleable iron with very little carbon, found in historic gates, railings and roof ties.
+  definitionZh: 含碳量極低、可鍛打成形的鐵，見於歷史建築的閘門、欄杆及屋頂拉桿。
+  related: [cast-iron, mild-steel]
 - en: ductile iron
   zh: 球墨鑄鐵
   abbreviations: [DI]
@@ -647,10 +673,10 @@
   related: [yield-strength, mill-certificate]
 - en: galvanising
   zh: 鍍鋅
-  abbreviations: [HDG, GMS]
-  synonyms: [hot-dip galvanising, galvanizing, galvanised steel, galvanised mild steel]
+  abbreviations: [HDG, GMS, GI]
+  synonyms: [hot-dip galvanising, galvanizing, galvanised steel, galvanised mild steel, galvanised iron]
   zhSynonyms: [熱浸鍍鋅]
-  site: [鉛水, 浸鉛水]
+  site: [鉛水, 浸鉛水, 鉛水鐵]
   mainland: [热镀锌]
   definition: Coating steel with zinc, usually by dipping it in the molten metal, to prevent rust.
   definitionZh: 在鋼材表面鍍上鋅層以防銹，通常是浸入熔融鋅液。
@@ -675,7 +701,7 @@
   zh: 腐蝕
   synonyms: [rust, rusting]
   zhSynonyms: [銹蝕, 鏽蝕]
-  site: [生銹]
+  site: [生銹, 生鏽]
   definition: The wasting of metal by reaction with moisture, oxygen and salts.
   definitionZh: 金屬與水分、氧及鹽分反應而損耗。
   related: [galvanising, spalling, cathodic-protection]
@@ -710,16 +736,11 @@
   abbreviations: [MTC]
   synonyms: [mill cert, mill test certificate]
   zhSynonyms: [鋼廠證明書]
+  site: [出世紙]
   mainland: [质量证明书, 材质单]
   definition: The maker's document giving the chemistry and test results of a batch of steel.
   definitionZh: 生產商列明某批鋼材化學成分及測試結果的文件。
   related: [heat-number, steel-grade]
-- en: quality assured stockist
-  zh: 品質保證存貨商
-  synonyms: [QA stockist]
-  definition: A steel supplier with a certified quality system that keeps reinforcement traceable to its manufacturer.
-  definitionZh: 設有經認證品質系統、確保鋼筋可追溯至生產商的供應商。
-  related: [construction-standard-cs2, traceability]
 - en: timber
   zh: 木材
   synonyms: [wood, lumber]
@@ -746,6 +767,13 @@
   definition: A board of thin wood veneers glued with their grain crossing.
   definitionZh: 把薄木片按紋理交錯黏合而成的板材。
   related: [timber, delamination]
+- en: glued laminated timber
+  zh: 膠合木
+  synonyms: [glulam]
+  zhSynonyms: [集成材]
+  definition: Structural timber made by gluing boards in layers with their grain parallel.
+  definitionZh: 把多層木板順紋黏合而成的結構木材。
+  related: [timber, plywood]
 - en: wood preservative
   zh: 木材防腐劑
   synonyms: [timber preservative]
@@ -755,7 +783,7 @@
 - en: bitumen
   zh: 瀝青
   synonyms: [asphalt binder]
-  site: [蠟青]
+  site: [蠟青, 臘青]
   definition: A black, sticky petroleum product that binds road surfacing and is used in waterproofing.
   definitionZh: 黑色黏稠的石油產品，用作路面黏結料及防水材料。
   related: [bitumen-penetration-test, softening-point]
@@ -773,13 +801,31 @@
   definition: A tough, chemical-resistant plastic that can be heat-welded, used for pipes and liners.
   definitionZh: 堅韌、耐化學品且可熱熔接合的塑膠，用作喉管及襯墊。
   related: [polyvinyl-chloride, geogrid]
+- en: polythene sheet
+  zh: 聚乙烯薄膜
+  synonyms: [polythene sheeting, polyethylene sheet]
+  site: [膠紙]
+  mainland: [塑料薄膜]
+  definition: Thin plastic sheeting laid under slabs or over new concrete to stop the loss or passage of moisture.
+  definitionZh: 鋪於地台板下或覆蓋新澆混凝土的薄塑膠膜，用以防止水分流失或滲透。
+  related: [curing, ground-slab]
 - en: polycarbonate
   zh: 聚碳酸酯
+  abbreviations: [PC]
   synonyms: [polycarbonate sheet]
   mainland: [阳光板, 耐力板]
   definition: A clear, impact-resistant plastic used for canopies and noise barriers.
   definitionZh: 透明而耐撞擊的塑膠，用於簷篷及隔音屏障。
   related: [glass-reinforced-plastic, toughness]
+- en: acrylic
+  zh: 亞加力膠
+  abbreviations: [PMMA]
+  synonyms: [acrylic sheet, Perspex]
+  zhSynonyms: [亞加力, 有機玻璃]
+  mainland: [亚克力]
+  definition: A clear rigid plastic, lighter than glass, used for signs, screens and noise barrier panels.
+  definitionZh: 比玻璃輕的透明硬塑膠，用於招牌、屏板及隔音屏障面板。
+  related: [polycarbonate, noise-barrier]
 - en: polyurethane
   zh: 聚氨酯
   abbreviations: [PU]
@@ -802,6 +848,13 @@
   definition: A weather-resistant synthetic rubber used for pads, gaskets and bearings.
   definitionZh: 耐候的合成橡膠，用作墊片、密封墊及支座。
   related: [bimetallic-corrosion, movement-joint]
+- en: joint filler
+  zh: 填縫料
+  synonyms: [compressible filler, filler board]
+  zhSynonyms: [填縫板]
+  definition: A compressible board or foam that forms and fills the gap of a movement joint behind the sealant.
+  definitionZh: 在密封膠之後填塞伸縮縫空隙的可壓縮板材或泡沫物料。
+  related: [movement-joint, sealant]
 - en: glass reinforced plastic
   zh: 玻璃纖維強化塑膠
   abbreviations: [GRP, GFRP, FRP]
@@ -826,6 +879,12 @@
   definition: The greatest compressive stress that a material bears before crushing.
   definitionZh: 材料在壓碎前可承受的最大壓應力。
   related: [cube-test, concrete-grade]
+- en: cylinder strength
+  zh: 圓柱體強度
+  mainland: [圆柱体抗压强度]
+  definition: Concrete strength measured on a cylinder twice as tall as it is wide, about four-fifths of the cube strength for normal grades.
+  definitionZh: 以高度為直徑兩倍的圓柱體測得的混凝土強度，普通等級約為立方體強度的八成。
+  related: [compressive-strength, cube-test]
 - en: tensile strength
   zh: 抗拉強度
   abbreviations: [UTS]
@@ -857,7 +916,7 @@
 - en: proof stress
   zh: 驗證應力
   synonyms: [0.2% proof stress]
-  mainland: [规定塑性延伸强度]
+  mainland: [规定塑性延伸强度, 条件屈服强度]
   definition: The stress that leaves a set small permanent strain, used for metals with no clear yield point.
   definitionZh: 產生指定微量永久應變的應力，用於沒有明顯屈服點的金屬。
   related: [yield-strength, stainless-steel]
@@ -896,6 +955,18 @@
   definition: Mass per unit volume; that of normal concrete is about 2,400 kg per cubic metre.
   definitionZh: 每單位體積的質量，普通混凝土約為每立方米2,400公斤。
   related: [self-weight, porosity]
+- en: dry density
+  zh: 乾密度
+  definition: The mass of the solids alone in a unit volume of soil, used to judge compaction.
+  definitionZh: 每單位體積泥土中固體顆粒的質量，用以判斷壓實程度。
+  related: [maximum-dry-density, relative-compaction]
+- en: specific gravity
+  zh: 比重
+  abbreviations: [SG]
+  zhSynonyms: [相對密度]
+  definition: The density of a material divided by that of water.
+  definitionZh: 材料密度與水密度之比。
+  related: [density, aggregate]
 - en: porosity
   zh: 孔隙率
   definition: The share of a material's volume taken up by pores.
@@ -924,7 +995,7 @@
   zh: 混凝土立方體試塊
   synonyms: [concrete cube, cube]
   zhSynonyms: [混凝土試塊, 立方體試件]
-  site: [石屎磚, 磚仔]
+  site: [石屎磚, 磚仔, 石屎磚仔]
   mainland: [试块]
   definition: A 100 mm or 150 mm cube cast from a sample of fresh concrete for strength testing.
   definitionZh: 以新拌混凝土樣本製成、供強度測試的100或150毫米立方體。
@@ -934,7 +1005,7 @@
   synonyms: [cube crushing test, concrete cube test]
   zhSynonyms: [混凝土立方體測試, 混凝土磚測試]
   site: [壓磚]
-  mainland: [试块抗压试验]
+  mainland: [试块抗压试验, 抗压强度试验]
   definition: Crushing cured cubes, normally at 28 days, to check that concrete meets its grade.
   definitionZh: 通常在28天把經養護的試塊壓碎，以檢驗混凝土是否達到所屬等級。
   related: [test-cube, compressive-strength]
@@ -1180,10 +1251,10 @@
   related: [fillet-weld, dye-penetrant-test]
 - en: dye penetrant test
   zh: 滲透檢測
-  abbreviations: [DPT, DPI]
+  abbreviations: [DPT, DPI, PT]
   synonyms: [liquid penetrant test]
   zhSynonyms: [染色滲透測試]
-  mainland: [着色探伤]
+  mainland: [着色探伤, 渗透探伤]
   definition: Revealing surface cracks with a dye that seeps in and is drawn out by a developer.
   definitionZh: 讓染液滲入表面裂紋，再以顯像劑吸出顯示。
   related: [magnetic-particle-inspection, weld-defect]
@@ -1271,14 +1342,6 @@
   definition: Heating tempered glass in an oven so that panes with nickel sulphide inclusions break before installation.
   definitionZh: 把鋼化玻璃放入爐內加熱，使含硫化鎳雜質的玻璃在安裝前先行爆裂。
   related: [destructive-testing, quality-control]
-- en: water ponding test
-  zh: 蓄水測試
-  synonyms: [ponding test, flood test]
-  site: [試水, 浸水]
-  mainland: [闭水试验, 蓄水试验]
-  definition: Holding water on a roof or wet-area floor for a set time to check for leaks.
-  definitionZh: 在天台或濕區地台蓄水一段指定時間，以檢查有否滲漏。
-  related: [moisture-meter, infrared-thermography]
 - en: curtain wall performance test
   zh: 幕牆性能測試
   abbreviations: [PMU]
@@ -1294,7 +1357,7 @@
   mainland: [含水率测定仪]
   definition: A handheld instrument that indicates dampness in concrete, plaster or timber.
   definitionZh: 顯示混凝土、批盪或木材潮濕程度的手提儀器。
-  related: [moisture-content, water-ponding-test]
+  related: [moisture-content, ponding-test]
 - en: strain gauge
   zh: 應變計
   zhSynonyms: [應變片]
@@ -1311,7 +1374,7 @@
 - en: dial gauge
   zh: 百分錶
   synonyms: [dial indicator]
-  zhSynonyms: [千分錶, 針盤量規]
+  zhSynonyms: [千分錶, 針盤量規, 百分表]
   definition: A gauge with a plunger and dial that reads very small movements.
   definitionZh: 以測桿及錶盤顯示微小位移的量具。
   related: [pile-load-test, deflection]
@@ -1392,12 +1455,14 @@
   related: [liquid-limit, plastic-limit, plasticity-index]
 - en: liquid limit
   zh: 液限
+  abbreviations: [LL]
   zhSynonyms: [液性限度]
   definition: The moisture content at which a soil passes from plastic to liquid.
   definitionZh: 泥土由可塑轉為流動狀態時的含水量。
   related: [plastic-limit, atterberg-limits]
 - en: plastic limit
   zh: 塑限
+  abbreviations: [PL]
   zhSynonyms: [塑性限度]
   definition: The moisture content below which a soil crumbles when rolled into a thread.
   definitionZh: 泥土搓成細條時開始碎裂的含水量。
@@ -1411,7 +1476,7 @@
 - en: Proctor test
   zh: 擊實試驗
   synonyms: [Proctor compaction test, compaction test]
-  zhSynonyms: [普氏壓實測試]
+  zhSynonyms: [普氏壓實測試, 壓實測試]
   definition: Compacting soil at several moisture contents to find its maximum dry density and optimum moisture.
   definitionZh: 在不同含水量下擊實泥土，以求出最大乾密度及最佳含水量。
   related: [maximum-dry-density, optimum-moisture-content]
@@ -1447,6 +1512,7 @@
 - en: nuclear densometer
   zh: 核子密度儀
   synonyms: [nuclear density gauge]
+  zhSynonyms: [核子密度計]
   definition: A gauge with a radioactive source that quickly reads the density and moisture of fill or asphalt.
   definitionZh: 利用放射源快速量度填土或瀝青物料密度及含水量的儀器。
   related: [sand-replacement-test, relative-compaction]
@@ -1474,6 +1540,7 @@
   zh: 固結試驗
   synonyms: [consolidation test]
   zhSynonyms: [單向固結測試]
+  mainland: [压缩试验]
   definition: Loading a confined disc of soil in stages to measure how much and how fast it compresses.
   definitionZh: 向側面受限的土樣分級加載，量度其壓縮量及壓縮速度。
   related: [consolidation, undisturbed-sample]
@@ -1544,7 +1611,7 @@
   abbreviations: [CS2]
   definition: The Hong Kong standard for steel reinforcing bars, covering their properties, certification and testing.
   definitionZh: 有關鋼筋性能、認證及測試的香港標準。
-  related: [high-yield-steel-bar, quality-assured-stockist]
+  related: [high-yield-steel-bar, mill-certificate]
 - en: Construction Standard CS3
   zh: 建築標準CS3
   abbreviations: [CS3]
@@ -1583,6 +1650,7 @@
   zh: ISO 9001品質管理體系
   abbreviations: [QMS]
   synonyms: [quality management system]
+  zhSynonyms: [品質管理系統]
   mainland: [质量管理体系]
   definition: The international standard against which an organisation's quality management system is certified.
   definitionZh: 用以認證機構品質管理體系的國際標準。
@@ -1611,11 +1679,15 @@
   related: [hold-point, acceptance-criteria]
 - en: hold point
   zh: 停工檢查點
-  zhSynonyms: [關鍵檢查點]
   mainland: [停止点, 停工待检点]
   definition: A stage beyond which work may not continue until it has been inspected and released.
   definitionZh: 須經檢查及批准後方可繼續施工的階段。
-  related: [inspection-and-test-plan, quality-control]
+  related: [inspection-and-test-plan, quality-control, witness-point]
+- en: witness point
+  zh: 見證點
+  definition: A stage at which the inspector is invited to attend, but work may continue if they do not.
+  definitionZh: 須通知檢查人員到場見證的階段，如對方沒有出席仍可繼續施工。
+  related: [hold-point, inspection-and-test-plan]
 - en: product certification
   zh: 產品認證
   synonyms: [product conformity certification]
@@ -1661,7 +1733,7 @@
 - en: acceptance criteria
   zh: 驗收準則
   synonyms: [compliance criteria]
-  zhSynonyms: [合格準則]
+  zhSynonyms: [合格準則, 接受準則]
   mainland: [验收标准]
   definition: The limits that results must meet for material or work to be accepted.
   definitionZh: 物料或工程獲接納所須符合的限值。

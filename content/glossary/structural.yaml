@@ -1,6 +1,6 @@
 - en: structure
   zh: 結構
-  zhSynonyms: [構築物]
+  zhSynonyms: [構築物, 結構物]
   definition: The assembly of connected members that carries a building's loads to the ground. A built object other than a building is also called a structure.
   definitionZh: 由互相連接的構件組成、把建築物荷載傳至地面的體系；樓宇以外的建造物則稱構築物。
   related: [superstructure, substructure, structural-element]
@@ -75,7 +75,7 @@
   zh: 轉換板
   synonyms: [transfer slab]
   zhSynonyms: [轉力板]
-  mainland: [厚板转换层]
+  mainland: [厚板转换层, 转换厚板]
   definition: A very thick concrete slab that carries a tower's walls over the widely spaced columns of a podium.
   definitionZh: 承托大樓牆體並把荷載傳至平台大間距支柱的特厚混凝土板。
   related: [transfer-structure, transfer-beam, mass-concrete]
@@ -89,7 +89,7 @@
 - en: core wall
   zh: 核心牆
   synonyms: [structural core, lift core]
-  zhSynonyms: [核心筒]
+  zhSynonyms: [核心筒, 中央核心牆]
   definition: The concrete walls round the lifts and stairs of a tall building, acting together to resist wind.
   definitionZh: 圍繞高樓升降機及樓梯的混凝土牆，共同抵抗風力。
   related: [shear-wall, coupling-beam]
@@ -107,8 +107,7 @@
   related: [truss, core-wall]
 - en: portal frame
   zh: 門式框架
-  zhSynonyms: [門式構架]
-  site: [龍門架]
+  zhSynonyms: [門式構架, 龍門架]
   mainland: [门式刚架]
   definition: A single-storey frame of columns rigidly joined to a beam or rafters, common in sheds.
   definitionZh: 由柱與橫樑或斜樑剛性連接而成的單層框架，常用於廠棚。
@@ -156,8 +155,8 @@
   related: [tension, shell-structure]
 - en: bracing
   zh: 支撐
-  synonyms: [brace, cross bracing, wind bracing]
-  zhSynonyms: [交叉支撐, 抗風支撐]
+  synonyms: [brace, wind bracing]
+  zhSynonyms: [交叉支撐, 抗風支撐, 斜撐]
   definition: Members, usually diagonal, that stop a frame swaying or a member buckling.
   definitionZh: 防止框架側移或構件屈曲的桿件，通常斜向設置。
   related: [stability, strut, lateral-load]
@@ -218,7 +217,7 @@
 - en: Eurocode
   zh: 歐洲規範
   synonyms: [Structural Eurocodes]
-  zhSynonyms: [歐洲法規]
+  zhSynonyms: [歐洲標準, 歐盟規範]
   mainland: [欧标]
   definition: One of the European structural design standards, used in Hong Kong for many public works including highway structures.
   definitionZh: 歐洲的結構設計標準，香港不少工務工程包括道路構築物均採用。
@@ -226,7 +225,7 @@
 - en: beam
   zh: 樑
   zhSynonyms: [梁, 橫樑]
-  site: [陣]
+  site: [陣, 石屎陣]
   definition: A horizontal member that carries load across a span mainly by bending.
   definitionZh: 主要以受彎方式跨越支座承受荷載的水平構件。
   related: [column, main-beam, bending-moment]
@@ -290,7 +289,7 @@
 - en: tie beam
   zh: 繫樑
   zhSynonyms: [拉樑, 連繫樑]
-  mainland: [系梁]
+  mainland: [系梁, 连系梁]
   definition: A beam that links columns or pile caps to restrain their relative movement.
   definitionZh: 連接柱或樁帽以限制其相對位移的樑。
   related: [ground-beam, tie]
@@ -304,7 +303,7 @@
 - en: lintel
   zh: 過樑
   synonyms: [lintol]
-  zhSynonyms: [楣樑, 門楣]
+  zhSynonyms: [楣樑, 門楣, 窗楣]
   definition: A small beam over a door or window opening that carries the wall above.
   definitionZh: 設於門窗洞口之上、承托上方牆體的小樑。
   related: [beam, load-bearing-wall]
@@ -326,6 +325,11 @@
   definition: A column thin enough for its sideways deflection to add bending that the design must allow for.
   definitionZh: 因較為細長，設計時須考慮側向撓曲所引起附加彎矩的柱。
   related: [slenderness-ratio, buckling]
+- en: short column
+  zh: 短柱
+  definition: A column stocky enough for its capacity to depend on material strength rather than buckling.
+  definitionZh: 較為粗短、承載力取決於材料強度而非屈曲的柱。
+  related: [column, slender-column]
 - en: hanger
   zh: 吊桿
   synonyms: [hanger post, hanger rod]
@@ -337,7 +341,7 @@
   zh: 樓板
   synonyms: [floor slab]
   zhSynonyms: [平板, 樓面板]
-  site: [樓面]
+  site: [樓面, 石屎樓面]
   definition: A flat concrete element forming a floor or roof.
   definitionZh: 構成樓面或屋頂的平面混凝土構件。
   related: [one-way-slab, two-way-slab, flat-slab]
@@ -395,7 +399,7 @@
   zh: 地台板
   synonyms: [on-grade slab, slab on grade, ground-bearing slab]
   zhSynonyms: [地面板]
-  mainland: [地坪板]
+  mainland: [地坪]
   definition: A concrete slab laid on and supported by compacted ground.
   definitionZh: 鋪築於壓實地面並由其直接承托的混凝土板。
   related: [suspended-slab, blinding]
@@ -415,10 +419,25 @@
 - en: load-bearing wall
   zh: 承重牆
   synonyms: [structural wall, bearing wall]
-  zhSynonyms: [結構牆, 主力牆]
+  zhSynonyms: [結構牆, 主力牆, 受力牆]
   definition: A wall that carries floors or other parts of the building as well as its own weight.
   definitionZh: 除本身重量外，還承托樓面或建築物其他部分的牆。
   related: [shear-wall, structural-element]
+- en: masonry
+  zh: 砌體
+  synonyms: [masonry structure]
+  zhSynonyms: [砌體結構, 磚石結構]
+  definition: Construction of bricks, blocks or stones bedded in mortar, strong in compression but weak in tension.
+  definitionZh: 以砂漿把磚、砌塊或石塊砌成的構造，抗壓強而抗拉弱。
+  related: [brickwork, blockwork, mortar]
+- en: screen wall
+  zh: 地庫外牆
+  synonyms: [basement wall, basement screen wall]
+  zhSynonyms: [地庫牆, 地庫擋土牆]
+  mainland: [地下室外墙]
+  definition: In Hong Kong structural drawings, the permanent reinforced concrete wall round a basement that resists soil and water pressure.
+  definitionZh: 在香港的結構圖則中，指圍繞地庫、抵抗土壓力及水壓的永久鋼筋混凝土牆。
+  related: [earth-pressure, diaphragm-wall, waterstop]
 - en: corbel
   zh: 牛腿
   zhSynonyms: [托臂, 樑托]
@@ -439,7 +458,7 @@
   related: [corbel, precast-concrete]
 - en: plinth
   zh: 基座
-  synonyms: [concrete plinth, machine base]
+  synonyms: [machine base]
   zhSynonyms: [底座]
   site: [石屎躉]
   mainland: [设备基础]
@@ -453,10 +472,10 @@
   definitionZh: 樑與柱交接的區域，承受很大剪力，鋼筋通常十分密集。
   related: [moment-frame, stirrup]
 - en: strut
-  zh: 撐桿
+  zh: 支撐桿
   synonyms: [compression member]
-  zhSynonyms: [壓桿, 橫撐, 支撐桿]
-  site: [頂撐]
+  zhSynonyms: [撐桿, 壓桿, 橫撐, 支撐]
+  site: [頂撐, 橫頂]
   mainland: [内支撑]
   definition: A member that works in compression, as in a truss or across an excavation to hold the walls apart.
   definitionZh: 承受壓力的桿件，例如桁架的壓桿或橫跨挖掘坑頂住擋土牆的支撐。
@@ -479,7 +498,7 @@
   zh: 恆載
   abbreviations: [DL]
   synonyms: [permanent load]
-  zhSynonyms: [靜荷載, 靜載]
+  zhSynonyms: [靜荷載, 靜載, 恆荷載]
   mainland: [永久荷载, 恒荷载]
   chapter: 123Q
   definition: The unchanging weight of the structure and of everything permanently fixed to it.
@@ -490,7 +509,7 @@
   abbreviations: [LL]
   synonyms: [live load, variable load]
   zhSynonyms: [活荷載, 活載]
-  mainland: [可变荷载]
+  mainland: [可变荷载, 活荷载]
   chapter: 123Q
   definition: Load arising from the use of a building, such as people, furniture, goods and vehicles.
   definitionZh: 因使用建築物而產生的荷載，例如人、傢俬、貨物及車輛。
@@ -527,7 +546,7 @@
   zh: 均布荷載
   abbreviations: [UDL]
   synonyms: [distributed load]
-  zhSynonyms: [均佈荷載, 分布荷載]
+  zhSynonyms: [均佈荷載, 分布荷載, 均勻分布荷載]
   definition: A load spread evenly along a length or over an area.
   definitionZh: 沿長度或面積平均分布的荷載。
   related: [point-load, line-load]
@@ -563,6 +582,19 @@
   definition: The inertia forces that ground shaking sets up in a structure.
   definitionZh: 地面震動在結構中引起的慣性力。
   related: [ductility, lateral-load]
+- en: thermal load
+  zh: 溫度荷載
+  synonyms: [temperature load, thermal action]
+  mainland: [温度作用]
+  definition: The forces that arise when a structure is restrained from expanding or contracting with temperature.
+  definitionZh: 結構隨溫度脹縮而受到約束時產生的作用力。
+  related: [coefficient-of-thermal-expansion, movement-joint]
+- en: seismic design
+  zh: 抗震設計
+  synonyms: [earthquake-resistant design]
+  definition: Designing and detailing a structure to withstand earthquake shaking without collapse.
+  definitionZh: 使結構能抵受地震而不倒塌的設計及構造安排。
+  related: [seismic-load, ductility]
 - en: characteristic load
   zh: 特徵荷載
   synonyms: [unfactored load]
@@ -577,9 +609,16 @@
   definition: The load a member is designed for, in limit state design the characteristic load times its partial factor.
   definitionZh: 設計構件所用的荷載，在極限狀態設計中為特徵荷載乘以分項系數。
   related: [characteristic-load, load-combination]
+- en: working load
+  zh: 工作荷載
+  synonyms: [service load]
+  zhSynonyms: [使用荷載]
+  definition: The unfactored load that a member or pile carries in normal use.
+  definitionZh: 構件或樁在正常使用時承受、未乘以安全系數的荷載。
+  related: [design-load, allowable-stress, pile-load-test]
 - en: load combination
   zh: 荷載組合
-  synonyms: [load case]
+  zhSynonyms: [組合荷載]
   definition: A set of loads assumed to act together, each with its own factor.
   definitionZh: 假設同時作用的一組荷載，各配以相應系數。
   related: [design-load, partial-safety-factor]
@@ -592,7 +631,7 @@
   related: [limit-state-design, factor-of-safety]
 - en: factor of safety
   zh: 安全系數
-  abbreviations: [FOS]
+  abbreviations: [FOS, FS]
   synonyms: [safety factor]
   zhSynonyms: [安全係數]
   definition: The ratio of the resistance available to the load or disturbing force applied.
@@ -624,7 +663,7 @@
 - en: ultimate limit state
   zh: 承載能力極限狀態
   abbreviations: [ULS]
-  zhSynonyms: [最終極限狀態]
+  zhSynonyms: [最終極限狀態, 承載力極限狀態]
   definition: The condition at which a structure would fail by rupture, buckling or overturning.
   definitionZh: 結構即將因斷裂、屈曲或傾覆而破壞的狀態。
   related: [serviceability-limit-state, design-load]
@@ -713,11 +752,17 @@
   definition: An internal force that tends to slide one section of a member past the next.
   definitionZh: 使構件相鄰截面互相錯動的內力。
   related: [stirrup, punching-shear, bending-moment]
+- en: shear stress
+  zh: 剪應力
+  mainland: [切应力]
+  definition: Force per unit area acting parallel to a section.
+  definitionZh: 沿截面方向作用於每單位面積的力。
+  related: [shear-force, stress, shear-strength]
 - en: bending moment
   zh: 彎矩
   abbreviations: [BM]
-  synonyms: [moment, flexure]
-  zhSynonyms: [彎曲力矩]
+  synonyms: [moment]
+  zhSynonyms: [彎曲力矩, 力矩]
   definition: The internal turning effect that bends a member, stretching one face and compressing the other.
   definitionZh: 使構件彎曲的內力矩，令一面受拉、另一面受壓。
   related: [sagging-moment, hogging-moment, shear-force]
@@ -733,6 +778,12 @@
   definition: A bending moment that puts the top of a member in tension, typically over supports.
   definitionZh: 令構件頂部受拉的彎矩，多見於支座之上。
   related: [sagging-moment, top-bar]
+- en: overturning moment
+  zh: 傾覆力矩
+  zhSynonyms: [傾覆彎矩]
+  definition: The moment from wind, earth or other lateral load that tends to tip a structure about its base.
+  definitionZh: 由風、泥土等橫向荷載產生、使結構繞底部翻倒的力矩。
+  related: [stability, lateral-load, tension-pile]
 - en: torsion
   zh: 扭轉
   synonyms: [torsional moment]
@@ -742,7 +793,7 @@
   related: [edge-beam, shear-force]
 - en: punching shear
   zh: 衝剪
-  zhSynonyms: [衝切, 沖剪]
+  zhSynonyms: [衝切, 沖剪, 衝剪力, 沖切]
   mainland: [冲切]
   definition: The tendency of a column or concentrated load to push through a slab or cap.
   definitionZh: 柱或集中荷載把樓板或樁帽衝穿的剪切作用。
@@ -753,9 +804,14 @@
   definition: The distance a member moves from its original line under load.
   definitionZh: 構件受荷載後偏離原來位置的距離。
   related: [camber, stiffness, serviceability-limit-state]
+- en: displacement
+  zh: 位移
+  definition: The change in position of a point on a structure or in the ground.
+  definitionZh: 結構或地層中某一點的位置變化。
+  related: [deflection, storey-drift, settlement]
 - en: camber
   zh: 預拱
-  synonyms: [precamber]
+  synonyms: [precamber, pre-camber]
   zhSynonyms: [預拱度]
   mainland: [起拱]
   definition: A slight upward curve built into a beam or its formwork to offset later deflection.
@@ -854,6 +910,21 @@
   definition: A support that holds a member in position but lets it rotate.
   definitionZh: 限制構件位移但容許其轉動的支座。
   related: [fixed-support, simply-supported-beam]
+- en: statically indeterminate structure
+  zh: 超靜定結構
+  synonyms: [indeterminate structure]
+  zhSynonyms: [靜不定結構]
+  definition: A structure with more restraints than equilibrium needs, so that its internal forces depend on member stiffness.
+  definitionZh: 約束多於維持平衡所需的結構，其內力取決於各構件的剛度。
+  related: [continuous-beam, structural-analysis]
+- en: roller support
+  zh: 滾動支座
+  synonyms: [sliding support]
+  zhSynonyms: [滑動支座]
+  mainland: [可动铰支座]
+  definition: A support that carries load in one direction while letting the member slide and rotate.
+  definitionZh: 只承受一個方向的力、容許構件滑動及轉動的支座。
+  related: [pinned-support, fixed-support]
 - en: plastic hinge
   zh: 塑性鉸
   definition: A zone that has yielded in bending and rotates at nearly constant moment.
@@ -922,6 +993,12 @@
   definition: A plot of how bending moment varies along a member.
   definitionZh: 顯示彎矩沿構件變化的圖。
   related: [bending-moment, point-of-contraflexure]
+- en: shear force diagram
+  zh: 剪力圖
+  abbreviations: [SFD]
+  definition: A plot of how shear force varies along a member.
+  definitionZh: 顯示剪力沿構件變化的圖。
+  related: [shear-force, bending-moment-diagram]
 - en: point of contraflexure
   zh: 反彎點
   synonyms: [inflection point]
@@ -958,11 +1035,20 @@
   related: [concrete, reinforcement, prestressed-concrete]
 - en: reinforcement
   zh: 鋼筋
-  synonyms: [rebar, reinforcing bar, steel reinforcement, steel bar, reinforcement bar]
-  site: [鐵, 鐵枝]
+  synonyms: [rebar, reinforcing bar, steel reinforcement, steel bar, reinforcement bar, re-bar, reinforcing steel]
+  site: [鐵, 鐵枝, 鐵支]
   definition: Steel bars cast into concrete to carry tension and control cracking.
   definitionZh: 埋於混凝土內以承受拉力及控制裂縫的鋼條。
   related: [main-bar, stirrup, high-yield-steel-bar]
+- en: steel fixing
+  zh: 鋼筋屈紮
+  synonyms: [rebar fixing, bar fixing, bar bending and fixing]
+  zhSynonyms: [紮鐵工程, 綁紮鋼筋]
+  site: [紮鐵, 扎鐵]
+  mainland: [钢筋绑扎]
+  definition: Cutting and bending reinforcement and tying it in position before concreting.
+  definitionZh: 在澆灌混凝土前把鋼筋剪裁、屈製並綁紮就位的工序。
+  related: [bar-bender-and-fixer, tying-wire, bar-bending-schedule]
 - en: main bar
   zh: 主筋
   synonyms: [main reinforcement, longitudinal bar]
@@ -983,8 +1069,8 @@
 - en: stirrup
   zh: 箍筋
   synonyms: [link, shear link, binder, shear reinforcement]
-  zhSynonyms: [鋼箍, 抗剪鋼筋]
-  site: [箍, 鐵箍]
+  zhSynonyms: [鋼箍, 抗剪鋼筋, 鐙筋]
+  site: [絡仔, 箍, 鐵箍]
   definition: A bar bent into a loop round the main bars to resist shear and hold them in place.
   definitionZh: 圍繞主筋屈成環狀的鋼筋，用以抗剪及固定主筋。
   related: [main-bar, shear-force, hook]
@@ -992,7 +1078,7 @@
   zh: 預留鋼筋
   synonyms: [starter]
   zhSynonyms: [插筋]
-  site: [插鐵, 預留鐵]
+  site: [插鐵, 預留鐵, 留鐵]
   definition: A bar left projecting from one pour to lap with the reinforcement of the next.
   definitionZh: 從已澆築部分伸出、供下一段鋼筋搭接的鋼筋。
   related: [lap, construction-joint, coupler]
@@ -1028,6 +1114,12 @@
   definition: A horizontal bar along the side of a deep beam or cap to control cracking.
   definitionZh: 沿較深的樑或樁帽側面放置、用以控制裂縫的水平鋼筋。
   related: [deep-beam, crack-width]
+- en: bent-up bar
+  zh: 彎起鋼筋
+  zhSynonyms: [彎起筋]
+  definition: A bottom bar bent diagonally upward near a support to help resist shear.
+  definitionZh: 在支座附近斜向上屈起以協助抗剪的底層鋼筋。
+  related: [stirrup, bottom-bar]
 - en: trimming bar
   zh: 洞口加強筋
   synonyms: [trimmer bar]
@@ -1047,16 +1139,16 @@
   zh: 鋼筋支架
   synonyms: [rebar chair, chair]
   zhSynonyms: [鋼筋座]
-  site: [櫈仔, 鐵櫈仔]
-  mainland: [马凳筋]
+  site: [櫈仔, 鐵櫈仔, 凳仔]
+  mainland: [马凳筋, 马凳]
   definition: A bent steel support that holds the top layer of bars at the right height.
   definitionZh: 把面層鋼筋承托於正確高度的屈製鋼架。
   related: [top-bar, spacer]
 - en: spacer
   zh: 墊塊
-  synonyms: [cover block, spacer block]
+  synonyms: [cover block, spacer block, bar spacer]
   zhSynonyms: [定位墊塊, 鋼筋墊塊]
-  site: [磚仔]
+  site: [磚仔, 沙磚]
   mainland: [保护层垫块]
   definition: A small concrete or plastic piece that holds bars off the formwork to give the specified cover.
   definitionZh: 把鋼筋與模板隔開以確保保護層厚度的細小混凝土或塑膠件。
@@ -1064,9 +1156,9 @@
 - en: tying wire
   zh: 紮鐵線
   synonyms: [binding wire, tie wire]
-  zhSynonyms: [扎鐵線, 綁紮鐵線]
+  zhSynonyms: [扎鐵線, 綁紮鐵線, 紮線]
   site: [鐵線]
-  mainland: [扎丝]
+  mainland: [扎丝, 绑扎丝]
   definition: Soft annealed wire twisted round bars where they cross to hold them in position.
   definitionZh: 在鋼筋交叉處扭緊以固定位置的退火軟鐵線。
   related: [reinforcement, reinforcement-cage]
@@ -1079,7 +1171,8 @@
   related: [bored-pile, diaphragm-wall]
 - en: mesh reinforcement
   zh: 鋼筋網
-  synonyms: [fabric reinforcement, welded wire mesh, steel fabric, BRC mesh]
+  synonyms: [fabric reinforcement, welded wire mesh, steel fabric, BRC mesh, wire mesh, BRC]
+  zhSynonyms: [鋼絲網]
   site: [鐵網]
   mainland: [钢筋网片]
   definition: Sheets of steel wires welded in a grid, used in slabs, pavements and sprayed concrete.
@@ -1096,7 +1189,7 @@
   zh: 搭接
   synonyms: [lap splice, lapping, lapped joint]
   zhSynonyms: [鋼筋搭接]
-  site: [搭鐵]
+  site: [搭口]
   definition: An overlap of two bars through which force passes by bond with the concrete.
   definitionZh: 兩條鋼筋互相重疊，藉與混凝土的黏結傳力。
   related: [lap-length, coupler]
@@ -1160,7 +1253,7 @@
   related: [bar-bending-schedule, bar-mark]
 - en: coupler
   zh: 鋼筋連接器
-  synonyms: [rebar coupler, mechanical coupler, mechanical splice]
+  synonyms: [rebar coupler, mechanical coupler, mechanical splice, threaded coupler]
   zhSynonyms: [螺絲帽, 機械連接器]
   mainland: [钢筋套筒, 直螺纹套筒]
   definition: A steel sleeve, usually threaded, that joins two reinforcing bars end to end instead of lapping them.
@@ -1189,11 +1282,12 @@
   definitionZh: 前後兩次澆築混凝土之間預先安排並經打花的接合面。
   related: [cold-joint, waterstop, starter-bar]
 - en: movement joint
-  zh: 變形縫
+  zh: 伸縮縫
   abbreviations: [MJ]
-  zhSynonyms: [活動接縫, 移動縫]
+  zhSynonyms: [變形縫, 活動接縫, 移動縫]
+  mainland: [变形缝]
   definition: A deliberate gap that lets adjoining parts move with temperature, shrinkage or settlement; often loosely called an expansion joint.
-  definitionZh: 讓相鄰部分隨溫度、收縮或沉降而移動的預留縫隙，日常亦泛稱伸縮縫。
+  definitionZh: 讓相鄰部分隨溫度、收縮或沉降而移動的預留縫隙，是各類容許位移接縫的統稱。
   related: [expansion-joint, contraction-joint]
 - en: expansion joint
   zh: 伸縮縫
@@ -1227,6 +1321,7 @@
   zh: 預製混凝土
   synonyms: [precast, precast unit, precast element]
   zhSynonyms: [預製件, 預製組件]
+  site: [預製石屎]
   mainland: [预制构件, PC构件]
   definition: Concrete cast and cured in a mould elsewhere, then transported and installed.
   definitionZh: 在別處以模具澆製及養護，再運往現場安裝的混凝土。
@@ -1319,16 +1414,16 @@
 - en: concreting
   zh: 澆灌混凝土
   synonyms: [concrete pour, pouring, placing concrete, casting]
-  zhSynonyms: [澆築混凝土, 澆注混凝土]
-  site: [落石屎]
+  zhSynonyms: [澆築混凝土, 澆注混凝土, 灌注混凝土]
+  site: [落石屎, 落石矢, 倒石屎]
   mainland: [混凝土浇筑]
   definition: Placing fresh concrete in formwork and compacting it.
   definitionZh: 把新拌混凝土倒入模板並加以震實的工序。
   related: [fresh-concrete, curing, construction-joint]
 - en: waterstop
   zh: 止水帶
-  synonyms: [water bar]
-  zhSynonyms: [止水膠]
+  synonyms: [water bar, water stop]
+  zhSynonyms: [止水膠, 止水條]
   definition: A plastic, rubber or swelling strip cast across a concrete joint to block water.
   definitionZh: 埋於混凝土接縫內以阻止滲水的塑膠、橡膠或遇水膨脹條帶。
   related: [construction-joint, waterproof-concrete]
@@ -1350,6 +1445,9 @@
 - en: universal beam
   zh: 通用鋼樑
   abbreviations: [UB]
+  zhSynonyms: [工字鋼樑]
+  site: [工字鐵]
+  mainland: [H型钢]
   definition: A British rolled I-section, deeper than it is wide, meant mainly for bending.
   definitionZh: 高度大於闊度、主要用於受彎的英式熱軋工字形鋼材。
   related: [universal-column, i-beam]
@@ -1357,7 +1455,8 @@
   zh: 通用鋼柱
   abbreviations: [UC]
   synonyms: [H-section]
-  zhSynonyms: [H型鋼]
+  zhSynonyms: [H型鋼, 工字鋼柱]
+  site: [工字鐵]
   definition: A British rolled H-section, about as wide as it is deep, meant mainly for axial load.
   definitionZh: 闊度與高度相若、主要用於承受軸向力的英式熱軋H形鋼材。
   related: [universal-beam, steel-h-pile]
@@ -1386,6 +1485,13 @@
   definition: A steel section with an L-shaped profile, used for bracing, frames and cleats.
   definitionZh: 截面呈L形的鋼材，用作支撐、框架及連接件。
   related: [steel-channel, cleat]
+- en: flat bar
+  zh: 扁鋼
+  synonyms: [steel flat]
+  site: [扁鐵]
+  definition: A solid steel bar of thin rectangular section, used for straps, railings and gratings.
+  definitionZh: 截面呈扁長方形的實心鋼條，用作拉條、欄杆及格柵。
+  related: [steel-plate, steel-angle]
 - en: hollow section
   zh: 空心型鋼
   synonyms: [structural hollow section, steel tube]
@@ -1487,6 +1593,7 @@
 - en: splice
   zh: 拼接
   synonyms: [splice joint, splice connection]
+  zhSynonyms: [接駁]
   site: [駁口]
   definition: A joint that connects two lengths of a member end to end.
   definitionZh: 把兩段構件首尾連接的接頭。
@@ -1530,6 +1637,11 @@
   definition: A concrete slab cast on steel decking and acting together with it.
   definitionZh: 澆築於壓型鋼板之上並與其共同受力的混凝土樓板。
   related: [profiled-steel-decking, composite-construction]
+- en: composite beam
+  zh: 組合樑
+  definition: A steel beam joined to the concrete slab above by shear studs so that the two bend as one.
+  definitionZh: 以剪力釘與上方混凝土樓板連接、共同受彎的鋼樑。
+  related: [shear-stud, composite-slab]
 - en: shear stud
   zh: 剪力釘
   synonyms: [shear connector, headed stud]
@@ -1568,7 +1680,7 @@
   related: [bolt, washer]
 - en: washer
   zh: 墊圈
-  zhSynonyms: [墊片]
+  zhSynonyms: [墊片, 華司]
   site: [介子, 戒指]
   definition: A flat ring under a nut or bolt head that spreads the clamping force.
   definitionZh: 墊於螺母或螺栓頭之下以分散夾緊力的環片。
@@ -1579,6 +1691,7 @@
   synonyms: [HSFG bolt, preloaded bolt]
   zhSynonyms: [高強度螺栓]
   site: [高拉力螺絲]
+  mainland: [摩擦型高强螺栓]
   definition: A bolt tightened to a set tension so that the joint carries shear by friction between the plates.
   definitionZh: 上緊至指定拉力、使接頭靠板間摩擦傳遞剪力的螺栓。
   related: [bolt, splice]
@@ -1605,8 +1718,8 @@
   related: [anchor-bolt, expansion-anchor]
 - en: expansion anchor
   zh: 膨脹錨栓
-  synonyms: [expansion bolt]
-  zhSynonyms: [膨脹螺栓]
+  synonyms: [expansion bolt, mechanical anchor]
+  zhSynonyms: [膨脹螺栓, 膨脹螺絲]
   site: [拉爆, 拉爆螺絲, 爆炸螺絲]
   definition: An anchor whose sleeve spreads against the side of a drilled hole as it is tightened.
   definitionZh: 上緊時套筒撐開並抵緊孔壁的錨栓。
@@ -1636,13 +1749,28 @@
   related: [butt-weld, throat-thickness]
 - en: butt weld
   zh: 對接焊縫
-  abbreviations: [FPBW]
+  abbreviations: [FPBW, BW]
   synonyms: [full penetration butt weld, groove weld]
   zhSynonyms: [對焊, 對接焊]
   mainland: [坡口焊]
   definition: A weld that fills the prepared gap between two parts, fusing all or part of their thickness.
   definitionZh: 填滿兩個部件之間坡口、熔透全部或部分厚度的焊縫。
   related: [fillet-weld, ultrasonic-testing]
+- en: welding electrode
+  zh: 焊條
+  synonyms: [welding rod]
+  zhSynonyms: [電焊條]
+  site: [焊枝, 焊支]
+  definition: A flux-coated metal rod that carries the arc and melts to fill the joint in manual arc welding.
+  definitionZh: 手工電弧焊中用以引弧並熔化填充接縫、外塗藥皮的金屬條。
+  related: [welding, electrode-holder]
+- en: tack weld
+  zh: 定位焊
+  synonyms: [tack welding]
+  site: [點焊]
+  definition: A short weld that holds parts in alignment until the final weld is made.
+  definitionZh: 在正式焊接前把部件暫時固定就位的短焊縫。
+  related: [welding, steel-fabrication]
 - en: throat thickness
   zh: 焊喉厚度
   synonyms: [weld throat]
@@ -1655,10 +1783,18 @@
   definition: The distance from the centre of a bolt or anchor to the nearest edge of the steel or concrete.
   definitionZh: 螺栓或錨栓中心至鋼材或混凝土最近邊緣的距離。
   related: [bolt, anchor-bolt]
+- en: slotted hole
+  zh: 長圓孔
+  zhSynonyms: [槽孔]
+  mainland: [腰形孔]
+  definition: An elongated bolt hole that allows adjustment or movement in one direction.
+  definitionZh: 容許沿一個方向調位或移動的長形螺栓孔。
+  related: [bolt, washer]
 - en: shim
-  zh: 填隙片
+  zh: 墊片
   synonyms: [packing plate, shim plate]
-  zhSynonyms: [墊片, 墊板]
+  zhSynonyms: [填隙片, 墊板]
+  site: [攝片]
   definition: A thin plate inserted to fill a gap or adjust a level.
   definitionZh: 用以填補空隙或調校水平的薄片。
   related: [base-plate, steel-erection]
@@ -1698,13 +1834,13 @@
   synonyms: [studding, threaded bar]
   zhSynonyms: [螺桿]
   site: [牙條, 絲桿]
+  mainland: [丝杆, 通丝]
   definition: A steel rod threaded along its whole length, used for hangers and anchors.
   definitionZh: 全長刻有螺紋的鋼桿，用作吊桿及錨栓。
   related: [hanger, chemical-anchor]
 - en: structural appraisal
   zh: 結構評估
-  synonyms: [structural assessment, structural survey]
-  zhSynonyms: [結構勘測]
+  synonyms: [structural assessment]
   mainland: [结构鉴定]
   definition: Inspection, testing and calculation to judge whether an existing structure is adequate for its use.
   definitionZh: 透過檢查、測試及計算，判斷現有結構是否足以應付其用途。
@@ -1717,8 +1853,8 @@
   definitionZh: 提高現有結構承載能力的工程，例如加裝鋼材、混凝土或纖維布。
   related: [jacketing, carbon-fibre-reinforced-polymer]
 - en: structural defect
-  zh: 結構欠妥之處
-  zhSynonyms: [結構缺陷, 結構損毀]
+  zh: 結構缺陷
+  zhSynonyms: [結構欠妥之處, 結構損毀]
   definition: A fault that reduces the strength or durability of a load-bearing member.
   definitionZh: 削弱承重構件強度或耐久性的毛病。
   related: [crack, spalling, structural-appraisal]
@@ -1726,9 +1862,16 @@
   zh: 裂縫
   synonyms: [cracking]
   zhSynonyms: [裂紋, 裂痕]
+  site: [爆裂]
   definition: A split in concrete, masonry or finishes caused by load, movement, shrinkage or rusting steel.
   definitionZh: 混凝土、砌體或飾面因荷載、移動、收縮或鋼筋銹蝕而出現的縫隙。
   related: [crack-width, tell-tale, concrete-repair]
+- en: hairline crack
+  zh: 髮絲裂縫
+  zhSynonyms: [髮絲裂紋, 微細裂縫]
+  definition: A barely visible crack, usually from shrinkage and seldom a structural concern.
+  definitionZh: 僅僅可見的幼細裂縫，多由收縮引起，一般不影響結構安全。
+  related: [crack, crack-width, crazing]
 - en: spalling
   zh: 混凝土剝落
   synonyms: [concrete spalling, spalled concrete]
@@ -1737,6 +1880,14 @@
   definition: Concrete breaking away from a surface, usually pushed off by rusting reinforcement.
   definitionZh: 混凝土從表面脫落，多因鋼筋銹蝕膨脹所致。
   related: [corrosion, carbonation, concrete-repair]
+- en: exposed reinforcement
+  zh: 鋼筋外露
+  synonyms: [exposed rebar]
+  site: [露鐵]
+  mainland: [露筋]
+  definition: Bars left visible by spalling, honeycombing or lack of cover, and so open to corrosion.
+  definitionZh: 鋼筋因混凝土剝落、蜂窩或保護層不足而露出，容易銹蝕。
+  related: [spalling, concrete-cover, corrosion]
 - en: concrete repair
   zh: 混凝土修葺
   synonyms: [patch repair]
@@ -1745,6 +1896,14 @@
   definition: Cutting out unsound concrete, treating or replacing the bars and reinstating the section.
   definitionZh: 鑿除鬆脫混凝土、處理或更換鋼筋，再把截面修復的工序。
   related: [spalling, repair-mortar]
+- en: crack injection
+  zh: 裂縫灌漿
+  synonyms: [epoxy injection]
+  site: [打針]
+  mainland: [裂缝注浆]
+  definition: Pumping resin into a crack to bond it or seal it against water.
+  definitionZh: 把樹脂壓入裂縫，使其重新黏合或止水。
+  related: [crack, epoxy-resin, polyurethane-injection]
 - en: jacketing
   zh: 外包加固
   synonyms: [concrete jacketing, steel jacketing]
