@@ -45,29 +45,28 @@
   related: [highways-department, bridge]
 - en: road works
   zh: 道路工程
-  synonyms: [roadworks, highway works, road construction]
-  zhSynonyms: [修路工程]
-  site: [整路]
+  synonyms: [roadworks, highway works, road construction, road opening]
+  zhSynonyms: [修路工程, 掘路工程]
+  site: [整路, 掘路]
   definition: The construction, alteration or repair of a road, including its pavement, drainage and fittings.
   definitionZh: 興建、改動或維修道路的工程，包括路面、排水及附屬設施。
   related: [pavement, excavation-permit]
 - en: carriageway
-  zh: 車路
+  zh: 行車道
   synonyms: [roadway]
-  zhSynonyms: [行車道]
+  zhSynonyms: [車路]
   site: [馬路]
   mainland: [车行道, 机动车道]
-  chapter: "28"
   definition: The part of a road built for vehicles, normally lying between the kerbs.
   definitionZh: 道路上供車輛行駛的部分，一般位於兩旁路緣之間。
   related: [footway, traffic-lane, kerb]
 - en: footway
   zh: 行人路
-  synonyms: [footpath, sidewalk, pedestrian pavement]
-  zhSynonyms: [行人道]
+  synonyms: [footpath, sidewalk, pedestrian pavement, walkway]
+  zhSynonyms: [行人道, 行人徑]
   mainland: [人行道]
   definition: The part of a street set aside for pedestrians, usually raised above the carriageway by a kerb.
-  definitionZh: 街道上供行人使用的部分，通常以路緣分隔並高於車路。
+  definitionZh: 街道上供行人使用的部分，通常以路緣分隔並高於行車道。
   related: [carriageway, paving-block]
 - en: expressway
   zh: 快速公路
@@ -79,26 +78,27 @@
   related: [trunk-road, hard-shoulder]
 - en: trunk road
   zh: 幹道
-  synonyms: [highway]
   zhSynonyms: [主幹道, 主幹路, 幹線]
+  mainland: [主干路]
   chapter: "499"
   definition: A high-capacity road linking the main population centres, with no direct frontage access.
   definitionZh: 連接主要人口中心的高容量道路，沿路處所不設直接出入口。
   related: [expressway, distributor-road]
 - en: distributor road
   zh: 幹路
-  synonyms: [distributor]
+  synonyms: [distributor, primary distributor, district distributor]
+  zhSynonyms: [主要幹路, 地區幹路]
   mainland: [集散道路]
   definition: A road carrying traffic between trunk roads and local streets, classed as a primary or district distributor.
   definitionZh: 在幹道與區內街道之間疏導交通的道路，分為主要幹路及地區幹路。
   related: [trunk-road, road-junction]
 - en: dual carriageway
-  zh: 雙程分隔車路
+  zh: 雙程分隔車道
   synonyms: [divided highway]
-  zhSynonyms: [雙程分隔行車道]
+  zhSynonyms: [雙程分隔行車道, 雙程分隔車路]
   mainland: [双幅路]
   definition: A road on which opposing traffic runs on two carriageways separated by a central reserve.
-  definitionZh: 以中央分隔帶把相反方向交通分隔於兩條車路的道路。
+  definitionZh: 以中央分隔帶把相反方向交通分隔於兩條行車道的道路。
   related: [central-reserve, carriageway]
 - en: slip road
   zh: 連接路
@@ -113,7 +113,7 @@
   synonyms: [lane]
   mainland: [车道]
   definition: A marked strip of carriageway wide enough for one line of vehicles.
-  definitionZh: 車路上劃定供單列車輛行駛的地帶。
+  definitionZh: 行車道上劃定供單列車輛行駛的地帶。
   related: [carriageway, road-marking]
 - en: hard shoulder
   zh: 路肩
@@ -127,17 +127,18 @@
   synonyms: [central divider, median, central reservation]
   zhSynonyms: [中央分隔欄]
   definition: The strip that separates the opposing traffic streams of a dual carriageway.
-  definitionZh: 分隔雙程車路相反方向車流的地帶。
+  definitionZh: 分隔雙程分隔車道相反方向車流的地帶。
   related: [dual-carriageway, concrete-profile-barrier]
 - en: verge
   zh: 路旁帶
   synonyms: [road verge]
   zhSynonyms: [路邊地帶]
   definition: The strip beyond the carriageway edge that holds barriers, signs, utilities or planting.
-  definitionZh: 車路邊緣以外的地帶，用以設置防撞欄、標誌、管線或種植。
+  definitionZh: 行車道邊緣以外的地帶，用以設置防撞欄、標誌、管線或種植。
   related: [hard-shoulder, safety-barrier]
 - en: lay-by
   zh: 路旁停車處
+  synonyms: [layby]
   zhSynonyms: [避車處, 停車灣]
   mainland: [港湾式停靠站]
   definition: A recess at the roadside where vehicles stop or load clear of passing traffic.
@@ -146,7 +147,7 @@
 - en: run-in
   zh: 車輛出入通道
   synonyms: [run-in/out, run-out, vehicular access]
-  zhSynonyms: [車輛進出口通道, 車輛出入口]
+  zhSynonyms: [車輛進出口通道, 車輛出入口, 車輛進出通道]
   definition: A strengthened crossing of the footway by which vehicles pass between the road and a lot.
   definitionZh: 橫過行人路的加固通道，供車輛往返道路與地段。
   related: [dropped-kerb, footway]
@@ -167,6 +168,8 @@
   related: [roundabout, traffic-signal]
 - en: roundabout
   zh: 迴旋處
+  synonyms: [traffic circle]
+  zhSynonyms: [回旋處]
   mainland: [环岛, 环形交叉口]
   definition: A junction at which traffic circulates one way around a central island.
   definitionZh: 車輛圍繞中央島單向行駛的路口。
@@ -192,7 +195,7 @@
   synonyms: [refuge island, pedestrian refuge]
   zhSynonyms: [安全島]
   definition: A raised area in the carriageway that channels traffic or shelters people crossing.
-  definitionZh: 車路中高出路面的範圍，用以分流車輛或供過路行人暫候。
+  definitionZh: 行車道中高出路面的範圍，用以分流車輛或供過路行人暫候。
   related: [pedestrian-crossing, bollard]
 - en: pedestrian crossing
   zh: 行人過路處
@@ -316,7 +319,7 @@
   related: [subgrade, sub-base]
 - en: sub-base
   zh: 底基層
-  synonyms: [granular sub-base]
+  synonyms: [granular sub-base, subbase]
   zhSynonyms: [路底基層]
   definition: The compacted layer of graded stone between the subgrade and the roadbase or concrete slab.
   definitionZh: 位於路基與路面基層或混凝土板之間的壓實級配碎石層。
@@ -354,12 +357,12 @@
   definitionZh: 鋪於高速道路的開級配瀝青面層，可排水並減少水花及輪胎噪音。
   related: [wearing-course, texture-depth]
 - en: asphalt
-  zh: 瀝青混合料
+  zh: 瀝青
   synonyms: [bituminous material, asphalt concrete, blacktop, tarmac]
-  zhSynonyms: [瀝青, 瀝青物料, 瀝青混凝土]
-  site: [蠟青]
+  zhSynonyms: [瀝青物料, 瀝青混凝土, 瀝青混合料]
+  site: [蠟青, 臘青]
   definition: A mixture of aggregate, filler and bitumen, laid hot and rolled to form road layers.
-  definitionZh: 由骨料、填充料及瀝青拌成的物料，趁熱攤鋪及碾壓成路面。
+  definitionZh: 由骨料、填充料及瀝青結合料拌成的物料，趁熱攤鋪及碾壓成路面。
   related: [bitumen, flexible-pavement]
 - en: stone mastic asphalt
   zh: 瀝青瑪蹄脂碎石混合料
@@ -431,7 +434,7 @@
 - en: kerb
   zh: 路緣
   synonyms: [curb, kerbstone]
-  zhSynonyms: [路邊石, 路緣石, 路壆]
+  zhSynonyms: [路邊石, 路緣石, 路壆, 路邊石壆]
   site: [石壆]
   mainland: [道牙, 侧石]
   definition: A concrete or granite edging between the carriageway and the footway.
@@ -483,7 +486,7 @@
   zhSynonyms: [標誌門架, 高架道路標誌]
   site: [龍門架]
   definition: A frame spanning a carriageway to carry direction signs or lane signals.
-  definitionZh: 橫跨車路以承托方向指示標誌或行車線燈號的構架。
+  definitionZh: 橫跨行車道以承托方向指示標誌或行車線燈號的構架。
   related: [traffic-sign, expressway]
 - en: traffic signal
   zh: 交通燈
@@ -570,7 +573,7 @@
   zh: 挖掘准許證
   abbreviations: [XP]
   synonyms: [road opening permit]
-  zhSynonyms: [掘路許可證, 挖掘許可證]
+  zhSynonyms: [掘路許可證, 挖掘許可證, 掘路准許證]
   site: [掘路紙]
   mainland: [道路挖掘许可证]
   chapter: "28"
@@ -588,6 +591,7 @@
   abbreviations: [TTA, TTM, TTMS]
   synonyms: [temporary traffic management, temporary traffic management scheme]
   zhSynonyms: [臨時交通管理措施, 臨時交通措施]
+  site: [改路]
   mainland: [交通导改, 交通疏解]
   definition: An agreed layout of closures, diversions, signs and guarding that keeps traffic moving safely past works.
   definitionZh: 經同意的封路、改道、標誌及防護安排，使交通安全通過工程範圍。
@@ -620,7 +624,7 @@
   related: [traffic-diversion, traffic-cone]
 - en: traffic cone
   zh: 交通圓筒
-  synonyms: [road cone]
+  synonyms: [road cone, cone]
   zhSynonyms: [交通錐, 交通圓錐筒]
   site: [雪糕筒]
   mainland: [锥形桶, 路锥]
@@ -770,6 +774,7 @@
   zh: 行人天橋
   synonyms: [pedestrian bridge, elevated walkway]
   zhSynonyms: [行人橋]
+  site: [天橋]
   mainland: [人行天桥]
   definition: A bridge for pedestrians, often roofed and served by lifts.
   definitionZh: 供行人使用的橋，通常設有上蓋及升降機。
@@ -838,7 +843,7 @@
 - en: crosshead
   zh: 橋墩蓋樑
   synonyms: [pier head, pier cap]
-  zhSynonyms: [墩帽]
+  zhSynonyms: [墩帽, 蓋樑]
   mainland: [盖梁]
   definition: The transverse beam on top of a bridge pier on which the deck bearings sit.
   definitionZh: 橋墩頂部的橫樑，用以安放橋面支座。
@@ -980,7 +985,7 @@
   zh: 隧道鑽挖機
   abbreviations: [TBM]
   synonyms: [shield machine]
-  zhSynonyms: [鑽挖機]
+  zhSynonyms: [鑽挖機, 盾構機]
   mainland: [盾构机, 隧道掘进机]
   definition: A machine that excavates a circular tunnel with a rotating cutterhead, usually erecting the lining behind it.
   definitionZh: 以旋轉刀盤挖掘圓形隧道的機器，通常同時在後方裝嵌襯砌。
@@ -1046,6 +1051,7 @@
 - en: tunnel lining
   zh: 隧道襯砌
   zhSynonyms: [隧道襯層, 隧道內壁]
+  mainland: [衬砌]
   definition: The concrete or steel shell that supports the ground around a tunnel and controls water entry.
   definitionZh: 支撐隧道周圍地層及控制滲水的混凝土或鋼殼。
   related: [segmental-lining, tunnel]
@@ -1209,7 +1215,7 @@
   zhSynonyms: [起爆管]
   definition: A small device that sets off an explosive charge, often after a preset delay.
   definitionZh: 引爆炸藥的小型裝置，通常設有預定延時。
-  related: [explosive, shot-firer]
+  related: [explosive, shotfirer]
 - en: blast door
   zh: 防爆門
   zhSynonyms: [爆破防護門]
@@ -1456,7 +1462,7 @@
   related: [typhoon-shelter, armour-rock]
 - en: armour rock
   zh: 護面石
-  synonyms: [rock armour, armour stone, riprap]
+  synonyms: [rock armour, armour stone, riprap, armor rock]
   zhSynonyms: [護面塊石]
   definition: Large stones on the face of a seawall or breakwater that resist waves by their weight.
   definitionZh: 鋪在海堤或防波堤表面、靠自重抵禦海浪的大石。
@@ -1497,7 +1503,7 @@
 - en: dolphin
   zh: 靠船墩
   synonyms: [mooring dolphin, berthing dolphin]
-  zhSynonyms: [繫船墩, 繫船柱墩]
+  zhSynonyms: [繫船墩]
   definition: A free-standing piled structure in the water for berthing or mooring vessels.
   definitionZh: 獨立於水中的樁承構築物，供船隻靠泊或繫纜。
   related: [mooring, jetty]
@@ -1543,7 +1549,6 @@
   related: [foreshore, hydrographic-survey]
 - en: foreshore
   zh: 前濱
-  zhSynonyms: [潮間帶]
   mainland: [滩涂]
   chapter: "519"
   definition: The shore lying between the high and low water marks.
@@ -1559,6 +1564,7 @@
   zh: 吊桿躉船
   synonyms: [derrick barge]
   zhSynonyms: [躉船, 非自航駁船]
+  site: [吊躉]
   mainland: [起重驳船]
   definition: An unpowered steel barge with its own derrick, widely used in Hong Kong to carry and lift materials.
   definitionZh: 設有吊桿的非自航鋼躉船，在香港廣泛用於運載及吊運物料。
@@ -1673,7 +1679,6 @@
 - en: bulking
   zh: 鬆脹
   synonyms: [bulking factor]
-  zhSynonyms: [體積增大]
   mainland: [可松性]
   definition: The increase in volume of soil or rock when it is dug and loosened.
   definitionZh: 泥土或岩石經挖掘變鬆後體積增加的現象。
@@ -1698,3 +1703,104 @@
   definition: Broken stone, brick or concrete compacted as a base for a slab or temporary road.
   definitionZh: 壓實作為地台或臨時道路底層的碎石、碎磚或混凝土塊。
   related: [sub-base, general-fill]
+- en: road
+  zh: 道路
+  synonyms: [highway, public road]
+  zhSynonyms: [公路]
+  site: [馬路]
+  chapter: 123F
+  definition: A way built for vehicles and pedestrians, made up of carriageway, footways and verges.
+  definitionZh: 供車輛及行人通行的通道，由行車道、行人路及路旁帶組成。
+  related: [carriageway, footway, road-works]
+- en: zebra crossing
+  zh: 斑馬線
+  zhSynonyms: [斑馬線過路處]
+  definition: A striped crossing with flashing yellow beacons, on which pedestrians have priority over vehicles.
+  definitionZh: 髹有黑白條紋並設黃色閃燈的過路處，行人在其上較車輛優先。
+  related: [pedestrian-crossing, road-marking]
+- en: box junction
+  zh: 黃色方格路口
+  synonyms: [yellow box]
+  zhSynonyms: [黃色方格]
+  site: [黃格]
+  definition: A junction marked with yellow criss-cross lines, which a driver may enter only when the exit is clear.
+  definitionZh: 髹有黃色交叉線的路口，駕駛者須在出路暢通時才可駛入。
+  related: [road-junction, road-marking]
+- en: vertical curve
+  zh: 豎曲線
+  definition: A crest or sag curve that joins two gradients smoothly.
+  definitionZh: 平順連接兩段坡度的凸形或凹形曲線。
+  related: [vertical-alignment, sight-distance]
+- en: prime coat
+  zh: 透層
+  mainland: [透层油]
+  definition: Thin bitumen sprayed on a granular layer to soak in and bind its surface before asphalt is laid.
+  definitionZh: 鋪瀝青前噴在粒料層上的稀瀝青，可滲入並黏結其表面。
+  related: [tack-coat, sub-base]
+- en: road reinstatement
+  zh: 路面修復
+  synonyms: [trench reinstatement]
+  zhSynonyms: [修復路面]
+  mainland: [路面恢复]
+  definition: Backfilling a road opening and restoring the pavement to the Highways Department's standard.
+  definitionZh: 回填掘路坑道，並按路政署標準把路面恢復原狀。
+  related: [excavation-permit, trench]
+- en: emergency excavation permit
+  zh: 緊急挖掘准許證
+  abbreviations: [EXP]
+  chapter: "28"
+  definition: A permit under which a utility undertaking may open a street at once to deal with an incident such as a burst main.
+  definitionZh: 讓公用事業機構即時掘路，以處理水管爆裂等緊急事故的准許證。
+  related: [excavation-permit, water-main-burst]
+- en: road tunnel
+  zh: 行車隧道
+  synonyms: [vehicular tunnel]
+  mainland: [公路隧道]
+  chapter: "499"
+  definition: A tunnel for motor traffic, equipped with ventilation, lighting and escape routes.
+  definitionZh: 供汽車使用的隧道，設有通風、照明及逃生通道。
+  related: [tunnel, cross-passage]
+- en: shaft
+  zh: 豎井
+  synonyms: [vertical shaft, access shaft]
+  definition: A vertical excavation that gives access or ventilation to underground works.
+  definitionZh: 為地下工程提供通道或通風的垂直井道。
+  related: [launching-shaft, adit]
+- en: tunnel invert
+  zh: 仰拱
+  zhSynonyms: [隧道底部]
+  definition: The floor of a tunnel's cross-section, often curved to close the lining into a ring.
+  definitionZh: 隧道橫切面的底部，多呈弧形，使襯砌閉合成環。
+  related: [tunnel-crown, tunnel-lining]
+- en: railway station
+  zh: 鐵路車站
+  synonyms: [station, MTR station]
+  zhSynonyms: [車站, 港鐵站]
+  chapter: "610"
+  definition: A stopping place for trains, with platforms, a concourse and entrances.
+  definitionZh: 供列車停靠的地方，設有月台、大堂及出入口。
+  related: [platform, concourse]
+- en: runway
+  zh: 跑道
+  zhSynonyms: [機場跑道]
+  definition: The paved strip on which aircraft take off and land.
+  definitionZh: 供飛機起飛及降落的鋪築地帶。
+  related: [taxiway, pavement]
+- en: taxiway
+  zh: 滑行道
+  definition: A paved route that aircraft follow between the runway and the parking stands.
+  definitionZh: 供飛機往來跑道與停機位的鋪築通道。
+  related: [runway, pavement]
+- en: Marine Department
+  zh: 海事處
+  abbreviations: [MD]
+  definition: The government department responsible for port operation and navigational safety, including work on vessels.
+  definitionZh: 負責港口運作及航行安全（包括船上工程安全）的政府部門。
+  related: [marine-department-notice, marine-works]
+- en: tide
+  zh: 潮汐
+  synonyms: [tidal level]
+  zhSynonyms: [潮水, 潮位]
+  definition: The regular rise and fall of the sea, which governs working hours and design levels in marine works.
+  definitionZh: 海面有規律的漲退，影響海事工程的施工時間及設計水位。
+  related: [chart-datum, storm-surge]

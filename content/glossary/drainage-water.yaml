@@ -109,10 +109,10 @@
 - en: rising main
   zh: 泵喉
   synonyms: [pumping main, force main]
-  zhSynonyms: [加壓污水管, 壓力管道]
+  zhSynonyms: [加壓污水管, 壓力管道, 污水泵喉]
   mainland: [压力管]
-  definition: A pipe through which sewage or water is pumped under pressure to a higher point.
-  definitionZh: 以水泵加壓把污水或水送往較高處的管道。
+  definition: In drainage and water supply, a pipe through which sewage or water is pumped to a higher point. The vertical power feeder of a building shares the English name.
+  definitionZh: 在渠務及供水工程中，以水泵把污水或水送往較高處的管道；此英文名稱亦指樓宇供電的上升總線。
   related: [sewage-pumping-station, air-valve]
 - en: manhole
   zh: 沙井
@@ -156,9 +156,8 @@
   definitionZh: 無須進入即可檢查及疏通渠道的淺井。
   related: [manhole, cleaning-eye]
 - en: benching
-  zh: 沙井槽台
+  zh: 流槽
   synonyms: [manhole benching]
-  mainland: [流槽]
   definition: The smooth sloping concrete beside a manhole's channel that returns overflow to it.
   definitionZh: 沙井底槽兩旁平滑傾斜的混凝土面，使溢出的水流回槽內。
   related: [manhole, invert-level]
@@ -171,10 +170,10 @@
   definitionZh: 嵌入沙井壁供人攀爬的金屬踏級。
   related: [manhole, manhole-cover]
 - en: invert level
-  zh: 管內底高程
+  zh: 管道內底水平
   abbreviations: [IL]
   synonyms: [invert]
-  zhSynonyms: [渠底水平, 內底水平]
+  zhSynonyms: [渠底水平, 內底水平, 管內底高程]
   site: [渠底平水]
   mainland: [管内底标高]
   definition: The level of the lowest point inside a pipe or channel.
@@ -238,29 +237,27 @@
   definitionZh: 設有梯級以消減沿斜坡下瀉水流能量的渠道。
   related: [u-channel, catchpit]
 - en: surface channel
-  zh: 明渠
+  zh: 排水明渠
   synonyms: [open channel, drainage channel]
-  zhSynonyms: [地面排水渠, 排水明渠]
+  zhSynonyms: [地面排水渠, 明渠]
   mainland: [明沟, 排水沟]
   definition: An open or grated drain at ground level.
   definitionZh: 設於地面、露天或蓋有格柵的排水渠。
   related: [u-channel, surface-water]
 - en: box culvert
   zh: 箱形暗渠
-  synonyms: [culvert]
-  zhSynonyms: [暗渠, 箱型暗渠]
-  mainland: [箱涵, 涵洞]
+  zhSynonyms: [箱型暗渠]
+  mainland: [箱涵]
   definition: A buried rectangular concrete conduit that carries large stormwater flows.
   definitionZh: 埋在地下、輸送大量雨水的矩形混凝土渠道。
-  related: [nullah, desilting]
+  related: [nullah, desilting, culvert]
 - en: nullah
-  zh: 大溝渠
-  zhSynonyms: [明渠, 大明渠]
+  zh: 明渠
+  zhSynonyms: [大明渠, 大溝渠]
   site: [大坑渠]
   mainland: [排洪渠]
-  chapter: 123I
   definition: A large lined open channel that carries stream flow and stormwater.
-  definitionZh: 輸送溪水及雨水的大型鋪面露天渠道。
+  definitionZh: 輸送溪水及雨水、設有護面的大型露天渠道。
   related: [box-culvert, river-training]
 - en: outfall
   zh: 排水口
@@ -434,7 +431,7 @@
 - en: flooding
   zh: 水浸
   synonyms: [flood]
-  zhSynonyms: [洪水, 氾濫]
+  zhSynonyms: [洪水, 氾濫, 泛濫]
   mainland: [内涝]
   definition: Water covering normally dry ground when rain or tide exceeds the capacity of the drainage.
   definitionZh: 雨量或潮水超出排水能力，淹沒平常乾涸的地面。
@@ -491,7 +488,7 @@
 - en: flap valve
   zh: 拍門
   synonyms: [tidal flap, flap gate]
-  zhSynonyms: [止回閥瓣, 防潮閘]
+  zhSynonyms: [瓣閥]
   definition: A hinged cover on an outlet that lets water out and closes against the tide.
   definitionZh: 裝在出水口的鉸接蓋，容許水流出並阻止潮水倒灌。
   related: [outfall, non-return-valve]
@@ -518,9 +515,9 @@
   definitionZh: 橫置於入口以阻擋洪水的板或閘。
   related: [flooding, storm-surge]
 - en: blue-green infrastructure
-  zh: 藍綠建設
+  zh: 藍綠排水建設
   synonyms: [sustainable drainage system, sponge city]
-  zhSynonyms: [藍綠排水建設, 海綿城市]
+  zhSynonyms: [海綿城市, 藍綠建設]
   definition: Drainage that uses planting, ponds and porous surfaces to slow and store rain while improving the surroundings.
   definitionZh: 利用植物、水池及透水表面減慢和蓄存雨水，同時改善環境的排水設施。
   related: [runoff, green-roof]
@@ -671,7 +668,7 @@
   related: [grease-trap, surface-water]
 - en: sump pit
   zh: 集水坑
-  synonyms: [sump]
+  synonyms: [sump, sump well]
   zhSynonyms: [集水池]
   site: [泵井]
   definition: A low pit that collects water to be pumped away.
@@ -750,7 +747,7 @@
 - en: stack
   zh: 直立排水管
   synonyms: [soil stack, drainage stack, soil and waste stack]
-  zhSynonyms: [主渠管]
+  zhSynonyms: [主渠管, 立管]
   site: [企身喉, 大喉]
   mainland: [排水立管]
   definition: The main vertical drainage pipe that receives the branches of each floor.
@@ -778,7 +775,7 @@
 - en: trap
   zh: 隔氣彎管
   synonyms: [U-trap, P-trap, S-trap]
-  zhSynonyms: [U型隔氣, 隔氣, 聚水器]
+  zhSynonyms: [U型隔氣, 隔氣, 聚水器, U型隔氣彎管, U形隔氣彎管]
   site: [U型喉]
   mainland: [存水弯]
   definition: A bend or vessel under a fitment that holds water to block foul air.
@@ -787,7 +784,6 @@
 - en: bottle trap
   zh: 樽形隔氣
   zhSynonyms: [樽型隔氣彎管]
-  site: [樽隔]
   mainland: [瓶式存水弯]
   definition: A compact trap with a bowl that unscrews for cleaning, used under basins.
   definitionZh: 底部可旋開清理的小型隔氣，用於洗手盆下。
@@ -873,9 +869,8 @@
   definitionZh: 讓空氣進入排水管而不讓渠氣外洩的單向閥。
   related: [ventilating-pipe, water-seal]
 - en: wire balloon
-  zh: 通氣管網罩
+  zh: 通氣帽
   synonyms: [vent cowl, balloon grating]
-  mainland: [通气帽]
   definition: A cage on the open end of a vent pipe that keeps out birds and debris.
   definitionZh: 裝在通風管口以阻擋雀鳥及雜物的網罩。
   related: [ventilating-pipe, stack]
@@ -970,7 +965,7 @@
   related: [grey-water, flushing-water]
 - en: grey water
   zh: 洗盥污水
-  synonyms: [gray water]
+  synonyms: [gray water, greywater]
   zhSynonyms: [中水, 灰水]
   definition: Used water from baths, basins and sinks, which can be treated for reuse.
   definitionZh: 來自浴缸、洗手盆及洗滌盆，經處理後可重用的水。
@@ -1245,7 +1240,7 @@
   definitionZh: 在當眼處排水的小型溢流管，顯示水箱入水閥失靈。
   related: [overflow-pipe, water-tank]
 - en: washout
-  zh: 排水沖洗管
+  zh: 沖洗管
   synonyms: [washout valve, washout pipe]
   zhSynonyms: [沖洗閥]
   mainland: [泄水管, 排泥阀]
@@ -1253,10 +1248,9 @@
   definitionZh: 設於水箱或水管低點、供排空及清洗的有閥出口。
   related: [water-tank, air-valve]
 - en: downfeed pipe
-  zh: 落水供水管
+  zh: 落水喉
   synonyms: [down service]
   zhSynonyms: [下給水管]
-  site: [落水喉]
   definition: A pipe that distributes water downwards from a roof tank.
   definitionZh: 由天台水箱向下配水的管道。
   related: [roof-tank, pressure-reducing-valve]
@@ -1439,7 +1433,7 @@
   related: [break-pressure-tank, water-pressure]
 - en: air valve
   zh: 排氣閥
-  synonyms: [air release valve, automatic air vent]
+  synonyms: [air release valve]
   zhSynonyms: [放氣閥]
   site: [風掣]
   definition: A valve at a high point of a pipeline that releases trapped air or admits air during emptying.
@@ -1684,11 +1678,10 @@
   related: [pipe-sleeve, water-tank]
 - en: pipe bracket
   zh: 喉碼
-  synonyms: [pipe clip, pipe clamp, pipe hanger, pipe support]
-  zhSynonyms: [喉管支架]
-  mainland: [管卡, 管道支吊架]
-  definition: A fixing that holds a pipe to a wall or soffit.
-  definitionZh: 把喉管固定於牆身或樓板底的配件。
+  synonyms: [pipe clip, pipe clamp]
+  mainland: [管卡]
+  definition: A clip or saddle that holds a pipe to a wall or soffit.
+  definitionZh: 把喉管固定於牆身或樓板底的管夾。
   related: [pipe, stack]
 - en: flexible hose
   zh: 軟喉
@@ -1712,7 +1705,7 @@
 - en: water closet
   zh: 水廁
   abbreviations: [WC]
-  synonyms: [toilet bowl, WC pan, toilet pan]
+  synonyms: [toilet bowl, WC pan, toilet pan, watercloset]
   zhSynonyms: [坐廁, 座廁, 抽水馬桶]
   site: [廁盆]
   mainland: [坐便器, 马桶]
@@ -1765,7 +1758,7 @@
 - en: sink
   zh: 洗滌盆
   synonyms: [kitchen sink]
-  site: [鋅盤, 星盆, 鋅盆]
+  site: [鋅盤, 星盆, 鋅盆, 星盤]
   mainland: [水槽]
   definition: A fixed bowl in a kitchen or workroom for washing food and utensils.
   definitionZh: 設於廚房或工作間、供清洗食物及用具的固定盆。
@@ -1846,3 +1839,111 @@
   definition: The hinged ring and lid fitted to a water closet.
   definitionZh: 裝在坐廁上的鉸接座圈及蓋。
   related: [water-closet, flushing-cistern]
+- en: culvert
+  zh: 暗渠
+  mainland: [涵洞]
+  definition: A covered conduit that takes a stream or stormwater under a road or built-up land.
+  definitionZh: 把溪水或雨水引過道路或已建設土地下方的有蓋渠道。
+  related: [box-culvert, headwall]
+- en: public sewer
+  zh: 公共污水渠
+  synonyms: [government sewer]
+  mainland: [市政污水管]
+  chapter: 123I
+  definition: A sewer that the government owns and maintains.
+  definitionZh: 由政府擁有及維修的污水渠。
+  related: [private-sewer, drainage-connection]
+- en: private sewer
+  zh: 私家污水渠
+  zhSynonyms: [私人污水渠]
+  chapter: 123I
+  definition: A sewer that is not the government's and is maintained by the owners whom it serves.
+  definitionZh: 不屬於政府、由使用該渠的業主負責維修的污水渠。
+  related: [public-sewer, terminal-manhole]
+- en: trade effluent
+  zh: 工商業污水
+  mainland: [工业废水]
+  chapter: 123I
+  definition: Liquid waste from a business or industrial process, as distinct from domestic sewage.
+  definitionZh: 工商業工序產生的廢液，有別於住宅污水。
+  related: [effluent, discharge-licence]
+- en: tertiary treatment
+  zh: 三級處理
+  mainland: [深度处理]
+  definition: Further treatment after the biological stage to remove remaining nutrients and fine solids.
+  definitionZh: 在生物處理後進一步去除剩餘營養物及微細固體的污水處理。
+  related: [secondary-treatment, reclaimed-water]
+- en: watercourse
+  zh: 水道
+  synonyms: [stream course]
+  zhSynonyms: [河道, 河溪]
+  chapter: "446"
+  definition: A river, stream or channel along which surface water flows.
+  definitionZh: 地面水流經的河流、溪澗或渠道。
+  related: [river-training, nullah]
+- en: flooding blackspot
+  zh: 水浸黑點
+  mainland: [易涝点]
+  definition: A place that the Drainage Services Department lists as prone to flooding, for priority maintenance and improvement.
+  definitionZh: 渠務署列為容易水浸、須優先維修及改善的地點。
+  related: [flooding, drainage-services-department]
+- en: water pump
+  zh: 水泵
+  synonyms: [pump]
+  zhSynonyms: [泵, 抽水機]
+  definition: A machine that moves water or raises its pressure.
+  definitionZh: 輸送水或提高水壓的機器。
+  related: [booster-pump, pump-head, submersible-pump]
+- en: pumping station
+  zh: 抽水站
+  synonyms: [pump house]
+  zhSynonyms: [泵房]
+  mainland: [泵站]
+  definition: A building with pumps that lift fresh water, seawater or stormwater.
+  definitionZh: 裝有水泵以抽送食水、海水或雨水的建築物。
+  related: [water-pump, service-reservoir]
+- en: dam
+  zh: 水壩
+  zhSynonyms: [堤壩]
+  mainland: [大坝]
+  definition: A barrier across a valley or inlet that holds back water to form a reservoir.
+  definitionZh: 橫跨山谷或海灣、攔水形成水塘的構築物。
+  related: [reservoir, spillway]
+- en: spillway
+  zh: 溢洪道
+  definition: A channel that carries floodwater safely past a dam when the reservoir is full.
+  definitionZh: 水塘滿溢時讓洪水安全越過水壩的水道。
+  related: [dam, weir]
+- en: registered plumbing worker
+  zh: 註冊水喉技工
+  chapter: "102"
+  definition: A worker registered as skilled or semi-skilled in a plumbing trade, who may carry out specified plumbing works.
+  definitionZh: 註冊為水喉工種熟練或半熟練技工、可進行指明水管工程的工人。
+  related: [licensed-plumber, inside-service]
+- en: stainless steel pipe
+  zh: 不銹鋼管
+  zhSynonyms: [不鏽鋼管]
+  site: [不銹鋼喉]
+  definition: A corrosion-resistant steel pipe used for fresh water as an alternative to copper.
+  definitionZh: 耐腐蝕的鋼管，可代替銅管輸送食水。
+  related: [copper-pipe, pipe]
+- en: concealed pipe
+  zh: 暗喉
+  synonyms: [embedded pipe]
+  mainland: [暗管]
+  definition: A pipe hidden in a wall, floor or finish, where leaks are hard to find and repair.
+  definitionZh: 藏於牆身、地台或飾面內的喉管，滲漏時較難查找及修理。
+  related: [exposed-pipe, water-seepage]
+- en: exposed pipe
+  zh: 明喉
+  synonyms: [surface-mounted pipe]
+  mainland: [明管]
+  definition: A pipe fixed on a surface, where it can be seen and maintained.
+  definitionZh: 裝在表面、可看見及便於維修的喉管。
+  related: [concealed-pipe, pipe-bracket]
+- en: slop sink
+  zh: 污水盆
+  chapter: 123I
+  definition: A deep flushed sink for emptying buckets or bedpans, drained to a soil pipe.
+  definitionZh: 供傾倒水桶或便盆污物並設有沖水的深盆，接駁至便溺污水管。
+  related: [soil-fitment, sink]

@@ -79,7 +79,6 @@
   zh: 環境監察及審核
   abbreviations: [EM&A]
   zhSynonyms: [環境監察與審核]
-  mainland: [环境监理]
   definition: A programme of measurements and inspections that checks a project's actual impacts and mitigation.
   definitionZh: 以量度及巡查核實項目實際影響和緩解措施的計劃。
   related: [environmental-team, independent-environmental-checker]
@@ -150,7 +149,6 @@
   related: [action-and-limit-levels, impact-monitoring]
 - en: mitigation measure
   zh: 緩解措施
-  synonyms: [mitigation]
   zhSynonyms: [紓減措施]
   mainland: [减缓措施]
   definition: A step that avoids, reduces or compensates for an adverse impact.
@@ -465,7 +463,7 @@
   zhSynonyms: [臭味]
   mainland: [恶臭]
   definition: A smell from sewage, mud or chemicals that may cause a nuisance.
-  definitionZh: 污水、淤泥或化學品發出並可能造成滋擾的味道。
+  definitionZh: 污水、淤泥或化學品發出並可能造成滋擾的氣味。
   related: [sensitive-receiver, sewage-treatment-works]
 - en: indoor air quality
   zh: 室內空氣質素
@@ -546,6 +544,7 @@
   related: [dissolved-oxygen, effluent]
 - en: silt curtain
   zh: 隔泥幕
+  synonyms: [turbidity curtain]
   zhSynonyms: [淤泥屏障, 隔泥網]
   mainland: [防污帘]
   definition: A fabric screen hung from floats to confine sediment stirred up by marine works.
@@ -623,7 +622,7 @@
 - en: construction waste
   zh: 建築廢物
   synonyms: [construction and demolition waste, C&D waste, C&D material, construction debris]
-  zhSynonyms: [拆建物料, 拆建廢料, 建築廢料]
+  zhSynonyms: [拆建物料, 拆建廢料, 建築廢料, 建築垃圾]
   site: [泥頭]
   mainland: [建筑垃圾]
   chapter: 354N
@@ -689,7 +688,7 @@
   zh: 載運入帳票
   synonyms: [disposal chit]
   zhSynonyms: [入帳票]
-  site: [泥頭飛, 飛仔]
+  site: [泥頭飛]
   definition: A ticket that a driver presents at a disposal facility so that the load is charged to a billing account.
   definitionZh: 司機在處置設施出示的票據，以便把該車廢物的費用記入繳費帳戶。
   related: [billing-account, trip-ticket-system]
@@ -733,8 +732,8 @@
   related: [drip-tray, asbestos-abatement]
 - en: general refuse
   zh: 一般垃圾
-  synonyms: [municipal solid waste]
-  zhSynonyms: [都市固體廢物]
+  synonyms: [general waste]
+  zhSynonyms: [一般廢物]
   mainland: [生活垃圾]
   definition: Everyday rubbish such as food and paper from site offices and workers.
   definitionZh: 地盤辦公室及工人產生的食物殘渣和紙張等日常垃圾。
@@ -924,7 +923,7 @@
   related: [old-and-valuable-tree, tree-risk-assessment]
 - en: tree risk assessment
   zh: 樹木風險評估
-  abbreviations: [TRA, TRAM]
+  abbreviations: [TRA]
   definition: An inspection that judges the chance and consequences of a tree or branch falling.
   definitionZh: 評定樹木倒塌或斷枝的可能性及後果的檢查。
   related: [arborist, pruning]
@@ -1005,10 +1004,118 @@
   definitionZh: 生長於受屏蔽潮間泥灘的耐鹽喬木及灌木。
   related: [wetland, foreshore]
 - en: Site of Special Scientific Interest
-  zh: 具有特別科學價值的地點
+  zh: 具特殊科學價值地點
   abbreviations: [SSSI]
-  zhSynonyms: [具特殊科學價值地點]
-  chapter: "499"
+  zhSynonyms: [具有特別科學價值的地點]
   definition: A place listed for its notable plants, animals or geology, where development is tightly restricted.
   definitionZh: 因動植物或地質具特別價值而列入名冊、發展受嚴格限制的地點。
   related: [wetland, country-park]
+- en: Air Pollution Control Ordinance
+  zh: 空氣污染管制條例
+  abbreviations: [APCO]
+  definition: Chapter 311, which controls emissions including construction dust, plant exhaust and asbestos.
+  definitionZh: 香港法例第311章，管制建造工程塵埃、機械廢氣及石棉等空氣污染。
+  related: [construction-dust, specified-process]
+- en: Water Pollution Control Ordinance
+  zh: 水污染管制條例
+  abbreviations: [WPCO]
+  definition: Chapter 358, which sets up water control zones and licenses discharges into them.
+  definitionZh: 香港法例第358章，設立水質管制區並以牌照管制區內的排放。
+  related: [discharge-licence, water-control-zone]
+- en: Waste Disposal Ordinance
+  zh: 廢物處置條例
+  abbreviations: [WDO]
+  definition: Chapter 354, which controls the collection and disposal of waste, including construction and chemical waste.
+  definitionZh: 香港法例第354章，管制廢物（包括建築廢物及化學廢物）的收集和處置。
+  related: [construction-waste, chemical-waste]
+- en: Agriculture, Fisheries and Conservation Department
+  zh: 漁農自然護理署
+  abbreviations: [AFCD]
+  zhSynonyms: [漁護署]
+  definition: The government department that manages country and marine parks and advises on the ecological impact of works.
+  definitionZh: 管理郊野公園及海岸公園，並就工程的生態影響提供意見的政府部門。
+  related: [country-park, ecological-impact-assessment]
+- en: ecological impact assessment
+  zh: 生態影響評估
+  abbreviations: [EcoIA]
+  mainland: [生态影响评价]
+  definition: A study of a project's effects on habitats and wildlife, with measures to avoid or compensate for them.
+  definitionZh: 評估項目對生境及野生生物的影響，並建議避免或補償措施的研究。
+  related: [environmental-impact-assessment, wetland]
+- en: asbestos
+  zh: 石棉
+  chapter: 59AD
+  definition: A fibrous mineral, once common in insulation and roofing and now banned, whose dust causes lung disease and cancer.
+  definitionZh: 曾常用於隔熱及屋頂物料、現已禁用的纖維狀礦物，其塵埃可引致肺病及癌症。
+  related: [asbestos-containing-material, mesothelioma]
+- en: registered asbestos contractor
+  zh: 註冊石棉承辦商
+  definition: A contractor registered with the Environmental Protection Department to remove or handle asbestos.
+  definitionZh: 在環境保護署註冊、可清拆或處理石棉的承辦商。
+  related: [asbestos-abatement, registered-asbestos-consultant]
+- en: chemical oxygen demand
+  zh: 化學需氧量
+  abbreviations: [COD]
+  definition: The oxygen needed to oxidise the pollutants in a water sample chemically, commonly limited by a discharge licence.
+  definitionZh: 以化學方法氧化水樣本中污染物所需的氧量，是排污牌照常見的限制項目。
+  related: [biochemical-oxygen-demand, discharge-licence]
+- en: pH value
+  zh: 酸鹼值
+  synonyms: [pH]
+  zhSynonyms: [pH值, 酸鹼度]
+  definition: A measure of acidity or alkalinity. Water that has touched fresh cement is alkaline and must be neutralised before discharge.
+  definitionZh: 表示酸鹼程度的數值；接觸過新拌水泥的水呈鹼性，須中和後才可排放。
+  related: [wastewater-treatment-facility, discharge-licence]
+- en: refuse transfer station
+  zh: 廢物轉運站
+  abbreviations: [RTS]
+  mainland: [垃圾转运站]
+  chapter: 354N
+  definition: A facility where collected waste is compacted into containers for bulk transport to a landfill.
+  definitionZh: 把收集所得的廢物壓縮入貨櫃，再大批運往堆填區的設施。
+  related: [landfill, general-refuse]
+- en: mosquito control
+  zh: 防治蚊患
+  synonyms: [anti-mosquito measures]
+  zhSynonyms: [滅蚊, 控蚊]
+  definition: Clearing stagnant water and applying larvicide so that mosquitoes do not breed on site.
+  definitionZh: 清除積水及施放殺幼蟲劑，防止蚊子在地盤滋生。
+  related: [housekeeping, temporary-drainage]
+- en: carbon emission
+  zh: 碳排放
+  synonyms: [greenhouse gas emission]
+  zhSynonyms: [溫室氣體排放]
+  definition: The release of carbon dioxide and other greenhouse gases, counted as carbon dioxide equivalent.
+  definitionZh: 二氧化碳及其他溫室氣體的排放，以二氧化碳當量計算。
+  related: [carbon-audit, embodied-carbon]
+- en: landscape works
+  zh: 園境工程
+  synonyms: [landscaping]
+  zhSynonyms: [園景工程, 環境美化工程]
+  mainland: [景观工程]
+  definition: The planting, paving and outdoor features that complete the open areas of a project.
+  definitionZh: 在項目的戶外範圍進行的種植、鋪地及裝設園境設施等工程。
+  related: [soft-landscape, hard-landscape]
+- en: hard landscape
+  zh: 園景建築
+  synonyms: [hard landscaping, hardscape, landscape hardworks]
+  mainland: [硬景]
+  definition: The built part of landscape works, such as paving, planter walls, seats and pergolas.
+  definitionZh: 園景工程中的建造部分，例如鋪地、花槽牆、座椅及花棚。
+  related: [soft-landscape, planter]
+- en: shrub
+  zh: 灌木
+  definition: A woody plant lower than a tree, with several stems rising from near the ground.
+  definitionZh: 較喬木矮小、由近地面處長出多條枝幹的木本植物。
+  related: [soft-landscape, turf]
+- en: turf
+  zh: 草皮
+  synonyms: [turfing, sod]
+  definition: Grass cut with its roots and a thin layer of soil, laid to give instant cover.
+  definitionZh: 連根及薄層泥土切出的草塊，鋪設後可即時覆蓋地面。
+  related: [soft-landscape, hydroseeding]
+- en: irrigation system
+  zh: 灌溉系統
+  definition: The pipes, water points, sprinklers or drip lines that water planted areas.
+  definitionZh: 為種植區供水的喉管、取水點、灑水器或滴灌管。
+  related: [soft-landscape, rainwater-harvesting]

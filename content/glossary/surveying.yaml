@@ -102,7 +102,6 @@
   related: [joint-survey, topographic-survey]
 - en: joint survey
   zh: 聯合測量
-  mainland: [联测]
   definition: A survey attended by both the contractor and the engineer's staff so that its results are agreed.
   definitionZh: 由承建商及工程師代表共同進行以確認結果的測量。
   related: [initial-survey, as-built-survey]
@@ -124,7 +123,7 @@
   zh: 香港主水平基準
   abbreviations: [HKPD, PD, mPD]
   synonyms: [Principal Datum, metres above Principal Datum]
-  zhSynonyms: [主水平基準, 香港高程基準, 主水平基準以上米數]
+  zhSynonyms: [主水平基準, 香港高程基準, 主水平基準以上米數, 香港主水平基準面]
   definition: The zero to which heights on land in Hong Kong are referred, lying a little over a metre below mean sea level. Levels are written in mPD.
   definitionZh: 香港陸上高程的起算面，較平均海平面低一米多；高程以mPD標示。
   related: [chart-datum, reduced-level, benchmark]
@@ -160,6 +159,7 @@
   related: [easting, northing, wgs-84]
 - en: WGS 84
   zh: 1984世界大地坐標系
+  abbreviations: [WGS84]
   synonyms: [World Geodetic System 1984]
   zhSynonyms: [世界大地測量系統]
   definition: The global reference system in which GPS gives latitude, longitude and height.
@@ -241,6 +241,7 @@
 - en: benchmark
   zh: 水準點
   abbreviations: [BM]
+  synonyms: [bench mark]
   zhSynonyms: [水準基點, 高程基準點]
   definition: A permanent mark whose height above datum is known.
   definitionZh: 高程已知的永久標誌。
@@ -282,9 +283,9 @@
   definitionZh: 長度或位置經精確測定的線，用作測量或校準儀器的依據。
   related: [triangulation, offset]
 - en: bearing
-  zh: 方向角
+  zh: 方位角
   synonyms: [survey bearing]
-  zhSynonyms: [方位]
+  zhSynonyms: [方位, 方向角]
   definition: In surveying, the direction of a line given as an angle from north.
   definitionZh: 在測量中，以相對於北方的角度表示的直線方向。
   related: [whole-circle-bearing, grid-north]
@@ -468,9 +469,9 @@
   definitionZh: 測站標誌至儀器橫軸的垂直距離。
   related: [total-station, trigonometric-levelling]
 - en: field book
-  zh: 外業手簿
+  zh: 測量記錄簿
   synonyms: [level book, survey field book]
-  zhSynonyms: [測量記錄簿]
+  mainland: [外业手簿]
   definition: The book in which readings and sketches are recorded as they are made.
   definitionZh: 即時記錄觀測讀數及草圖的簿冊。
   related: [levelling, traverse]
@@ -517,7 +518,7 @@
 - en: automatic level
   zh: 自動水準儀
   synonyms: [auto level, levelling instrument, surveyor's level]
-  zhSynonyms: [水準儀, 水平儀]
+  zhSynonyms: [水準儀, 水平儀, 平水儀]
   site: [平水鏡, 平水機]
   mainland: [自动安平水准仪]
   definition: An optical level whose compensator keeps the line of sight horizontal.
@@ -593,7 +594,7 @@
   zh: 鉛錘
   synonyms: [plumb line, plummet]
   zhSynonyms: [線墜, 吊錘]
-  site: [秤鉈]
+  site: [秤鉈, 秤砣]
   definition: A pointed weight on a string that gives a true vertical.
   definitionZh: 繫於線端的尖頭重物，用以定出垂直線。
   related: [verticality, laser-plummet]
@@ -607,7 +608,7 @@
 - en: steel tape
   zh: 鋼捲尺
   synonyms: [survey tape]
-  zhSynonyms: [鋼尺]
+  zhSynonyms: [鋼尺, 鋼卷尺]
   definition: A long graduated steel band for measuring distances directly.
   definitionZh: 用以直接量度距離的長形刻度鋼帶。
   related: [laser-distance-meter, level-transfer]
@@ -705,7 +706,7 @@
   related: [aerial-photograph, ground-control-point]
 - en: drone survey
   zh: 無人機測量
-  synonyms: [UAV survey]
+  synonyms: [UAV survey, drone mapping, aerial survey]
   zhSynonyms: [航拍測量]
   mainland: [无人机航测]
   definition: Mapping a site with a camera or scanner on a small unmanned aircraft.
@@ -759,7 +760,7 @@
 - en: setting out
   zh: 放線
   synonyms: [set out, staking out, stakeout]
-  zhSynonyms: [定線, 測設, 開線]
+  zhSynonyms: [定線, 測設, 開線, 放樣]
   site: [開墨, 彈墨]
   mainland: [施工放样, 放样]
   definition: Marking on site the positions and levels shown on the drawings.
@@ -768,7 +769,7 @@
 - en: centre line
   zh: 中線
   abbreviations: [CL]
-  synonyms: [center line]
+  synonyms: [center line, centreline, centerline]
   zhSynonyms: [中心線]
   site: [中墨]
   definition: The line through the middle of a member or route, from which dimensions are set out.
@@ -858,7 +859,7 @@
   zhSynonyms: [位移監測, 監測測量]
   definition: Repeated measurement of ground or structures to detect movement.
   definitionZh: 反覆量度地面或構築物以偵測移動。
-  related: [initial-reading, alert-alarm-and-action-levels, settlement-marker]
+  related: [initial-reading, alert-alarm-action-levels, settlement-marker]
 - en: tilt marker
   zh: 傾斜監測點
   synonyms: [tilting check point, building tilting marker]
@@ -866,13 +867,6 @@
   definition: A target fixed on a building and surveyed regularly to detect leaning.
   definitionZh: 固定在建築物上並定期測量以偵測傾斜的目標。
   related: [tiltmeter, deformation-monitoring]
-- en: crack gauge
-  zh: 裂縫計
-  synonyms: [tell-tale, crack monitor, crackmeter]
-  zhSynonyms: [裂縫監測器]
-  definition: A device fixed across a crack to show changes in its width.
-  definitionZh: 橫跨裂縫安裝、顯示其闊度變化的裝置。
-  related: [deformation-monitoring, initial-reading]
 - en: convergence monitoring
   zh: 收斂監測
   mainland: [收敛量测]
@@ -891,22 +885,13 @@
   mainland: [初始值]
   definition: The value recorded at a monitoring point before work starts, against which movement is measured.
   definitionZh: 動工前在監測點錄得的數值，用作比較日後的變化。
-  related: [deformation-monitoring, crack-gauge]
-- en: alert, alarm and action levels
-  zh: 三級預警指標
-  abbreviations: [AAA]
-  synonyms: [AAA levels, 3A levels, trigger levels]
-  zhSynonyms: [預警、警報及行動水平]
-  mainland: [监测报警值]
-  definition: Three rising thresholds for monitoring readings, each calling for a set response, up to suspending work.
-  definitionZh: 監測讀數的三個遞增界限，各有指定的應變措施，最高可至停工。
-  related: [deformation-monitoring, vibration-monitoring]
+  related: [deformation-monitoring, tell-tale]
 - en: vibration monitoring
   zh: 震動監測
   zhSynonyms: [振動監測]
   definition: Measuring vibration from piling, breaking or blasting at nearby structures and utilities.
   definitionZh: 在鄰近構築物及公用設施量度打樁、破碎或爆破引起的震動。
-  related: [peak-particle-velocity, alert-alarm-and-action-levels]
+  related: [peak-particle-velocity, alert-alarm-action-levels]
 - en: InSAR
   zh: 合成孔徑雷達干涉測量
   synonyms: [interferometric synthetic aperture radar]
@@ -921,3 +906,58 @@
   definition: A method that uses reflected radio pulses to find buried pipes, voids or reinforcement.
   definitionZh: 利用反射的電磁脈衝找出地下管道、空洞或鋼筋的方法。
   related: [utility-detection, underground-utilities]
+- en: tolerance
+  zh: 公差
+  synonyms: [permissible deviation]
+  zhSynonyms: [容許誤差, 容許偏差]
+  mainland: [允许偏差]
+  definition: The amount by which a built size, position or level may differ from that specified.
+  definitionZh: 建成的尺寸、位置或高程可偏離規定數值的幅度。
+  related: [accuracy, setting-out]
+- en: existing ground level
+  zh: 現有地面水平
+  abbreviations: [EGL, OGL]
+  synonyms: [original ground level, ground level]
+  zhSynonyms: [原有地面水平]
+  mainland: [原地面标高]
+  definition: The level of the ground before excavation or filling begins.
+  definitionZh: 挖掘或填土開始前的地面高程。
+  related: [initial-survey, formation-level]
+- en: site boundary
+  zh: 地盤界線
+  zhSynonyms: [工地界線]
+  mainland: [用地红线]
+  definition: The line that marks the limit of the land available for a development or contract.
+  definitionZh: 標示發展項目或合約可用土地範圍的界線。
+  related: [land-boundary-survey, boundary-mark]
+- en: survey mark
+  zh: 測量標誌
+  chapter: "473"
+  definition: A nail, bolt, pillar or other object that fixes a surveyed point on the ground.
+  definitionZh: 在地面標定測量點的釘、螺栓、標柱或其他物件。
+  related: [control-point, survey-nail]
+- en: vertical angle
+  zh: 垂直角
+  mainland: [竖直角]
+  definition: The angle of a line of sight above or below the horizontal.
+  definitionZh: 視線高於或低於水平面的角度。
+  related: [zenith-angle, horizontal-angle]
+- en: face right
+  zh: 盤右
+  abbreviations: [FR]
+  zhSynonyms: [倒鏡]
+  definition: Observing with the vertical circle on the right, after turning the telescope over from face left.
+  definitionZh: 由盤左倒轉望遠鏡後，垂直度盤位於右方時的觀測。
+  related: [face-left, theodolite]
+- en: true north
+  zh: 真北
+  zhSynonyms: [正北]
+  definition: The direction along the meridian towards the geographic North Pole.
+  definitionZh: 沿子午線指向地理北極的方向。
+  related: [grid-north, gyrotheodolite]
+- en: latitude and longitude
+  zh: 經緯度
+  synonyms: [latitude, longitude, geographic coordinates]
+  definition: The two angles that locate a point north or south of the equator and east or west of the prime meridian.
+  definitionZh: 表示某點在赤道南北及本初子午線東西位置的兩個角度。
+  related: [wgs-84, coordinates]
