@@ -142,13 +142,7 @@
   abbreviations: [CRC]
   definition: The committee that interviews applicants and advises the Building Authority on registering contractors.
   definitionZh: 面見申請人，並就承建商註冊向建築事務監督提供意見的委員會。
-  related: [registration-interview, authorized-signatory]
-- en: registration interview
-  zh: 註冊面試
-  synonyms: [AP interview, AS interview]
-  definition: The oral assessment of a candidate's experience and knowledge of building law before registration.
-  definitionZh: 註冊前評核申請人經驗及建築法例知識的口試。
-  related: [contractors-registration-committee, authorized-person]
+  related: [authorized-signatory, registered-general-building-contractor]
 - en: authorized person
   zh: 認可人士
   abbreviations: [AP]
@@ -181,8 +175,6 @@
 - en: registered general building contractor
   zh: 註冊一般建築承建商
   abbreviations: [RGBC]
-  synonyms: [registered contractor]
-  zhSynonyms: [註冊承建商]
   site: [大牌]
   chapter: "123"
   definition: A contractor registered to carry out building and street works other than specialized works.
@@ -362,9 +354,9 @@
   definitionZh: 顯示擬建平台、斜坡、擋土牆及排水設施，並附岩土報告的呈審圖則。
   related: [site-formation-works, registered-geotechnical-engineer]
 - en: block plan
-  zh: 樓宇位置圖
+  zh: 區劃圖
   synonyms: [site location plan]
-  zhSynonyms: [地盤位置圖]
+  zhSynonyms: [地盤位置圖, 樓宇位置圖]
   definition: A small-scale plan showing a site in relation to neighbouring buildings and streets.
   definitionZh: 顯示地盤與鄰近建築物及街道關係的小比例圖則。
   related: [general-building-plan, site-area]
@@ -384,7 +376,6 @@
   related: [form-ba5, approval-of-plans, resubmission]
 - en: resubmission
   zh: 重新呈交圖則
-  site: [再入則]
   definition: Lodging corrected plans after an earlier version was refused or withdrawn.
   definitionZh: 圖則被拒或撤回後，修正並再次提交。
   related: [disapproval, plan-submission]
@@ -440,12 +431,6 @@
   definition: The arrangement by which the Buildings Department circulates plans to other departments and gathers their comments.
   definitionZh: 由屋宇署把圖則轉交其他部門並收集意見的安排。
   related: [general-building-plan, plan-submission]
-- en: curtailed check
-  zh: 簡化查核
-  synonyms: [curtailed check system]
-  definition: The practice of checking only fundamental issues in a submission and leaving the rest to the professionals who sign it.
-  definitionZh: 只查核圖則的基本事項，其餘由簽署的專業人士負責的做法。
-  related: [plan-submission, authorized-person]
 - en: pre-submission enquiry
   zh: 呈交圖則前查詢
   synonyms: [pre-submission conference]
@@ -453,7 +438,7 @@
   definitionZh: 在正式呈交圖則前，就基本設計問題要求及早定案的查詢。
   related: [plan-submission, building-committee]
 - en: Electronic Submission Hub
-  zh: 電子資料呈交中心
+  zh: 電子資料呈交及處理系統
   abbreviations: [ESH]
   definition: The Buildings Department's online platform for lodging and processing plans and applications.
   definitionZh: 屋宇署接收及處理圖則和申請的網上平台。
@@ -510,6 +495,7 @@
 - en: occupation permit
   zh: 佔用許可證
   abbreviations: [OP]
+  synonyms: [certificate of occupancy]
   zhSynonyms: [入住許可證]
   site: [入伙紙]
   chapter: "545"
@@ -682,7 +668,7 @@
   related: [registered-geotechnical-engineer, scheduled-area]
 - en: prosecution
   zh: 檢控
-  zhSynonyms: [票控]
+  zhSynonyms: [起訴]
   definition: Criminal proceedings for an offence, such as carrying out unauthorized works or ignoring an order.
   definitionZh: 就進行違例工程或不遵從命令等罪行提起的刑事程序。
   related: [removal-order, disciplinary-board]
@@ -811,8 +797,6 @@
   related: [projecting-signboard, signboard]
 - en: abandoned signboard
   zh: 棄置招牌
-  synonyms: [dangerous signboard]
-  zhSynonyms: [危險招牌]
   definition: A sign that its owner no longer uses or maintains, which the Buildings Department may have removed.
   definitionZh: 物主不再使用或保養的招牌，屋宇署可安排清拆。
   related: [signboard, default-works]
@@ -826,7 +810,7 @@
   zh: 冷氣機支架
   synonyms: [AC bracket, air-conditioner bracket]
   zhSynonyms: [空調機支承構架]
-  site: [冷氣架]
+  site: [冷氣架, 冷氣機架]
   mainland: [空调支架]
   definition: A metal frame on an external wall or roof that carries an air-conditioning unit; a common minor works item.
   definitionZh: 裝於外牆或天台以承托冷氣機的金屬架，是常見的小型工程項目。
@@ -842,10 +826,10 @@
 - en: unauthorized building works
   zh: 違例建築工程
   abbreviations: [UBW, UBWs]
-  synonyms: [unauthorised building works, illegal structure, unauthorized structure]
+  synonyms: [unauthorised building works, illegal structure, unauthorized structure, illegal building works]
   zhSynonyms: [僭建物, 違例建築物]
   site: [僭建]
-  mainland: [违章建筑, 违法建筑]
+  mainland: [违章建筑, 违法建筑, 违建]
   definition: Works done without the required approval and consent, or outside the minor works procedure.
   definitionZh: 未取得所需批准及同意，或沒有依循小型工程程序而進行的工程。
   related: [removal-order, warning-notice, rooftop-structure]
@@ -927,7 +911,6 @@
   synonyms: [subdivided unit]
   zhSynonyms: [分間樓宇單位]
   site: [劏房]
-  mainland: [群租房]
   definition: A flat split into smaller units for separate letting, often with added walls, toilets and raised floors.
   definitionZh: 被分隔成多個小單位分租的住所，通常加建了牆、廁所及加高地台。
   related: [unauthorized-building-works, basic-housing-unit]
@@ -943,7 +926,7 @@
   zh: 強制驗樓計劃
   abbreviations: [MBIS]
   zhSynonyms: [強制驗樓]
-  site: [驗樓令]
+  site: [驗樓]
   definition: The scheme under which owners of selected buildings aged 30 years or more must have common parts, external walls and projections inspected and repaired.
   definitionZh: 規定獲選定、樓齡達30年或以上樓宇的業主檢驗及修葺公用部分、外牆和伸出物的計劃。
   related: [registered-inspector, prescribed-inspection, operation-building-bright]
@@ -976,6 +959,7 @@
 - en: statutory notice
   zh: 法定通知
   synonyms: [MBIS notice, MWIS notice]
+  site: [驗樓令, 驗窗令]
   definition: A notice served under an ordinance that the recipient must obey, such as one requiring a building inspection.
   definitionZh: 根據條例送達而收件人必須遵從的通知，例如強制驗樓通知。
   related: [mandatory-building-inspection-scheme, fixed-penalty-notice]
@@ -1015,7 +999,7 @@
 - en: building rehabilitation
   zh: 樓宇復修
   zhSynonyms: [樓宇修復]
-  mainland: [老旧小区改造]
+  mainland: [房屋修缮]
   definition: Repairing and upgrading an ageing building to extend its life instead of redeveloping it.
   definitionZh: 維修及改善老化樓宇以延長其壽命，而非拆卸重建。
   related: [operation-building-bright, major-building-repairs]
@@ -1048,6 +1032,7 @@
 - en: site coverage
   zh: 上蓋面積
   abbreviations: [SC]
+  synonyms: [building coverage ratio]
   zhSynonyms: [覆蓋率, 上蓋面積百分率]
   mainland: [建筑密度]
   chapter: "123F"
@@ -1092,8 +1077,8 @@
   definitionZh: 因撥出或交還土地作公眾通道或擴闊街道而獲批的額外樓面面積。
   related: [dedication, plot-ratio]
 - en: hotel concession
-  zh: 旅館寬免
-  zhSynonyms: [酒店寬免]
+  zh: 酒店寬免
+  zhSynonyms: [旅館寬免]
   definition: The treatment of a hotel as non-domestic for plot ratio and coverage, with certain supporting areas disregarded.
   definitionZh: 在計算地積比率及上蓋面積時把旅館視作非住用，並不計算某些配套地方的安排。
   related: [hotel, gfa-concession]
@@ -1185,10 +1170,8 @@
   definitionZh: 由住宅單位或其他居所組成的建築物。
   related: [domestic-building, habitable-room]
 - en: hotel
-  zh: 旅館
-  synonyms: [guesthouse]
-  zhSynonyms: [酒店, 賓館]
-  chapter: "123F"
+  zh: 酒店
+  zhSynonyms: [旅館]
   definition: Premises offering short-term sleeping accommodation for payment, which need a licence to operate.
   definitionZh: 收費提供短期住宿的處所，須領牌經營。
   related: [hotel-concession, home-affairs-department]
@@ -1245,14 +1228,13 @@
   definitionZh: 沒有上蓋且闊度足夠的戶外空間，按規例可供窗戶或通風口朝向。
   related: [external-air, prescribed-window]
 - en: external air
-  zh: 室外空氣
-  definition: The outdoor space that a prescribed window must face to count for lighting and ventilation.
-  definitionZh: 訂明窗戶必須面向的戶外空間，符合條件才可計作照明及通風。
+  zh: 室外
+  definition: The outdoor space that a prescribed window must face directly to count for lighting and ventilation.
+  definitionZh: 訂明窗戶必須直接面向的戶外空間，符合條件才可計作照明及通風。
   related: [open-air, prescribed-window]
 - en: storey height
   zh: 樓層高度
   synonyms: [floor-to-floor height]
-  site: [樓底]
   mainland: [层高]
   definition: The vertical distance from one floor to the next, subject to a minimum for habitation and to limits on excess.
   definitionZh: 相鄰兩層樓面之間的垂直距離；居住用途設有下限，過高亦受限制。
@@ -1368,8 +1350,9 @@
 - en: barrier-free access
   zh: 暢通無阻的通道
   abbreviations: [BFA]
-  synonyms: [disabled access, universal access]
+  synonyms: [disabled access, universal access, accessibility]
   zhSynonyms: [無障礙通道, 無障礙設施]
+  mainland: [无障碍设计]
   definition: Design that lets people with disabilities enter and use a building independently.
   definitionZh: 讓殘疾人士能自行進出及使用建築物的設計。
   related: [design-manual-barrier-free-access, accessible-toilet, accessible-lift]
@@ -1439,8 +1422,8 @@
   related: [gfa-concession, common-parts]
 - en: sanitary fitment
   zh: 衞生設備
-  synonyms: [sanitary provision]
-  zhSynonyms: [衛生設備]
+  synonyms: [sanitary provision, sanitary fitting, sanitary ware]
+  zhSynonyms: [衛生設備, 潔具]
   mainland: [卫生器具]
   definition: A water closet, urinal, basin, bath or shower, whose minimum numbers are set by use and occupancy.
   definitionZh: 水廁、尿廁、洗手盆、浴缸或淋浴設備，最少數量按用途及人數而定。
@@ -1486,7 +1469,7 @@
   zh: 業主立案法團
   abbreviations: [OC, IO]
   synonyms: [incorporated owners]
-  zhSynonyms: [法團]
+  zhSynonyms: [法團, 業主法團]
   chapter: "123"
   definition: The legal body formed by a building's owners to manage its common parts, able to contract and to sue or be sued.
   definitionZh: 由大廈業主成立以管理公用部分的法人團體，可訂立合約、起訴及被起訴。
@@ -1520,7 +1503,7 @@
   synonyms: [common areas]
   zhSynonyms: [公用地方]
   site: [公家地方]
-  mainland: [共有部分]
+  mainland: [共有部分, 共用部位]
   chapter: "344"
   definition: The parts of a building not reserved for one owner, typically its structure, stairs, lifts and main pipes.
   definitionZh: 大廈內並非由個別業主專用的部分，一般包括結構、樓梯、升降機及主要喉管。
@@ -1670,3 +1653,45 @@
   definition: A recorded inspection of a building's defects, made to plan repairs or as a baseline before nearby works.
   definitionZh: 檢查並記錄建築物的欠妥之處，用以策劃維修或作為鄰近工程動工前的基準。
   related: [building-maintenance, adjoining-owner]
+- en: registered contractor
+  zh: 註冊承建商
+  abbreviations: [RC]
+  definition: A general building, specialist or minor works contractor on a register kept by the Building Authority.
+  definitionZh: 名列建築事務監督所備存名冊的一般建築、專門或小型工程承建商。
+  related: [registered-general-building-contractor, registered-specialist-contractor, registered-minor-works-contractor]
+- en: approved building plan
+  zh: 經批准建築圖則
+  synonyms: [BD approved plan, approved drawing]
+  zhSynonyms: [批准圖則]
+  definition: A plan that the Building Authority has approved, against which the works are built and inspected.
+  definitionZh: 已獲建築事務監督批准、作為施工及驗收依據的圖則。
+  related: [approval-of-plans, general-building-plan, bravo]
+- en: dangerous signboard
+  zh: 危險招牌
+  definition: A sign so dilapidated or insecure that it may fall, whose owner can be required to remove it.
+  definitionZh: 破損或不穩固而可能墮下的招牌，物主可被飭令將其拆除。
+  related: [signboard, abandoned-signboard]
+- en: guesthouse
+  zh: 賓館
+  synonyms: [guest house]
+  definition: Small licensed premises offering short-term sleeping accommodation, often within a composite building.
+  definitionZh: 提供短期住宿的小型持牌處所，常設於綜合用途建築物內。
+  related: [hotel, home-affairs-department]
+- en: building age
+  zh: 樓齡
+  synonyms: [age of building]
+  mainland: [房龄]
+  definition: The years since a building's completion, normally counted from the date of its occupation permit.
+  definitionZh: 建築物落成至今的年數，一般由佔用許可證的發出日期起計。
+  related: [occupation-permit, mandatory-building-inspection-scheme]
+- en: joint practice note
+  zh: 聯合作業備考
+  abbreviations: [JPN]
+  definition: Guidance issued together by the Buildings, Lands and Planning Departments on matters such as green features and development control.
+  definitionZh: 屋宇署、地政總署及規劃署就環保設施和發展管制等事宜共同發出的指引。
+  related: [practice-note, green-feature]
+- en: wall effect
+  zh: 屏風效應
+  definition: The blocking of wind and views by a row of tall, closely spaced buildings.
+  definitionZh: 高樓緊密排列而阻擋通風及景觀的現象。
+  related: [building-separation, air-ventilation-assessment]

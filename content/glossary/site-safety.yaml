@@ -111,6 +111,7 @@
   abbreviations: [SO, RSO]
   synonyms: [registered safety officer]
   zhSynonyms: [註冊安全主任]
+  site: [安全佬]
   mainland: [专职安全员]
   chapter: "59Z"
   definition: A registered practitioner employed to advise a contractor on safety, inspect the site and investigate accidents.
@@ -214,7 +215,6 @@
   zh: 安全巡查
   synonyms: [safety walk, weekly safety walk]
   zhSynonyms: [安全視察]
-  site: [行安全]
   mainland: [安全检查]
   definition: A tour of the site to find unsafe conditions and practices and have them corrected.
   definitionZh: 巡視工地，找出並糾正不安全的情況及做法。
@@ -307,6 +307,7 @@
   zh: 銀卡
   synonyms: [specified trade safety training certificate]
   zhSynonyms: [銀咭, 指定行業安全訓練證書]
+  site: [超級平安卡, 超級平安咭]
   definition: The certificate of further safety training for workers in specified higher-risk trades.
   definitionZh: 指定高風險工種的工人完成進階安全訓練後獲發的證書。
   related: [green-card, mandatory-basic-safety-training]
@@ -358,7 +359,7 @@
 - en: hazard
   zh: 危害
   zhSynonyms: [危險源]
-  mainland: [隐患]
+  mainland: [危险有害因素]
   definition: Anything with the potential to cause injury, illness or damage.
   definitionZh: 任何可能引致受傷、疾病或損毀的事物。
   related: [risk-assessment, unsafe-condition]
@@ -415,7 +416,7 @@
 - en: reasonably practicable
   zh: 合理地切實可行
   abbreviations: [ALARP, SFAIRP]
-  synonyms: [so far as is reasonably practicable]
+  synonyms: [so far as is reasonably practicable, as low as reasonably practicable]
   zhSynonyms: [合理切實可行]
   definition: The legal test that requires a precaution unless its cost and trouble are grossly out of proportion to the risk.
   definitionZh: 一項法律準則：除非所需代價與風險極不相稱，否則須採取有關預防措施。
@@ -548,18 +549,19 @@
   related: [personal-protective-equipment, protective-clothing]
 - en: ear plug
   zh: 耳塞
+  synonyms: [earplug]
   definition: A small hearing protector inserted in the ear canal.
   definitionZh: 塞入耳道的小型聽覺保護器。
   related: [ear-muff, ear-protection-zone]
 - en: ear muff
   zh: 耳罩
-  synonyms: [ear defender, ear protector]
-  zhSynonyms: [聽覺保護器]
+  synonyms: [ear defender, earmuff]
   definition: A hearing protector with padded cups that seal around the ears.
   definitionZh: 以軟墊罩杯密封雙耳的聽覺保護器。
   related: [ear-plug, occupational-deafness]
 - en: respirator
   zh: 呼吸器
+  abbreviations: [RPE]
   synonyms: [respiratory protective equipment]
   zhSynonyms: [呼吸防護設備]
   site: [豬嘴]
@@ -624,7 +626,8 @@
 - en: safety harness
   zh: 安全吊帶
   synonyms: [full body harness, harness]
-  zhSynonyms: [全身式安全帶, 全身式安全吊帶]
+  zhSynonyms: [全身式安全帶, 全身式安全吊帶, 降傘式安全帶]
+  mainland: [五点式安全带]
   chapter: "59F"
   definition: Straps around the shoulders, chest and thighs that hold the wearer upright and spread the force of an arrested fall.
   definitionZh: 環繞肩、胸及大腿的帶具，在止墮時使佩戴者保持直立並分散衝力。
@@ -685,8 +688,8 @@
   related: [fall-arrester, fall-arrest-system]
 - en: anchorage point
   zh: 繫穩物
-  synonyms: [anchor point, transportable temporary anchor device]
-  zhSynonyms: [繫穩點, 錨固點]
+  synonyms: [anchor point]
+  zhSynonyms: [繫穩點, 錨固點, 錨點]
   mainland: [挂点]
   definition: A fixing or part of a structure strong enough to hold a lanyard or lifeline in a fall.
   definitionZh: 強度足以在有人墮下時繫住懸掛繩或救生繩的裝置或結構部分。
@@ -705,14 +708,7 @@
   mainland: [坠落防护系统]
   definition: A harness, connector and anchorage that together stop a fall before the person strikes anything.
   definitionZh: 由安全吊帶、連接件及繫穩物組成，在墮下者撞及物件前將其止住的系統。
-  related: [safety-harness, fall-restraint]
-- en: fall restraint
-  zh: 限位防墮
-  synonyms: [work restraint, travel restraint]
-  mainland: [区域限制]
-  definition: Using a tether short enough that the wearer cannot reach an edge.
-  definitionZh: 使用夠短的繫繩，令佩戴者無法到達可墮下的邊緣。
-  related: [fall-arrest-system, lanyard]
+  related: [safety-harness, work-at-height]
 - en: safety net
   zh: 安全網
   synonyms: [fall arrest net]
@@ -732,7 +728,6 @@
   zh: 樓面孔洞
   synonyms: [slab opening]
   zhSynonyms: [地洞]
-  site: [樓窿]
   mainland: [洞口]
   definition: A hole in a floor through which people or objects could fall unless it is covered or fenced.
   definitionZh: 樓面上的孔洞，如不覆蓋或圍封，人或物件可由此墮下。
@@ -778,7 +773,7 @@
   related: [stepladder, step-platform]
 - en: stepladder
   zh: 摺梯
-  synonyms: [A-frame ladder, folding ladder]
+  synonyms: [A-frame ladder, folding ladder, step ladder]
   zhSynonyms: [人字梯]
   site: [A字梯]
   definition: A hinged self-supporting ladder, discouraged for work above ground because it tips easily.
@@ -794,7 +789,7 @@
 - en: hop-up platform
   zh: 功夫櫈
   synonyms: [hop-up]
-  zhSynonyms: [功夫凳, 輕便工作台]
+  zhSynonyms: [功夫凳]
   mainland: [马凳]
   definition: A low folding platform for light indoor work just above floor level.
   definitionZh: 可摺合的矮工作台，供室內稍為離地的輕巧工作使用。
@@ -887,7 +882,6 @@
 - en: forced ventilation
   zh: 強制通風
   synonyms: [forced air ventilation]
-  site: [打風]
   mainland: [机械送风]
   definition: Blowing fresh air into a work space to supply oxygen and dilute harmful gases.
   definitionZh: 把新鮮空氣吹入工作空間，以供應氧氣並稀釋有害氣體。
@@ -934,7 +928,8 @@
   related: [work-in-compressed-air, occupational-disease]
 - en: hot work
   zh: 熱工序
-  zhSynonyms: [高溫工作, 明火工序]
+  synonyms: [hot works]
+  zhSynonyms: [高溫工作, 明火工序, 熱作業, 動火工作]
   mainland: [动火作业]
   definition: Welding, cutting, grinding or other work that produces flame or sparks, normally controlled by permit.
   definitionZh: 焊接、切割、打磨等產生火焰或火花的工作，一般須以許可證管制。
@@ -951,6 +946,7 @@
   synonyms: [flashback arrester]
   zhSynonyms: [回火防止器]
   site: [防回火掣]
+  mainland: [阻火器]
   definition: A device on gas welding equipment that stops a flame from travelling back to the cylinder.
   definitionZh: 裝於氣體焊接設備上、阻止火焰倒燒至氣瓶的裝置。
   related: [gas-cylinder, hot-work]
@@ -1070,7 +1066,7 @@
   abbreviations: [SWL, WLL]
   synonyms: [working load limit]
   zhSynonyms: [安全負荷]
-  mainland: [额定起重量]
+  mainland: [额定起重量, 安全工作载荷]
   chapter: "59J"
   definition: The greatest load that a lifting appliance or piece of gear is certified to carry in use.
   definitionZh: 起重機械或起重裝置經證明可在使用時承受的最大負荷。
@@ -1120,14 +1116,6 @@
   definition: A camera and cab display showing the area behind a vehicle or machine.
   definitionZh: 顯示車輛或機械後方情況的鏡頭及駕駛室屏幕。
   related: [blind-spot, signaller]
-- en: underground utility detection
-  zh: 地下設施探測
-  synonyms: [cable detection, cable locating]
-  zhSynonyms: [地下電纜探測]
-  mainland: [地下管线探测]
-  definition: Locating buried cables and pipes with instruments before digging.
-  definitionZh: 挖掘前以儀器找出地下電纜及喉管的位置。
-  related: [competent-person, electric-shock]
 - en: trench collapse
   zh: 坑道坍塌
   synonyms: [cave-in]
@@ -1230,7 +1218,6 @@
   related: [safety-data-sheet, occupational-exposure-limit]
 - en: welding fume
   zh: 焊接煙霧
-  site: [燒焊煙]
   mainland: [焊接烟尘]
   definition: Fine metal particles and gases given off in welding that harm the lungs.
   definitionZh: 焊接時釋出、會損害肺部的金屬微粒及氣體。
@@ -1260,6 +1247,7 @@
   related: [heat-stroke, heat-stress-at-work-warning]
 - en: heat stroke
   zh: 中暑
+  synonyms: [heatstroke]
   mainland: [热射病]
   definition: A life-threatening rise in body temperature, with confusion or collapse, that needs immediate cooling and an ambulance.
   definitionZh: 體溫急升並出現神志不清或昏迷的致命情況，須即時降溫及召喚救護車。
@@ -1413,7 +1401,7 @@
 - en: employees' compensation
   zh: 僱員補償
   abbreviations: [EC]
-  synonyms: [workmen's compensation]
+  synonyms: [workmen's compensation, workers' compensation]
   zhSynonyms: [工傷補償]
   site: [工傷賠償]
   mainland: [工伤待遇]
@@ -1440,14 +1428,14 @@
 - en: work injury
   zh: 工傷
   synonyms: [injury at work, occupational injury]
-  zhSynonyms: [因工受傷, 職業傷亡]
+  zhSynonyms: [因工受傷, 職業傷害]
   definition: An injury from an accident that arises out of and in the course of employment.
   definitionZh: 在受僱期間因工遭遇意外而受的傷。
   related: [form-2, employees-compensation]
 - en: Form 2
   zh: 表格2
   synonyms: [notice of accident]
-  zhSynonyms: [表格二, 工傷呈報表]
+  zhSynonyms: [表格二]
   site: [報工傷]
   definition: The employer's notice to the Labour Department of a work accident causing death or more than three days' incapacity.
   definitionZh: 僱主就引致死亡或喪失工作能力超過三天的工傷意外向勞工處呈交的通知。
@@ -1476,9 +1464,9 @@
   definitionZh: 經評定損傷永久削弱賺取收入能力的百分率，用以計算補償。
   related: [medical-assessment, certificate-of-assessment]
 - en: medical assessment
-  zh: 工傷評估
+  zh: 判傷
   synonyms: [work injury assessment]
-  zhSynonyms: [判傷]
+  zhSynonyms: [工傷評估]
   mainland: [劳动能力鉴定]
   definition: The examination by an assessment board that decides an injured employee's sick leave and permanent loss of earning capacity.
   definitionZh: 由評估委員會進行的檢查，以評定受傷僱員所需病假及永久喪失賺取收入能力的程度。
@@ -1569,7 +1557,6 @@
 - en: site access control
   zh: 工地出入管制
   synonyms: [site turnstile]
-  site: [拍卡入閘]
   mainland: [实名制门禁]
   definition: Card readers, biometric checks and gates that admit only authorised people and record their attendance.
   definitionZh: 以讀卡器、生物辨識及閘機限制只准獲授權者進入，並記錄其出勤。
@@ -1615,7 +1602,7 @@
 - en: Gale or Storm Signal No. 8
   zh: 八號烈風或暴風信號
   abbreviations: [T8]
-  synonyms: [typhoon signal no. 8, No. 8 signal]
+  synonyms: [typhoon signal no. 8, No. 8 signal, typhoon 8]
   zhSynonyms: [八號颱風信號]
   site: [八號風球, 八號波]
   definition: The signal for sustained winds of 63 to 117 km/h, at which sites and most businesses close.
@@ -1725,3 +1712,66 @@
   definition: Securing scaffolds, cranes, hoardings and loose materials and clearing drains before a storm arrives.
   definitionZh: 在風暴來臨前繫穩棚架、起重機、圍板及鬆散物料，並清理渠道。
   related: [typhoon, putlog, emergency-plan]
+- en: hearing protector
+  zh: 聽覺保護器
+  synonyms: [ear protector, hearing protection]
+  mainland: [护听器]
+  definition: An ear plug or ear muff worn to reduce the noise that reaches the ear.
+  definitionZh: 用以減低傳入耳內噪音的耳塞或耳罩。
+  related: [ear-plug, ear-muff, ear-protection-zone]
+- en: light-duty working platform
+  zh: 輕便工作台
+  definition: A step platform or hop-up platform used instead of a ladder for light work a short way above the floor.
+  definitionZh: 進行輕巧離地工作時用以代替梯子的梯台或功夫櫈。
+  related: [step-platform, hop-up-platform]
+- en: asbestosis
+  zh: 石棉沉着病
+  zhSynonyms: [石棉沉著病]
+  mainland: [石棉肺]
+  definition: Scarring of the lungs caused by breathing asbestos fibres over a long period.
+  definitionZh: 長期吸入石棉纖維而引致的肺部纖維化。
+  related: [pneumoconiosis, mesothelioma]
+- en: Form 4
+  zh: 表格四
+  synonyms: [CSSR Form 4, excavation inspection report]
+  zhSynonyms: [表格4]
+  definition: The statutory report of a competent person's weekly examination of an excavation, shaft, earthwork or tunnel.
+  definitionZh: 合資格的人每周檢驗挖掘處、豎井、泥土工程或隧道後填寫的法定報告。
+  related: [competent-person, trench-collapse, form-5]
+- en: safety training
+  zh: 安全訓練
+  zhSynonyms: [安全培訓]
+  mainland: [安全教育培训]
+  definition: Instruction that teaches workers the hazards of their work and how to control them.
+  definitionZh: 教導工人認識工作危害及其控制方法的訓練。
+  related: [safety-induction, toolbox-talk, green-card]
+- en: safety manager
+  zh: 安全經理
+  definition: The senior practitioner who leads the safety officers and the safety management of a company or large project.
+  definitionZh: 領導安全主任，並主管公司或大型工程安全管理工作的高級人員。
+  related: [safety-officer, safety-management-system]
+- en: accident report
+  zh: 意外報告
+  synonyms: [incident report]
+  mainland: [事故报告]
+  definition: A written account of an accident, its causes and the measures taken to prevent another.
+  definitionZh: 記述意外經過、成因及防止重演措施的書面報告。
+  related: [accident-investigation, form-2]
+- en: anemometer
+  zh: 風速計
+  synonyms: [wind speed meter]
+  zhSynonyms: [風速儀]
+  definition: An instrument that measures wind speed, used to decide when lifting or gondola work must stop.
+  definitionZh: 量度風速的儀器，用以決定何時須停止吊運或吊船工作。
+  related: [tower-crane, lifting-operation]
+- en: heat cramp
+  zh: 熱痙攣
+  definition: Painful muscle spasms from losing salt through heavy sweating.
+  definitionZh: 因大量出汗流失鹽分而引起的肌肉抽搐及疼痛。
+  related: [heat-exhaustion, heat-stress]
+- en: arc eye
+  zh: 電光性眼炎
+  synonyms: [welder's flash]
+  definition: Painful inflammation of the eye's surface some hours after exposure to ultraviolet light from a welding arc.
+  definitionZh: 眼睛受電焊弧光的紫外線照射後數小時出現的表面炎症及痛楚。
+  related: [welding-shield, hot-work]

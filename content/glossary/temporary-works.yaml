@@ -19,7 +19,7 @@
   zh: 金屬棚架
   synonyms: [metal scaffold, steel scaffolding, steel scaffold]
   zhSynonyms: [金屬棚]
-  site: [鐵棚, 鐵架]
+  site: [鐵棚, 鐵架, 通架]
   mainland: [钢管脚手架]
   definition: Scaffolding assembled from steel or aluminium tubes, frames or modular parts.
   definitionZh: 以鋼或鋁製的通管、框架或組件裝嵌而成的棚架。
@@ -44,7 +44,8 @@
   related: [double-row-scaffold, protective-screen]
 - en: truss-out scaffold
   zh: 懸空式棚架
-  synonyms: [truss-out bamboo scaffold, TOS]
+  abbreviations: [TOS]
+  synonyms: [truss-out bamboo scaffold]
   zhSynonyms: [懸空式竹棚架, 外伸桁架式竹棚架]
   site: [吊棚, 狗臂架棚, 飛棚]
   definition: A small scaffold standing on steel brackets bolted to an external wall, used for local repairs to windows, pipes and air conditioners.
@@ -60,8 +61,8 @@
 - en: mixed scaffold
   zh: 混合式棚架
   synonyms: [metal-bamboo scaffold, hybrid scaffold]
-  zhSynonyms: [金屬竹混合棚架]
-  site: [混合棚]
+  zhSynonyms: [金屬竹混合棚架, 竹通混合棚架]
+  site: [混合棚, 竹通混合棚]
   definition: A scaffold that uses metal tubes for the main load-bearing members and bamboo for the secondary ones.
   definitionZh: 以金屬通管作主要承重構件、竹枝作次要構件的棚架。
   related: [bamboo-scaffolding, metal-scaffolding]
@@ -189,14 +190,15 @@
   zh: 小橫杆
   synonyms: [board bearer]
   zhSynonyms: [小橫桿]
-  mainland: [横向水平杆]
+  mainland: [横向水平杆, 小横杆]
   definition: A short member spanning between the inner and outer ledgers to carry the platform boards.
   definitionZh: 橫跨內外兩行橫杆、承托平台板的短構件。
   related: [ledger, scaffold-board]
 - en: putlog
   zh: 連牆器
   synonyms: [putlog tie]
-  site: [拉掹]
+  zhSynonyms: [連牆件]
+  site: [拉掹, 拉猛]
   mainland: [连墙件]
   definition: In Hong Kong bamboo scaffolding, a steel tie paired with a short strut that holds the scaffold to the wall. In British use, a cross tube with one end bearing in the wall.
   definitionZh: 在香港竹棚中，由金屬拉條及短撐組成、把棚架繫於牆身的裝置；英國用法則指一端擱入牆內的短橫杆。
@@ -204,7 +206,7 @@
 - en: scaffold tie
   zh: 棚架繫件
   synonyms: [scaffold anchor, scaffold wall tie]
-  zhSynonyms: [繫牆件]
+  zhSynonyms: [連牆器]
   mainland: [连墙件]
   definition: A connection that anchors a scaffold to the building so that it cannot sway, buckle or overturn.
   definitionZh: 把棚架錨固於建築物的連接件，防止棚架搖擺、壓曲或翻倒。
@@ -274,6 +276,7 @@
   synonyms: [steel bracket, metal bracket, triangular bracket]
   zhSynonyms: [金屬托架, 三角架]
   site: [狗臂]
+  mainland: [三角托架]
   definition: A triangular steel support fixed to structural concrete with anchor bolts to carry scaffold posts.
   definitionZh: 以錨栓固定於結構混凝土的三角形鋼托架，用以承托棚架直杆。
   related: [truss-out-scaffold, anchor-bolt]
@@ -281,6 +284,7 @@
   zh: 橋板
   synonyms: [scaffold plank, plank, platform board]
   zhSynonyms: [棚板, 踏板]
+  site: [跳板]
   mainland: [脚手板]
   definition: A timber or metal plank that forms the deck of a working platform or gangway.
   definitionZh: 鋪成工作平台或通道台面的木板或金屬板。
@@ -295,7 +299,7 @@
   related: [guard-rail, working-platform, falling-object]
 - en: guard rail
   zh: 護欄
-  synonyms: [top guard rail, top rail]
+  synonyms: [top guard rail, top rail, guardrail]
   zhSynonyms: [高護欄]
   site: [圍欄]
   mainland: [防护栏杆]
@@ -304,7 +308,7 @@
   related: [intermediate-guard-rail, toe-board, edge-protection]
 - en: intermediate guard rail
   zh: 中間護欄
-  synonyms: [mid rail]
+  synonyms: [mid rail, midrail]
   zhSynonyms: [中護欄]
   site: [中欄]
   definition: The rail between the top rail and the toe board that closes the gap a person could fall through.
@@ -351,6 +355,7 @@
 - en: base jack
   zh: 可調校底座
   synonyms: [adjustable base plate, jack base, screw jack]
+  site: [底托]
   mainland: [可调底座]
   definition: A threaded foot that levels a scaffold or falsework upright and passes its load to the sole board.
   definitionZh: 帶螺紋的腳座，用以調平棚架或臨時支架的直杆，並把荷載傳至墊板。
@@ -403,8 +408,8 @@
   related: [scaffold-net, tarpaulin, catch-fan]
 - en: scaffold net
   zh: 棚網
-  synonyms: [scaffold netting, debris net, nylon mesh, protective net]
-  zhSynonyms: [保護網, 棚架保護網, 尼龍網]
+  synonyms: [scaffold netting, debris net, nylon mesh, protective net, scaffold mesh, fire-retardant net]
+  zhSynonyms: [保護網, 棚架保護網, 尼龍網, 阻燃棚網]
   site: [圍網]
   mainland: [密目式安全网]
   definition: Fine mesh hung on the face of a scaffold to hold back small debris. It must be fire-retardant.
@@ -420,7 +425,7 @@
   related: [protective-screen, scaffold-net]
 - en: gangway
   zh: 木板路
-  synonyms: [run, temporary walkway]
+  synonyms: [temporary walkway]
   zhSynonyms: [跳板]
   mainland: [马道]
   definition: A temporary boarded route for people or barrows across a gap or between levels.
@@ -476,8 +481,8 @@
   related: [scaffold-erection, putlog]
 - en: bamboo theatre
   zh: 戲棚
-  synonyms: [matshed theatre]
-  zhSynonyms: [竹棚戲院]
+  synonyms: [matshed theatre, bamboo theater]
+  zhSynonyms: [竹戲棚]
   definition: A large temporary hall of bamboo and fir poles put up for Cantonese opera at festivals.
   definitionZh: 以竹及杉搭成的大型臨時場館，供節誕上演粵劇。
   related: [bamboo-scaffolding, fir-pole]
@@ -487,12 +492,6 @@
   definition: The Labour Department's approved code on the materials, erection, inspection and dismantling of bamboo scaffolds.
   definitionZh: 勞工處就竹棚架的物料、搭建、檢查及拆卸發出的認可工作守則。
   related: [bamboo-scaffolding, labour-department]
-- en: rapid demountable platform
-  zh: 快速裝拆工作台
-  abbreviations: [RDP]
-  definition: A modular platform clamped over a window sill from indoors, developed as an alternative to the truss-out scaffold.
-  definitionZh: 從室內夾裝於窗台的組件式工作台，可替代懸空式棚架。
-  related: [truss-out-scaffold, working-platform]
 - en: formwork
   zh: 模板
   synonyms: [shuttering, shutter, form]
@@ -534,7 +533,7 @@
   related: [aluminium-formwork, table-form]
 - en: large panel formwork
   zh: 大型模板
-  synonyms: [gang form]
+  synonyms: [gang form, gang formwork]
   zhSynonyms: [大型鋼模板]
   site: [大鐵模]
   mainland: [大模板]
@@ -550,7 +549,7 @@
   related: [soffit-formwork, system-formwork]
 - en: climbing formwork
   zh: 爬升模板
-  synonyms: [jump form, climbform, self-climbing formwork]
+  synonyms: [jump form, climbform, self-climbing formwork, jumpform, climbing form]
   zhSynonyms: [爬模, 跳模]
   definition: Wall formwork anchored to the previous pour and raised one lift at a time, typically for cores and pylons.
   definitionZh: 錨固於已澆築部分並逐段提升的牆模板，多用於核心筒及橋塔。
@@ -588,7 +587,7 @@
   site: [柱板, 柱模]
   definition: The box or tube in which a column is cast, clamped against the pressure of the concrete.
   definitionZh: 澆築柱子所用的箱形或筒形模板，須箍緊以抵抗混凝土壓力。
-  related: [column-clamp, kicker]
+  related: [column-clamp, formwork-pressure]
 - en: wall formwork
   zh: 牆模板
   synonyms: [wall form]
@@ -636,7 +635,7 @@
   mainland: [对拉螺杆]
   definition: A rod through opposite forms that stops the fresh concrete from pushing them apart.
   definitionZh: 貫穿兩面模板的杆件，防止模板被新澆混凝土推開。
-  related: [tie-hole, tie-cone, wing-nut]
+  related: [tie-hole, wing-nut]
 - en: tie hole
   zh: 拉杆孔
   synonyms: [tie bolt hole, form tie hole]
@@ -644,14 +643,7 @@
   mainland: [螺杆洞]
   definition: The hole left in concrete by a form tie, which must be filled to prevent leaks.
   definitionZh: 模板拉杆在混凝土留下的孔洞，須填補以防滲漏。
-  related: [form-tie, tie-cone]
-- en: tie cone
-  zh: 拉杆錐體
-  synonyms: [plastic cone]
-  mainland: [锥形堵头]
-  definition: A removable cone at the end of a form tie that spaces the form and leaves a neat recess to fill.
-  definitionZh: 裝於模板拉杆末端的可拆錐形件，用以定位模板並留下整齊凹位供填補。
-  related: [form-tie, tie-hole]
+  related: [form-tie, formwork]
 - en: wing nut
   zh: 蝶形螺母
   synonyms: [butterfly nut]
@@ -668,7 +660,7 @@
   related: [column-formwork, formwork-pressure]
 - en: formwork bearer
   zh: 模板主樑
-  synonyms: [primary bearer, primary beam]
+  synonyms: [primary bearer]
   mainland: [主楞, 主龙骨]
   definition: A main timber or metal beam that sits in the prop heads and carries the joists under a soffit form.
   definitionZh: 擱於支柱頂托上的木或金屬主樑，承托底模板下的次樑。
@@ -680,13 +672,6 @@
   definition: One of the closely spaced members directly under the form face, spanning between the main bearers.
   definitionZh: 緊貼模板面板底部、密排橫跨於主樑之間的構件。
   related: [formwork-bearer, soffit-formwork]
-- en: kicker
-  zh: 定位矮台
-  synonyms: [concrete kicker, wall kicker]
-  mainland: [导墙]
-  definition: A low concrete upstand cast on a slab to locate the forms of the wall or column above.
-  definitionZh: 在樓板上澆築的矮身混凝土凸台，用以定出上層牆或柱模板的位置。
-  related: [wall-formwork, column-formwork]
 - en: stop end
   zh: 封頭模板
   synonyms: [stop-end form, bulkhead form]
@@ -798,7 +783,7 @@
   related: [permanent-formwork, box-out]
 - en: falsework
   zh: 臨時支架
-  synonyms: [formwork support]
+  synonyms: [formwork support, false work]
   zhSynonyms: [臨時支撐架]
   site: [頂架]
   mainland: [模板支架, 支模架]
@@ -871,6 +856,7 @@
 - en: temporary works coordinator
   zh: 臨時工程統籌員
   abbreviations: [TWC]
+  synonyms: [temporary works co-ordinator]
   definition: The contractor's appointee who sees that temporary works are designed, checked, built and removed under one procedure.
   definitionZh: 由承建商委任，確保臨時工程按既定程序設計、查核、搭建及拆除的人員。
   related: [permit-to-load, temporary-works-design]
@@ -915,7 +901,7 @@
   mainland: [路面盖板]
   definition: Steel or concrete panels on beams that let traffic run above an open excavation.
   definitionZh: 鋪於鋼樑上的鋼或混凝土板，讓車輛可在挖掘區上方行駛。
-  related: [steel-road-plate, temporary-steel-platform]
+  related: [temporary-steel-platform, temporary-bridge]
 - en: temporary bracing
   zh: 臨時斜撐
   synonyms: [erection bracing]
@@ -987,12 +973,6 @@
   definition: A light overlapping steel section used to line shallow excavations.
   definitionZh: 互相搭接的輕型鋼板，用以支護淺層挖掘面。
   related: [trench-shoring, sheet-pile]
-- en: poling board
-  zh: 豎擋土板
-  synonyms: [poling]
-  definition: A short vertical timber set against the side of an excavation and held by walings.
-  definitionZh: 緊貼挖掘面豎放、由橫檔固定的短木板。
-  related: [trench-shoring, trench-sheet]
 - en: facade retention
   zh: 外牆保留支撐
   synonyms: [facade retention system]
@@ -1008,7 +988,7 @@
   related: [shoring, prop]
 - en: hoarding
   zh: 圍板
-  synonyms: [site hoarding]
+  synonyms: [site hoarding, construction fence]
   zhSynonyms: [地盤圍板]
   site: [圍街板]
   mainland: [围挡, 施工围挡]
@@ -1018,6 +998,7 @@
 - en: gantry
   zh: 門架
   synonyms: [site gantry]
+  site: [龍門架]
   definition: A portal frame, such as the protective deck over a site's vehicle entrance or a frame that carries signs over a road.
   definitionZh: 門形構架，例如跨越地盤車輛入口的保護架，或橫跨道路的標誌架。
   related: [hoarding, catch-platform, site-entrance]
@@ -1091,7 +1072,7 @@
   related: [stability-report, demolition, form-ba14a]
 - en: top-down demolition
   zh: 由上而下拆卸法
-  synonyms: [floor-by-floor demolition]
+  synonyms: [floor-by-floor demolition, top-down demolition method]
   mainland: [逐层拆除]
   definition: Taking a building down one floor at a time from the roof; the usual method on crowded urban sites.
   definitionZh: 由天台開始逐層向下拆卸，是擠迫市區地盤的常用方法。
@@ -1134,14 +1115,14 @@
 - en: saw cutting
   zh: 鋸切
   synonyms: [concrete cutting, diamond sawing]
-  site: [鎅石屎]
+  site: [鎅石屎, 界石屎]
   definition: Cutting concrete with a diamond blade to give a clean edge with little vibration.
   definitionZh: 以鑽石鋸片切割混凝土，切口整齊而震動小。
   related: [wire-sawing, stitch-drilling]
 - en: wire sawing
-  zh: 鋼線鋸切
+  zh: 鑽石線鋸切割
   synonyms: [diamond wire cutting, wire cutting]
-  zhSynonyms: [鑽石鏈鋸切割]
+  zhSynonyms: [鋼線鋸切, 線鋸切割]
   mainland: [绳锯切割]
   definition: Cutting thick concrete with a running loop of diamond-beaded wire.
   definitionZh: 以循環運轉的鑽石串珠鋼線切割厚身混凝土。
@@ -1186,9 +1167,9 @@
   related: [debris-chute, demolition]
 - en: debris chute
   zh: 廢料槽
-  synonyms: [rubbish chute, rubble chute]
+  synonyms: [rubbish chute, rubble chute, trash chute]
   zhSynonyms: [碎料槽]
-  site: [泥頭槽]
+  site: [泥頭槽, 垃圾槽]
   mainland: [垃圾溜槽]
   definition: An enclosed tube or shaft that carries waste from upper floors to a collection point.
   definitionZh: 把廢料由高層送至收集點的密封管道或豎槽。
@@ -1237,7 +1218,7 @@
   zh: 工地佈置圖
   synonyms: [site logistics plan]
   zhSynonyms: [地盤佈置圖]
-  mainland: [施工总平面图]
+  mainland: [施工总平面图, 施工平面布置图]
   definition: A drawing that positions the cranes, gates, roads, offices and stores for a stage of construction.
   definitionZh: 標示某施工階段起重機、閘口、道路、辦公室及貯物區位置的圖則。
   related: [site-establishment, haul-road]
@@ -1304,7 +1285,7 @@
   related: [site-establishment, rainstorm-warning-signal]
 - en: portable toilet
   zh: 流動廁所
-  synonyms: [chemical toilet, mobile toilet]
+  synonyms: [chemical toilet, mobile toilet, portaloo]
   zhSynonyms: [化學廁所]
   mainland: [移动厕所]
   definition: A self-contained toilet cabin with a holding tank, for sites without a sewer connection.
@@ -1333,17 +1314,44 @@
   definition: A temporary opening in a slab through which materials and equipment are lifted, closed afterwards.
   definitionZh: 樓板上供吊運物料及設備的臨時孔洞，用後封回。
   related: [floor-opening, box-out]
-- en: temporary protection
-  zh: 臨時保護
-  synonyms: [protection of finished work]
-  mainland: [成品保护]
-  definition: Boards, film or padding that shield finished or existing work from damage by later trades.
-  definitionZh: 以板材、膠膜或軟墊覆蓋已完成或現有的部分，免被其後的工序損壞。
-  related: [tarpaulin, temporary-works]
-- en: steel road plate
-  zh: 路面鋼板
-  synonyms: [road plate, trench cover plate]
-  site: [鐵板]
-  definition: A thick skid-resistant plate laid over a trench so that traffic can pass when work stops.
-  definitionZh: 鋪於坑道上的防滑厚鋼板，讓車輛在停工時通過。
-  related: [traffic-deck, trench-shoring]
+- en: timber batten
+  zh: 木枋
+  synonyms: [sawn timber, timber joist]
+  zhSynonyms: [木方]
+  definition: A length of rectangular sawn timber used to back and support plywood forms.
+  definitionZh: 截面呈矩形的鋸製木條，用以加固及承托夾板模板。
+  related: [timber-formwork, runner]
+- en: beam formwork
+  zh: 樑模板
+  synonyms: [beam form]
+  site: [陣板]
+  definition: The soffit and two sides that together form the mould for a concrete beam.
+  definitionZh: 由底板及兩邊側板組成、用以澆築混凝土樑的模板。
+  related: [soffit-formwork, side-form]
+- en: formwork erection
+  zh: 模板安裝
+  synonyms: [formwork fixing, erect formwork]
+  zhSynonyms: [架設模板]
+  site: [釘板]
+  mainland: [支模]
+  definition: Setting up, aligning and securing forms before concrete is placed.
+  definitionZh: 在澆築混凝土前架設、校正及固定模板。
+  related: [formwork, formwork-carpenter, striking]
+- en: scaffold collapse
+  zh: 棚架倒塌
+  site: [冧棚, 塌棚]
+  mainland: [脚手架坍塌]
+  definition: The failure of a scaffold, commonly from missing ties, overloading or strong wind on its screens.
+  definitionZh: 棚架失穩塌下，常因連牆器不足、超載或圍網受強風吹襲所致。
+  related: [putlog, typhoon-precautions]
+- en: Code of Practice for Metal Scaffolding Safety
+  zh: 金屬棚架工作安全守則
+  definition: The Labour Department's approved code on the design, erection, inspection and dismantling of metal scaffolds.
+  definitionZh: 勞工處就金屬棚架的設計、搭建、檢查及拆卸發出的認可工作守則。
+  related: [metal-scaffolding, labour-department]
+- en: Code of Practice for Demolition of Buildings
+  zh: 建築物拆卸作業守則
+  synonyms: [demolition code]
+  definition: The Buildings Department's code on planning, precautions, methods and supervision for demolition.
+  definitionZh: 屋宇署就拆卸工程的策劃、預防措施、方法及監督發出的作業守則。
+  related: [demolition, demolition-plan]
