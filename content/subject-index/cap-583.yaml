@@ -12,23 +12,23 @@ provisions:
     en: phased start of trade rules; minor works and maintenance; appointed day
     zh: 專工專責分階段實施; 小型工程及維修; 指定日期
   s3:
-    en: must workers be registered; unregistered worker on site; designated workers for designated skills; skilled or semi-skilled only
-    zh: 做地盤要唔要註冊; 未註冊不得開工; 專工專責; 熟練或半熟練技工; 持證上崗
+    en: must workers be registered; unregistered worker on site; designated workers for designated skills; skilled or semi-skilled only; worker registration card needed; can labourer do skilled trade; trade licence
+    zh: 做地盤要唔要註冊; 未註冊不得開工; 專工專責; 熟練或半熟練技工; 持證上崗; 冇工人註冊證可唔可以開工; 大工中工牌; 做指定工種
   s3A:
-    en: working across trades; similar skills; skilled worker doing another trade
-    zh: 跨工種工作; 相近技能; 大工做其他工種
+    en: working across trades; similar skills; skilled worker doing another trade; multi-skilling; related trade allowed; one registration
+    zh: 跨工種工作; 相近技能; 大工做其他工種; 一個牌做幾個工種; 兼做; 相關工種
   s4:
-    en: general worker doing skilled work; under instruction and supervision; helper or apprentice
-    zh: 普通工人做技術工作; 在技工指示及督導下; 師傅帶學徒; 雜工
+    en: general worker doing skilled work; under instruction and supervision; helper or apprentice; no trade certificate; working under master; unskilled worker
+    zh: 普通工人做技術工作; 在技工指示及督導下; 師傅帶學徒; 雜工; 冇大工牌跟師傅做; 普工; 中工可否督導
   s4A:
     en: identify supervising skilled worker; reasonable measures; employer and main contractor duty
     zh: 識別督導技工; 合理措施; 僱主及總承建商責任
   s5:
-    en: employing unregistered worker; hiring without registration card; wrong trade
-    zh: 僱用未註冊工人; 請冇註冊證工人; 工種不符
+    en: employing unregistered worker; hiring without registration card; wrong trade; can I hire cardless labourer; employer's duty; unqualified tradesman
+    zh: 僱用未註冊工人; 請冇註冊證工人; 工種不符; 可唔可以請無證工人; 聘用無牌技工; 用工限制
   s6:
-    en: fine for unregistered worker; employer penalty; main contractor liable for subcontractor; due diligence defence
-    zh: 未註冊工人罰款; 僱主罰則; 大判為判頭負責; 已盡努力免責辯護
+    en: fine for unregistered worker; employer penalty; main contractor liable for subcontractor; due diligence defence; how much is penalty; caught without registration; worker fined
+    zh: 未註冊工人罰款; 僱主罰則; 大判為判頭負責; 已盡努力免責辯護; 無證開工罰幾多; 工人被檢控; 查到冇註冊
   s8:
     en: CIC role in worker registration; sets qualifications
     zh: 議會工人註冊職能; 訂定資格
@@ -60,8 +60,8 @@ provisions:
     en: registration levy exemption; home renovation; domestic premises
     zh: 註冊徵款豁免; 家居裝修; 住用處所
   s23:
-    en: construction workers registration levy; CWR levy; who pays; threshold and rate
-    zh: 建造業工人註冊徵款; 誰繳付; 門檻及徵款率
+    en: construction workers registration levy; CWR levy; who pays; threshold and rate; levy on contract value; contractor pays; small works exempt
+    zh: 建造業工人註冊徵款; 誰繳付; 門檻及徵款率; 工人註冊徵費; 按工程價值; 承建商繳交; 小額工程免徵
   s24:
     en: notify commencement for registration levy; 14 days; contractor and AP
     zh: 註冊徵款開工通知; 14天; 承建商及獲授權人
@@ -93,11 +93,11 @@ provisions:
     en: check worker's registration; register of workers; public search
     zh: 查核工人註冊; 工人名冊; 公眾查閱
   s39:
-    en: apply for worker registration; general skilled or semi-skilled; form and fee
-    zh: 申請工人註冊證; 普通工人大工中工; 表格費用
+    en: apply for worker registration; general skilled or semi-skilled; form and fee; how to get worker card; first registration; where to apply
+    zh: 申請工人註冊證; 普通工人大工中工; 表格費用; 點申請工人證; 辦證; 向註冊主任申請
   s40:
-    en: qualifications for worker registration; green card required; trade test certificate; right to work; imported worker
-    zh: 工人註冊資格; 須有平安卡; 工藝測試證書; 可在港工作; 外勞
+    en: qualifications for worker registration; green card required; trade test certificate; right to work; imported worker; what is needed to register; work visa; skilled worker requirements
+    zh: 工人註冊資格; 須有平安卡; 工藝測試證書; 可在港工作; 外勞; 申請要咩條件; 永久居民或工作簽證; 點考大工
   s40A:
     en: senior worker registration; 10 years experience; no trade test; grandfathering
     zh: 資深工人註冊; 10年經驗; 老師傅免試; 評核
@@ -111,8 +111,8 @@ provisions:
     en: worker registration rejected; written reasons
     zh: 工人註冊被拒; 書面理由
   s44:
-    en: worker card validity; renew registration; 6 months before expiry; up to 72 months
-    zh: 工人註冊證有效期; 續期; 到期前6個月申請; 最長72個月; 過期
+    en: worker card validity; renew registration; 6 months before expiry; up to 72 months; how long card lasts; card expired; when to renew
+    zh: 工人註冊證有效期; 續期; 到期前6個月申請; 最長72個月; 過期; 工人證幾年到期; 點續證; 換證
   s45:
     en: provisional registration expires; 3 years
     zh: 臨時註冊屆滿; 三年
@@ -120,17 +120,17 @@ provisions:
     en: extend provisional registration; 28 days before or after expiry
     zh: 延長臨時註冊; 屆滿前後28天
   s46:
-    en: issue of worker card; lost or damaged card; replacement
-    zh: 發出註冊證; 遺失損毀; 補領
+    en: issue of worker card; lost or damaged card; replacement; mislaid registration card; get new card; reissue
+    zh: 發出註冊證; 遺失損毀; 補領; 唔見咗工人證; 補辦; 爛卡
   s46A:
     en: add other certificates to card; green card data on worker card
     zh: 註冊證加入其他證書; 平安卡資料合一
   s47:
-    en: data on registration card; smart card; form of card
-    zh: 註冊證所載資料; 智能卡; 格式
+    en: data on registration card; smart card; form of card; lending card; selling card; giving card to workmate
+    zh: 註冊證所載資料; 智能卡; 格式; 借卡俾人; 出售註冊證; 轉借
   s48:
-    en: carry registration card on site; produce on demand; forgot card sign register; main contractor keeps register
-    zh: 隨身攜帶註冊證; 要求出示; 唔記得帶卡簽登記冊; 總承建商備存
+    en: carry registration card on site; produce on demand; forgot card sign register; main contractor keeps register; left card at home; show card to inspector; must I bring it
+    zh: 隨身攜帶註冊證; 要求出示; 唔記得帶卡簽登記冊; 總承建商備存; 冇帶工人證可唔可以開工; 查證; 帶證上班
   s49:
     en: cancel worker registration; not renewed; no longer qualified
     zh: 取消工人註冊; 沒有續期; 不再符合資格
@@ -150,8 +150,8 @@ provisions:
     en: Appeal Board powers; summon witnesses; inspect work
     zh: 上訴委員會權力; 傳召證人; 視察工作
   s58:
-    en: card reader at site gate; daily attendance record; DAR; submit every 7 days; within 2 business days; exemption; main contractor
-    zh: 地盤拍卡機; 讀證裝置; 每日出勤紀錄; 每7天呈交; 2個工作日內; 申請豁免; 總承建商; 實名考勤
+    en: card reader at site gate; daily attendance record; DAR; submit every 7 days; within 2 business days; exemption; main contractor; tap in records; site access system; send attendance to CIC
+    zh: 地盤拍卡機; 讀證裝置; 每日出勤紀錄; 每7天呈交; 2個工作日內; 申請豁免; 總承建商; 實名考勤; 工人出入打卡; 入閘機; 出勤紀錄交議會
   s59:
     en: false statement in worker registration; obstructing CIC officer; failing to attend
     zh: 註冊虛假陳述; 妨礙議會人員; 不出席作證

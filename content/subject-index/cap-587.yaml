@@ -33,20 +33,20 @@ provisions:
     en: meaning of notice of payment; meaning of notice of completion
     zh: 付款通知定義; 竣工通知定義
   s32:
-    en: construction industry levy; which projects pay; small works below threshold; public and private
-    zh: 建造業徵款; 哪些工程要交; 低於門檻免交; 公私營工程
+    en: construction industry levy; which projects pay; small works below threshold; public and private; training levy; is my project liable; CIC charge
+    zh: 建造業徵款; 哪些工程要交; 低於門檻免交; 公私營工程; 建造業徵費; 工程使唔使交徵款; 訓練稅
   s33:
-    en: who pays CIC levy; contractor or client; notice of assessment
-    zh: 邊個交徵款; 承建商定業主; 評估通知
+    en: who pays CIC levy; contractor or client; notice of assessment; developer or builder pays; liable party; written demand
+    zh: 邊個交徵款; 承建商定業主; 評估通知; 徵費由誰承擔; 大判交; 收到通知才須繳
   s34:
-    en: notify CIC of commencement; Form 1; 14 days; contractor and AP; estimated value
-    zh: 向議會申報開工; 表格1; 14天內; 承建商及獲授權人; 估計總價值
+    en: notify CIC of commencement; Form 1; 14 days; contractor and AP; estimated value; report new project for levy; start of works deadline; below threshold no notice
+    zh: 向議會申報開工; 表格1; 14天內; 承建商及獲授權人; 估計總價值; 開工幾耐要報CIC; 徵款申報; 低於門檻免報
   s35:
-    en: notice of payment to CIC; Form 2; 14 days after interim payment; term contract monthly
-    zh: 付款通知; 表格2; 收糧後14天; 定期合約按月申報
+    en: notice of payment to CIC; Form 2; 14 days after interim payment; term contract monthly; report money received; each payment certificate; levy return
+    zh: 付款通知; 表格2; 收糧後14天; 定期合約按月申報; 每期糧要唔要報; 收到工程款申報; 徵款
   s36:
-    en: notice of completion to CIC; Form 3; 14 days; each stage
-    zh: 竣工通知; 表格3; 完工14天內; 分階段
+    en: notice of completion to CIC; Form 3; 14 days; each stage; tell CIC job finished; contractor and AP; levy final value
+    zh: 竣工通知; 表格3; 完工14天內; 分階段; 完工報CIC; 承建商及獲授權人; 徵款申報
   s37:
     en: how levy is assessed; provisional and final assessment; interim payments
     zh: 徵款如何評估; 臨時及最終評估; 中期付款
@@ -60,8 +60,8 @@ provisions:
     en: levy assessed without notice; additional assessment; undercharged
     zh: 沒有申報仍可評估; 補加評估; 少收徵款
   s41:
-    en: levy surcharge; failure to notify; twice the levy
-    zh: 徵款附加費; 漏報; 最高兩倍
+    en: levy surcharge; failure to notify; twice the levy; forgot to report payment; double levy; reasonable excuse
+    zh: 徵款附加費; 漏報; 最高兩倍; 唔記得申報; 加倍罰; 合理辯解
   s42:
     en: time limit for levy assessment on term contract; 2 years
     zh: 固定期合約評估時限; 兩年
@@ -75,8 +75,8 @@ provisions:
     en: surcharge time limit; 2 years after completion
     zh: 附加費時限; 完工後兩年
   s46:
-    en: levy payment deadline; late payment penalty 5%; further penalty after 3 months
-    zh: 繳付徵款期限; 遲交罰款百分之5; 3個月後再罰
+    en: levy payment deadline; late payment penalty 5%; further penalty after 3 months; overdue levy; when to pay demand; extra charge
+    zh: 繳付徵款期限; 遲交罰款百分之5; 3個月後再罰; 徵款幾時要交; 滯納金; 逾期未付
   s47:
     en: unpaid levy; civil debt; District Court
     zh: 拖欠徵款; 民事債項; 區域法院追討
@@ -87,14 +87,14 @@ provisions:
     en: levy refund; waiver; overpaid
     zh: 退還徵款; 寬免; 多繳
   s50:
-    en: home renovation levy exemption; flat decoration; domestic unit
-    zh: 家居裝修免徵款; 住用單位; 維修翻新
+    en: home renovation levy exemption; flat decoration; domestic unit; does flat refurbishment pay levy; owner occupier; residential repair
+    zh: 家居裝修免徵款; 住用單位; 維修翻新; 屋企裝修使唔使交; 自住單位; 住宅改建
   s51:
     en: works excluded from levy; gazetted order
     zh: 豁除徵款工程; 憲報命令
   s52:
-    en: value of works for levy; contract sum; open market value
-    zh: 徵款工程價值計算; 合約金額; 市場價值
+    en: value of works for levy; contract sum; open market value; what sum is levy based on; no contract; undervalued price
+    zh: 徵款工程價值計算; 合約金額; 市場價值; 徵費計算基數; 冇合約; 作價偏低
   s53:
     en: total value of works; aggregate works orders; stages added together
     zh: 工程總價值; 施工通知合計; 各階段總和
@@ -102,8 +102,8 @@ provisions:
     en: Objections Board; who hears levy disputes
     zh: 處理反對事宜委員會; 審理徵款爭議
   s55:
-    en: object to levy; 21 days; dispute assessment; grounds
-    zh: 反對徵款; 21天; 不服評估; 理由
+    en: object to levy; 21 days; dispute assessment; grounds; levy calculated wrongly; written objection deadline; supporting documents
+    zh: 反對徵款; 21天; 不服評估; 理由; 徵款計錯; 書面異議期限; 附證明文件
   s56:
     en: decision on levy objection; 28 days; reduce or cancel
     zh: 反對徵款的決定; 28天; 減少或取消
@@ -147,5 +147,5 @@ provisions:
     en: bodies nominating CIC members; trade associations; institutes and unions
     zh: 提名議會成員團體; 商會; 學會工會
   sch5:
-    en: CIC levy rate; 0.5%; threshold $3 million; how much levy
-    zh: 徵款率; 百分之0.5; 門檻300萬; 徵款幾多錢
+    en: CIC levy rate; 0.5%; threshold $3 million; how much levy; levy percentage; minimum project value; calculate levy
+    zh: 徵款率; 百分之0.5; 門檻300萬; 徵款幾多錢; 徵費比例; 工程幾大先要交; 千分之五; 三百萬

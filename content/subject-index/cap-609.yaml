@@ -21,8 +21,8 @@ provisions:
     en: interpreting Model Law; international origin
     zh: 解釋示範法; 國際淵源
   s10:
-    en: serving arbitration notices; deemed receipt; email
-    zh: 送達仲裁通知; 視為收到; 電郵
+    en: serving arbitration notices; deemed receipt; email; when notice counts as delivered; last known address; registered letter
+    zh: 送達仲裁通知; 視為收到; 電郵; 文件幾時當收到; 最後地址; 搵唔到對方
   s11:
     en: waiver of objection; failing to object promptly
     zh: 放棄異議權; 沒有及時反對
@@ -33,8 +33,8 @@ provisions:
     en: HKIAC as appointing authority; court's supervisory functions
     zh: 香港國際仲裁中心委任職能; 法院監督
   s14:
-    en: limitation period for arbitration; time bar; claim too late
-    zh: 仲裁時效; 追訴期; 過期申索
+    en: limitation period for arbitration; time bar; claim too late; how long to bring arbitration; same as court; old dispute
+    zh: 仲裁時效; 追訴期; 過期申索; 幾耐內要提仲裁; 訴訟時效適用; 舊數
   s15:
     en: interpleader sent to arbitration; competing claimants
     zh: 互爭權利訴訟; 轉交仲裁
@@ -45,14 +45,14 @@ provisions:
     en: reporting arbitration judgments; publication limits
     zh: 報道仲裁案件限制; 發表判決
   s18:
-    en: arbitration confidentiality; disclose award; exceptions
-    zh: 仲裁保密; 披露裁決; 例外
+    en: arbitration confidentiality; disclose award; exceptions; is arbitration private; tell others the result; publish
+    zh: 仲裁保密; 披露裁決; 例外; 仲裁結果可唔可以公開; 話俾人知; 保障法律權利可披露
   s19:
-    en: valid arbitration clause; must be in writing; incorporation by reference; email agreement
-    zh: 仲裁協議形式; 仲裁條款須書面; 引用主合約條款; 電郵協議
+    en: valid arbitration clause; must be in writing; incorporation by reference; email agreement; oral agreement to arbitrate; unsigned contract; what counts
+    zh: 仲裁協議形式; 仲裁條款須書面; 引用主合約條款; 電郵協議; 口頭協議算唔算; 冇簽名; 仲裁條款效力
   s20:
-    en: stay of court action; sued despite arbitration clause; refer to arbitration; employment claims
-    zh: 擱置訴訟; 有仲裁條款仍被告上法庭; 轉介仲裁; 僱傭申索
+    en: stay of court action; sued despite arbitration clause; refer to arbitration; employment claims; can I go to court instead; stop lawsuit; apply before defence
+    zh: 擱置訴訟; 有仲裁條款仍被告上法庭; 轉介仲裁; 僱傭申索; 可唔可以直接打官司; 中止訴訟; 首次答辯前申請
   s21:
     en: court protection despite arbitration clause; not a waiver
     zh: 有仲裁協議仍可申請法院保全; 不相抵觸
@@ -66,17 +66,17 @@ provisions:
     en: enforce emergency arbitrator's order; urgent relief
     zh: 執行緊急仲裁員命令; 緊急濟助
   s23:
-    en: how many arbitrators; one or three; HKIAC decides
-    zh: 仲裁員人數; 一名或三名; 仲裁中心決定
+    en: how many arbitrators; one or three; HKIAC decides; sole or panel; contract silent; size of tribunal
+    zh: 仲裁員人數; 一名或三名; 仲裁中心決定; 要幾多個仲裁員; 合約冇寫; 獨任或合議
   s24:
-    en: appointing arbitrator; parties cannot agree; other side fails to nominate; 30 days; HKIAC appoints
-    zh: 委任仲裁員; 雙方傾唔掂; 對方不提名; 30天; 仲裁中心指定
+    en: appointing arbitrator; parties cannot agree; other side fails to nominate; 30 days; HKIAC appoints; how to choose arbitrator; default appointment; nationality
+    zh: 委任仲裁員; 雙方傾唔掂; 對方不提名; 30天; 仲裁中心指定; 點揀仲裁員; 對方唔肯委任; 國籍不限
   s25:
-    en: biased arbitrator; conflict of interest; disclosure; grounds for challenge
-    zh: 仲裁員偏頗; 利益衝突; 披露; 迴避理由
+    en: biased arbitrator; conflict of interest; disclosure; grounds for challenge; arbitrator knows other party; lacks qualifications; independence doubts
+    zh: 仲裁員偏頗; 利益衝突; 披露; 迴避理由; 仲裁員識對方; 唔公正; 欠缺資格
   s26:
-    en: how to remove arbitrator; challenge in 15 days; court decides
-    zh: 撤換仲裁員程序; 15天內申請迴避; 法院決定
+    en: how to remove arbitrator; challenge in 15 days; court decides; object to arbitrator; written reasons; challenge deadline
+    zh: 撤換仲裁員程序; 15天內申請迴避; 法院決定; 點換仲裁員; 書面理由; 申請期限
   s27:
     en: arbitrator unable to act; undue delay; mandate ends
     zh: 仲裁員不能履職; 拖延; 終止委任
@@ -96,14 +96,14 @@ provisions:
     en: appoint mediator; mediation clause; mediator later arbitrates
     zh: 委任調解員; 調解條款; 調解員轉任仲裁員
   s33:
-    en: arbitrator as mediator; arb-med; written consent
-    zh: 仲裁員兼任調解員; 仲裁中調解; 書面同意
+    en: arbitrator as mediator; arb-med; written consent; switch to mediation; proceedings paused; confidential talks
+    zh: 仲裁員兼任調解員; 仲裁中調解; 書面同意; 仲裁中途傾和解; 暫停仲裁; 調解資料保密
   s34:
-    en: challenge tribunal's jurisdiction; separability; clause survives termination; competence
-    zh: 質疑仲裁庭管轄權; 仲裁條款獨立; 合約終止仍有效; 自裁管轄
+    en: challenge tribunal's jurisdiction; separability; clause survives termination; competence; arbitrator has no power; contract void; when to object
+    zh: 質疑仲裁庭管轄權; 仲裁條款獨立; 合約終止仍有效; 自裁管轄; 仲裁員冇權審; 管轄權異議; 合同無效
   s35:
-    en: tribunal interim measures; injunction; preserve assets or evidence
-    zh: 仲裁庭臨時措施; 禁制令; 保全財產證據
+    en: tribunal interim measures; injunction; preserve assets or evidence; urgent order before award; keep status quo; stop asset transfer
+    zh: 仲裁庭臨時措施; 禁制令; 保全財產證據; 裁決前緊急命令; 維持現狀; 防止轉移資產
   s36:
     en: test for interim measure; irreparable harm; prospect of success
     zh: 臨時措施條件; 無法彌補損害; 勝訴可能
@@ -126,8 +126,8 @@ provisions:
     en: damages for wrongful interim measure; costs
     zh: 錯誤臨時措施賠償; 費用
   s45:
-    en: court injunction in aid of arbitration; freezing order; restrain bond call
-    zh: 法院臨時措施; 凍結資產; 禁制追討履約保證
+    en: court injunction in aid of arbitration; freezing order; restrain bond call; apply to court before arbitration starts; urgent relief; overseas seat
+    zh: 法院臨時措施; 凍結資產; 禁制追討履約保證; 仲裁前財產保全; 申請禁制令; 境外仲裁亦可
   s46:
     en: fair hearing; equal treatment; impartial tribunal
     zh: 公平聆訊; 平等對待; 仲裁庭公正
@@ -138,8 +138,8 @@ provisions:
     en: seat of arbitration; hearing venue
     zh: 仲裁地點; 聆訊場地
   s49:
-    en: start arbitration; notice of arbitration; commencement date
-    zh: 展開仲裁; 仲裁通知; 開始日期
+    en: start arbitration; notice of arbitration; commencement date; how to begin; when does it start; written request received
+    zh: 展開仲裁; 仲裁通知; 開始日期; 點樣提出仲裁; 申請仲裁; 對方收到書面要求
   s50:
     en: language of arbitration; Chinese or English; translation
     zh: 仲裁語文; 中文或英文; 翻譯
@@ -150,8 +150,8 @@ provisions:
     en: oral hearing or documents only; notice of hearing
     zh: 開庭或書面審理; 聆訊通知
   s53:
-    en: party does not turn up; no defence filed; peremptory order
-    zh: 一方缺席; 不交答辯; 最後敦促令
+    en: party does not turn up; no defence filed; peremptory order; respondent ignores arbitration; proceed in absence; default award
+    zh: 一方缺席; 不交答辯; 最後敦促令; 對方唔理仲裁; 缺席裁決; 申索人不交陳述即終止
   s54:
     en: tribunal-appointed expert; assessor; expert report
     zh: 仲裁庭委任專家; 評估人員; 鑑定報告
@@ -159,14 +159,14 @@ provisions:
     en: summon witness to arbitration; subpoena; court help with evidence
     zh: 傳召證人; 法院協助取證; 交出文件
   s56:
-    en: security for costs; discovery; inspect property; evidence on oath
-    zh: 費用保證; 文件披露; 檢查財產; 宣誓作供
+    en: security for costs; discovery; inspect property; evidence on oath; claimant may not pay costs; order documents; take samples
+    zh: 費用保證; 文件披露; 檢查財產; 宣誓作供; 要求交訟費保證金; 命令交文件; 取樣
   s57:
     en: cap recoverable costs; cost limit
     zh: 限制可追討費用; 訟費上限
   s58:
-    en: missed contractual deadline to arbitrate; extend time; time bar clause
-    zh: 錯過合約仲裁期限; 延長時限; 逾期失權條款
+    en: missed contractual deadline to arbitrate; extend time; time bar clause; notice of arbitration served late; out of time; relief from deadline
+    zh: 錯過合約仲裁期限; 延長時限; 逾期失權條款; 遲咗出仲裁通知; 過期補救; 申請延期
   s59:
     en: delay in pursuing claim; dismiss for want of prosecution
     zh: 拖延申索; 仲裁庭撤銷申索
@@ -180,8 +180,8 @@ provisions:
     en: removed arbitrator repays fees
     zh: 被撤換仲裁員退還收費
   s63:
-    en: non-lawyer representation; claims consultant or QS as advocate
-    zh: 非律師代表; 索償顧問測量師出庭
+    en: non-lawyer representation; claims consultant or QS as advocate; do I need a lawyer; foreign counsel; prepare documents
+    zh: 非律師代表; 索償顧問測量師出庭; 仲裁使唔使請律師; 代理人資格; 擬備文件
   s64:
     en: governing law; law applied to dispute; trade usage
     zh: 適用法律; 準據法; 行業慣例
@@ -189,8 +189,8 @@ provisions:
     en: majority decision; three arbitrators
     zh: 多數決定; 三人仲裁庭
   s66:
-    en: settle during arbitration; consent award; enforce settlement
-    zh: 仲裁期間和解; 和解裁決; 執行和解協議
+    en: settle during arbitration; consent award; enforce settlement; deal reached midway; agreed terms; same effect as award
+    zh: 仲裁期間和解; 和解裁決; 執行和解協議; 中途傾掂數; 按協議作裁決; 同等效力
   s67:
     en: form of award; signed with reasons; date and place
     zh: 裁決形式內容; 簽署及理由; 日期地點
@@ -198,8 +198,8 @@ provisions:
     en: end of arbitration; withdraw claim; final award
     zh: 仲裁程序終止; 撤回申索; 最終裁決
   s69:
-    en: correct award error; interpretation; additional award; 30 days
-    zh: 更正裁決; 解釋; 補充裁決; 30天
+    en: correct award error; interpretation; additional award; 30 days; miscalculation; typo; claim overlooked
+    zh: 更正裁決; 解釋; 補充裁決; 30天; 裁決計錯數; 筆誤; 漏判
   s70:
     en: remedies arbitrator can give; specific performance
     zh: 仲裁庭可判補救; 強制履行
@@ -210,11 +210,11 @@ provisions:
     en: deadline for award; court extends time
     zh: 作出裁決期限; 法院延期
   s73:
-    en: award final and binding; effect
-    zh: 裁決最終及具約束力; 一裁終局
+    en: award final and binding; effect; can I appeal; is decision final; bound by result
+    zh: 裁決最終及具約束力; 一裁終局; 仲裁結果可唔可以上訴; 係咪最終; 雙方受約束
   s74:
-    en: who pays arbitration costs; loser pays; settlement offer; Calderbank
-    zh: 仲裁費用誰付; 敗方支付; 和解提議
+    en: who pays arbitration costs; loser pays; settlement offer; Calderbank; recover legal fees; winner's costs; sealed offer
+    zh: 仲裁費用誰付; 敗方支付; 和解提議; 贏咗可否攞返律師費; 訟費分擔; 仲裁庭收費
   s75:
     en: taxation of arbitration costs; court assesses
     zh: 仲裁訟費評定; 法院評定
@@ -228,17 +228,17 @@ provisions:
     en: liability for arbitrator's fees; joint and several
     zh: 支付仲裁員費用責任; 共同及各別
   s79:
-    en: arbitrator awards interest; simple or compound; pre-award interest
-    zh: 仲裁庭判利息; 單利複利; 裁決前利息
+    en: arbitrator awards interest; simple or compound; pre-award interest; interest on late payment; rate and period; interest on costs
+    zh: 仲裁庭判利息; 單利複利; 裁決前利息; 欠款可唔可以追息; 利率及起計日; 訟費利息
   s80:
-    en: interest after award; judgment rate
-    zh: 裁決後利息; 判定利率
+    en: interest after award; judgment rate; award paid late; interest runs from award date; what rate
+    zh: 裁決後利息; 判定利率; 遲找裁決款項; 由裁決日起計息; 利率幾多
   s81:
-    en: set aside arbitral award; overturn; 3 months; public policy; unable to present case
-    zh: 撤銷仲裁裁決; 推翻; 三個月; 公共政策; 未能陳述案情
+    en: set aside arbitral award; overturn; 3 months; public policy; unable to present case; lost arbitration; grounds to cancel; invalid agreement; deadline
+    zh: 撤銷仲裁裁決; 推翻; 三個月; 公共政策; 未能陳述案情; 輸咗仲裁點算; 不服裁決; 協議無效; 超越範圍; 申請期限
   s84:
-    en: enforce arbitral award; loser does not pay; leave of court
-    zh: 強制執行仲裁裁決; 輸咗唔俾錢; 法院許可
+    en: enforce arbitral award; loser does not pay; leave of court; collect money after winning; convert to judgment; apply to High Court
+    zh: 強制執行仲裁裁決; 輸咗唔俾錢; 法院許可; 贏咗仲裁點收錢; 轉為判決; 向法院申請執行
   s85:
     en: documents to enforce award; certified copy; translation
     zh: 執行裁決所需文件; 核證副本; 譯本
@@ -258,14 +258,14 @@ provisions:
     en: New York Convention countries; declared parties
     zh: 紐約公約締約方; 宣布命令
   s92:
-    en: enforce Mainland award in Hong Kong; China arbitration; CIETAC
-    zh: 在港執行內地仲裁裁決; 大陸仲裁
+    en: enforce Mainland award in Hong Kong; China arbitration; CIETAC; PRC award against Hong Kong company; cross-border; recognition
+    zh: 在港執行內地仲裁裁決; 大陸仲裁; 內地裁決喺香港追數; 跨境; 認可與執行
   s94:
     en: documents for Mainland award enforcement
     zh: 執行內地裁決所需文件
   s95:
-    en: refuse Mainland award; grounds
-    zh: 拒絕執行內地裁決; 理由
+    en: refuse Mainland award; grounds; resist PRC award; no proper notice; invalid agreement
+    zh: 拒絕執行內地裁決; 理由; 不予執行; 未獲通知; 仲裁協議無效
   s98A:
     en: enforce Macao award; Macau arbitration
     zh: 執行澳門仲裁裁決
@@ -411,8 +411,8 @@ provisions:
     en: challenge award for serious irregularity; arbitrator misconduct
     zh: 嚴重不當事件質疑裁決; 仲裁員失當
   sch2_s5:
-    en: appeal award on point of law; arbitrator got law wrong
-    zh: 就法律問題上訴裁決; 仲裁員法律錯誤
+    en: appeal award on point of law; arbitrator got law wrong; wrong interpretation of contract; appeal to court; facts not reopened
+    zh: 就法律問題上訴裁決; 仲裁員法律錯誤; 合約解釋錯誤; 上訴法院; 不重審事實
   sch2_s6:
     en: leave to appeal award; obviously wrong
     zh: 裁決上訴許可; 明顯錯誤

@@ -15,32 +15,32 @@ provisions:
     en: jointly owned lift; several responsible persons; co-owners
     zh: 共同擁有升降機; 多名負責人; 業主共有
   s8:
-    en: who may do lift works; unqualified worker; direct supervision; qualified person
-    zh: 誰可進行升降機工程; 無牌整𨋢; 直接監督; 合資格人士; 電梯
+    en: who may do lift works; unqualified worker; direct supervision; qualified person; elevator repair licence; can own technician fix; apprentice; jail
+    zh: 誰可進行升降機工程; 無牌整𨋢; 直接監督; 合資格人士; 電梯; 自己師傅可唔可以整𨋢; 電梯維修資格; 學徒; 罰款監禁
   s9:
-    en: using lift without permit; use during works; before resumption permit
-    zh: 無准用證使用升降機; 工程期間用𨋢; 未有復用證; 電梯
+    en: using lift without permit; use during works; before resumption permit; run elevator before licence; use new lift for construction; permit expired
+    zh: 無准用證使用升降機; 工程期間用𨋢; 未有復用證; 電梯; 未出𨋢紙可唔可以用; 過期照開; 安裝未完成
   s10:
-    en: riding goods lift; no passengers; dumbwaiter; car parking system
-    zh: 貨𨋢禁止載人; 搭貨梯; 餐𨋢; 機械泊車系統
+    en: riding goods lift; no passengers; dumbwaiter; car parking system; can people ride in cargo elevator; travel with goods; penalty
+    zh: 貨𨋢禁止載人; 搭貨梯; 餐𨋢; 機械泊車系統; 跟貨入𨋢; 貨梯坐人; 罰款監禁
   s11:
-    en: overloading goods lift; rated load; service lift
-    zh: 貨𨋢超載; 額定負載; 載物升降機
+    en: overloading goods lift; rated load; service lift; too heavy for cargo elevator; weight limit; penalty
+    zh: 貨𨋢超載; 額定負載; 載物升降機; 貨梯超重; 載重上限; 罰款監禁
   s12:
-    en: owner's duty to keep lift safe; responsible person; building manager; proper repair
-    zh: 升降機負責人責任; 業主法團管理公司; 保持𨋢安全; 妥善維修; 電梯
+    en: owner's duty to keep lift safe; responsible person; building manager; proper repair; who is responsible for elevator; owners' corporation; broken lift fine
+    zh: 升降機負責人責任; 業主法團管理公司; 保持𨋢安全; 妥善維修; 電梯; 壞𨋢邊個負責; 物業管理責任; 失修罰款
   s13:
-    en: owner must stop lift use; expired permit; works in progress; responsible person penalty
-    zh: 負責人須停用升降機; 𨋢准用證過期; 工程未完; 業主罰則; 電梯
+    en: owner must stop lift use; expired permit; works in progress; responsible person penalty; operating unlicensed elevator; management allows use; after major alteration
+    zh: 負責人須停用升降機; 𨋢准用證過期; 工程未完; 業主罰則; 電梯; 冇𨋢紙照開; 物管責任; 主要更改後未有復用證
   s14:
     en: owner's duty for goods lift; prevent passengers and overload; defence
     zh: 貨𨋢負責人責任; 防止載人超載; 免責辯護
   s15:
-    en: lift maintenance monthly; must hire registered contractor; how often to service; installation or alteration
-    zh: 升降機每月保養; 須聘註冊承辦商; 𨋢幾耐保養一次; 安裝更改; 電梯
+    en: lift maintenance monthly; must hire registered contractor; how often to service; installation or alteration; elevator service contract; maintenance frequency; who may install or remove
+    zh: 升降機每月保養; 須聘註冊承辦商; 𨋢幾耐保養一次; 安裝更改; 電梯; 電梯維保單位; 保養合約; 拆𨋢搵邊個
   s16:
-    en: registered lift contractor duties; enough workers and tools; type approval; safe works
-    zh: 註冊升降機承辦商責任; 𨋢公司; 足夠人手工具; 種類許可; 電梯
+    en: registered lift contractor duties; enough workers and tools; type approval; safe works; lift company obligations; prevent injury; approved model
+    zh: 註冊升降機承辦商責任; 𨋢公司; 足夠人手工具; 種類許可; 電梯; 維保公司義務; 防止傷人; 型號須獲批准
   s17:
     en: registered lift engineer duties; safety precautions; approved components
     zh: 註冊升降機工程師責任; 安全預防措施; 認可部件; 電梯
@@ -51,17 +51,17 @@ provisions:
     en: lift engineer examines in person; on-site supervision
     zh: 升降機工程師親自檢驗; 現場監督; 電梯
   s20:
-    en: new lift examination; commissioning test; before first use
-    zh: 新升降機檢驗; 投入使用前; 新𨋢驗收; 電梯
+    en: new lift examination; commissioning test; before first use; handover of new elevator; load test; who examines
+    zh: 新升降機檢驗; 投入使用前; 新𨋢驗收; 電梯; 新裝電梯驗收; 負載測試; 註冊工程師
   s21:
-    en: lift examination after major alteration; modernisation; before resuming
-    zh: 升降機主要更改後檢驗; 𨋢翻新; 恢復使用前; 電梯
+    en: lift examination after major alteration; modernisation; before resuming; retest after upgrade; replaced machine; registered engineer
+    zh: 升降機主要更改後檢驗; 𨋢翻新; 恢復使用前; 電梯; 電梯改造後檢驗; 換機後再驗; 受影響部分
   s22:
-    en: annual lift examination; how often lift is inspected; periodic examination; registered lift engineer
-    zh: 升降機定期檢驗; 年檢; 幾耐驗𨋢一次; 電梯年審
+    en: annual lift examination; how often lift is inspected; periodic examination; registered lift engineer; yearly elevator inspection; owner arranges; missed inspection fine
+    zh: 升降機定期檢驗; 年檢; 幾耐驗𨋢一次; 電梯年審; 每年驗𨋢; 負責人安排; 冇驗罰款
   s23:
-    en: lift load test; every 5 years; examination with load
-    zh: 升降機負載檢驗; 每五年; 電梯試重
+    en: lift load test; every 5 years; examination with load; full load test frequency; five-yearly; test weights
+    zh: 升降機負載檢驗; 每五年; 電梯試重; 幾耐做一次載重測試; 載荷試驗; 五年大驗
   s24:
     en: lift safety certificate; engineer signs; unsafe result reported
     zh: 升降機安全證書; 工程師簽發; 驗𨋢不合格; 電梯
@@ -69,20 +69,20 @@ provisions:
     en: safety certificate after lift alteration; affected part
     zh: 升降機更改後安全證書; 受影響部分; 電梯
   s26:
-    en: apply for lift use permit; renew licence; EMSD approval
-    zh: 申請升降機准用證; 𨋢紙續期; 機電署批准; 使用許可; 電梯
+    en: apply for lift use permit; renew licence; EMSD approval; how to get elevator licence; new lift approval; permit refused
+    zh: 申請升降機准用證; 𨋢紙續期; 機電署批准; 使用許可; 電梯; 點攞𨋢紙; 電梯使用登記; 拒發
   s27:
-    en: lift permit validity; one year; expiry date
-    zh: 升降機准用證有效期; 一年; 𨋢紙到期
+    en: lift permit validity; one year; expiry date; how long elevator licence lasts; renew in last 2 months; anniversary
+    zh: 升降機准用證有效期; 一年; 𨋢紙到期; 𨋢紙幾耐續一次; 電梯許可證期限; 到期前2個月檢驗
   s28:
-    en: lift resumption permit; back in service after major alteration
-    zh: 升降機復用證; 主要更改後重開𨋢; 電梯
+    en: lift resumption permit; back in service after major alteration; restart after modernisation; approval to reuse; apply to EMSD
+    zh: 升降機復用證; 主要更改後重開𨋢; 電梯; 換完𨋢幾時用得; 改造後恢復使用; 向機電署申請
   s29:
     en: lost lift permit; duplicate; damaged
     zh: 遺失升降機准用證; 補領複本; 損毀; 電梯
   s30:
-    en: lift prohibition order; EMSD shuts down; ban on use
-    zh: 升降機禁止令; 機電署封𨋢; 勒令停用; 電梯
+    en: lift prohibition order; EMSD shuts down; ban on use; elevator sealed off; overdue maintenance; unsafe lift
+    zh: 升降機禁止令; 機電署封𨋢; 勒令停用; 電梯; 點解被封𨋢; 查封電梯; 逾期保養; 有危險
   s31:
     en: cut power to lift; disconnect electricity; reconnection
     zh: 截斷升降機電力; 停電; 重新接駁; 電梯
@@ -105,32 +105,32 @@ provisions:
     en: EMSD removes lift in default; order ignored; government works
     zh: 機電署代拆升降機; 不遵從命令; 代辦工程; 電梯
   s38:
-    en: subcontracting lift works; unregistered subcontractor; written approval
-    zh: 升降機工程分判限制; 外判非註冊承辦商; 書面批准; 電梯
+    en: subcontracting lift works; unregistered subcontractor; written approval; can lift company outsource; sublet maintenance; installation and demolition exempt
+    zh: 升降機工程分判限制; 外判非註冊承辦商; 書面批准; 電梯; 𨋢公司可唔可以判出去; 維保轉包; 安裝拆卸除外
   s39:
-    en: display lift use permit; where to post certificate
-    zh: 展示升降機准用證; 𨋢紙貼喺邊; 電梯
+    en: display lift use permit; where to post certificate; licence inside car; main landing; not displayed fine
+    zh: 展示升降機准用證; 𨋢紙貼喺邊; 電梯; 機廂內當眼處; 貨𨋢貼主層站; 冇貼罰款
   s40:
-    en: report lift accident; 24 hours; notify EMSD; contractor's investigation report 7 days
-    zh: 呈報升降機事故; 𨋢意外; 24小時內通知機電署; 7天內調查報告; 電梯
+    en: report lift accident; 24 hours; notify EMSD; contractor's investigation report 7 days; passenger injured in elevator; who reports; written notice deadline
+    zh: 呈報升降機事故; 𨋢意外; 24小時內通知機電署; 7天內調查報告; 電梯; 𨋢夾傷人; 幾耐內要報; 負責人書面通知承辦商
   s41:
     en: EMSD investigates lift incident; assistance and information
     zh: 機電署調查升降機事故; 提供協助資料; 電梯
   s42:
-    en: who may do escalator works; unqualified worker; direct supervision; qualified person
-    zh: 誰可進行自動梯工程; 無牌整扶手電梯; 直接監督; 合資格人士; 扶梯
+    en: who may do escalator works; unqualified worker; direct supervision; qualified person; escalator repair licence; own technician; jail
+    zh: 誰可進行自動梯工程; 無牌整扶手電梯; 直接監督; 合資格人士; 扶梯; 扶梯維修資格; 學徒; 罰款監禁
   s43:
-    en: using escalator without permit; use during works; before resumption permit
-    zh: 無准用證使用自動梯; 工程期間用扶手電梯; 未有復用證; 扶梯
+    en: using escalator without permit; use during works; before resumption permit; run before licence; permit expired; installation unfinished
+    zh: 無准用證使用自動梯; 工程期間用扶手電梯; 未有復用證; 扶梯; 未出紙可唔可以開; 過期照用; 安裝未完成
   s44:
-    en: owner's duty to keep escalator safe; responsible person; building manager; proper repair
-    zh: 自動梯負責人責任; 業主法團管理公司; 保持扶手電梯安全; 妥善維修; 扶梯
+    en: owner's duty to keep escalator safe; responsible person; building manager; proper repair; mall escalator broken; owners' corporation; disrepair fine
+    zh: 自動梯負責人責任; 業主法團管理公司; 保持扶手電梯安全; 妥善維修; 扶梯; 商場扶手電梯壞咗邊個負責; 物業責任; 失修罰款
   s45:
     en: owner must stop escalator use; expired permit; works in progress; responsible person penalty
     zh: 負責人須停用自動梯; 扶手電梯准用證過期; 工程未完; 業主罰則; 扶梯
   s46:
-    en: escalator maintenance monthly; must hire registered contractor; how often to service; installation or alteration
-    zh: 自動梯每月保養; 須聘註冊承辦商; 扶手電梯幾耐保養一次; 安裝更改; 扶梯
+    en: escalator maintenance monthly; must hire registered contractor; how often to service; installation or alteration; escalator service contract; maintenance frequency; who may remove
+    zh: 自動梯每月保養; 須聘註冊承辦商; 扶手電梯幾耐保養一次; 安裝更改; 扶梯; 扶梯維保單位; 保養合約; 拆卸
   s47:
     en: registered escalator contractor duties; enough workers and tools; type approval; safe works
     zh: 註冊自動梯承辦商責任; 扶手電梯公司; 足夠人手工具; 種類許可; 扶梯
@@ -150,8 +150,8 @@ provisions:
     en: escalator examination after major alteration; modernisation; before resuming
     zh: 自動梯主要更改後檢驗; 扶手電梯翻新; 恢復使用前; 扶梯
   s53:
-    en: escalator examination every 6 months; periodic inspection; how often
-    zh: 自動梯定期檢驗; 每六個月; 扶手電梯幾耐驗一次
+    en: escalator examination every 6 months; periodic inspection; how often; half-yearly; registered engineer; missed inspection fine
+    zh: 自動梯定期檢驗; 每六個月; 扶手電梯幾耐驗一次; 半年驗一次; 扶梯定檢; 註冊工程師; 冇驗罰款
   s54:
     en: escalator safety certificate; engineer signs; unsafe result reported
     zh: 自動梯安全證書; 工程師簽發; 驗扶手電梯不合格; 扶梯
@@ -162,8 +162,8 @@ provisions:
     en: apply for escalator use permit; renew licence; EMSD approval
     zh: 申請自動梯准用證; 扶手電梯紙續期; 機電署批准; 使用許可; 扶梯
   s57:
-    en: escalator permit validity; 6 months; expiry date
-    zh: 自動梯准用證有效期; 六個月; 到期
+    en: escalator permit validity; 6 months; expiry date; how long licence lasts; renewal cycle; half a year
+    zh: 自動梯准用證有效期; 六個月; 到期; 扶手電梯紙幾耐續; 半年; 扶梯許可證期限
   s58:
     en: escalator resumption permit; back in service after major alteration
     zh: 自動梯復用證; 主要更改後重開扶手電梯; 扶梯
@@ -201,8 +201,8 @@ provisions:
     en: display escalator use permit; where to post certificate
     zh: 展示自動梯准用證; 扶手電梯紙貼喺邊; 扶梯
   s70:
-    en: report escalator accident; 24 hours; notify EMSD; contractor's investigation report 7 days
-    zh: 呈報自動梯事故; 扶手電梯意外; 24小時內通知機電署; 7天內調查報告; 扶梯
+    en: report escalator accident; 24 hours; notify EMSD; contractor's investigation report 7 days; passenger falls on escalator; who reports; written notice deadline
+    zh: 呈報自動梯事故; 扶手電梯意外; 24小時內通知機電署; 7天內調查報告; 扶梯; 扶手電梯夾傷跌傷; 幾耐內要報; 負責人通知承辦商
   s71:
     en: EMSD investigates escalator incident; assistance and information
     zh: 機電署調查自動梯事故; 提供協助資料; 扶梯
@@ -425,6 +425,9 @@ provisions:
   sch2:
     en: lift safety components; safety gear; overspeed governor; buffer; unintended car movement
     zh: 升降機安全部件; 安全鉗; 限速器; 緩衝器; 防機廂不正常移動
+  sch2_P1_s1:
+    en: safety gear; stop falling lift; safety component
+    zh: 安全鉗; 制停升降機; 安全部件
   sch3:
     en: safety equipment list; escalator brake; broken chain device
     zh: 安全設備清單; 自動梯制動器; 斷鏈裝置
@@ -467,6 +470,21 @@ provisions:
   sch7:
     en: reportable lift and escalator incidents; death or injury; rope breakage; brake or drive failure; door interlock failure
     zh: 須呈報電梯事故; 傷亡; 斷纜; 制動驅動故障; 門鎖失靈
+  sch7_P1_s1:
+    en: death or injury involving lift; reportable incident
+    zh: 升降機導致傷亡; 須呈報事故
+  sch7_P1_s3:
+    en: lift suspension rope breaks; reportable incident
+    zh: 𨋢斷纜; 懸吊纜索斷裂須呈報
+  sch7_P1_s4:
+    en: lift brake or overload device failure; reportable incident
+    zh: 升降機制動器超載裝置故障; 須呈報事故
+  sch7_P2_s1:
+    en: death or injury involving escalator; reportable incident
+    zh: 扶手電梯導致傷亡; 須呈報事故
+  sch7_P2_s3:
+    en: escalator brake or step chain failure; reportable incident
+    zh: 扶梯制動器梯級鏈故障; 須呈報事故
   sch8:
     en: lift and escalator contractor requirements; staffing
     zh: 升降機自動梯承辦商註冊要求; 人手
