@@ -6,8 +6,8 @@ provisions:
     en: meaning of class I class II class III minor works; meaning of authorized signatory; meaning of type of minor works
     zh: 第I級別第II級別第III級別小型工程定義; 獲授權簽署人定義; 小型工程類型定義
   s3:
-    en: what counts as minor works; three classes
-    zh: 乜嘢係小型工程; 三個級別
+    en: what counts as minor works; three classes; difference between Class I II III; minor works control system
+    zh: 乜嘢係小型工程; 三個級別; 一二三級點分; 小型工程監管制度
   s4:
     en: what are simplified requirements; simplified procedure
     zh: 簡化規定是甚麼; 簡化程序
@@ -15,20 +15,20 @@ provisions:
     en: what are designated exempted works; DEW
     zh: 指定豁免工程是甚麼; 毋須申報的工程
   s10:
-    en: apply to be minor works contractor; RMWC registration; individual or company; nominate authorized signatory
-    zh: 申請註冊小型工程承建商; 考小型工程牌; 個人牌公司牌; 提名獲授權簽署人
+    en: apply to be minor works contractor; RMWC registration; individual or company; nominate authorized signatory; get a licence for small building jobs; sole trader Class III only
+    zh: 申請註冊小型工程承建商; 考小型工程牌; 個人牌公司牌; 提名獲授權簽署人; 裝修師傅點攞牌; 個人只可申請第三級; 小型工程資質
   s11:
-    en: individual Class III contractor requirements; skilled worker; training course; 3 months processing
-    zh: 個人小型工程牌資格; 第III級別; 註冊熟練技工; 認可訓練課程; 三個月審批
+    en: individual Class III contractor requirements; skilled worker; training course; 3 months processing; handyman qualification; trade test; criminal record
+    zh: 個人小型工程牌資格; 第III級別; 註冊熟練技工; 認可訓練課程; 三個月審批; 大工可否申請; 要上咩堂; 刑事紀錄
   s12:
     en: company minor works registration requirements; technical director and signatory experience; committee interview; processing time
     zh: 公司小型工程牌資格; 技術董事及簽署人經驗; 委員會面試; 審批時間
   s13:
-    en: how long minor works registration lasts; 3 years
-    zh: 小型工程牌有效期; 三年
+    en: how long minor works registration lasts; 3 years; licence expiry; third anniversary
+    zh: 小型工程牌有效期; 三年; 幾耐到期; 註冊有效幾多年
   s14:
-    en: renew minor works registration; 4 months to 28 days before expiry; valid while pending
-    zh: 小型工程牌續期; 幾時續牌; 屆滿前28日; 等候期間仍有效
+    en: renew minor works registration; 4 months to 28 days before expiry; valid while pending; licence running out; when to reapply
+    zh: 小型工程牌續期; 幾時續牌; 屆滿前28日; 等候期間仍有效; 細牌就到期; 最早四個月前; 資質延續
   s15:
     en: decision on minor works renewal; renewal refused; processing time
     zh: 小型工程續牌審批; 續期被拒; 幾耐有結果
@@ -72,32 +72,32 @@ provisions:
     en: replacement registration certificate; reissue
     zh: 補發小型工程註冊證明書; 換證
   s27:
-    en: which minor works need an AP; Class I needs AP; RSE or RGE for minor works
-    zh: 邊級小型工程要請則師; 第一級別須認可人士; 結構或岩土工程師
+    en: which minor works need an AP; Class I needs AP; RSE or RGE for minor works; do I need an architect for small works; registered inspector for repair
+    zh: 邊級小型工程要請則師; 第一級別須認可人士; 結構或岩土工程師; 小型工程使唔使搵工程師; 涉及結構; 訂明修葺可用檢驗人員
   s28:
-    en: who can carry out minor works; can RGBC do minor works; specialist contractor items; RMWC
-    zh: 邊個可以做小型工程; 大牌可否做小型工程; 專門承建商可做項目; 註冊小型工程承建商
+    en: who can carry out minor works; can RGBC do minor works; specialist contractor items; RMWC; what licence must my contractor hold; registered for that class and type
+    zh: 邊個可以做小型工程; 大牌可否做小型工程; 專門承建商可做項目; 註冊小型工程承建商; 搵咩牌嘅師傅; 須註冊相應級別類型; 施工資質
   s30:
-    en: Class I commencement notice; Form MW01; 7 days before start; photos plans supervision plan
-    zh: 第一級別小型工程開工通知; MW01表格; 開工前七日; 相片圖則監工計劃書
+    en: Class I commencement notice; Form MW01; 7 days before start; photos plans supervision plan; what to submit before Class 1 job; advance notice by AP
+    zh: 第一級別小型工程開工通知; MW01表格; 開工前七日; 相片圖則監工計劃書; 一級工程幾時入紙; 認可人士呈交; 開工備案文件
   s31:
-    en: Class I completion certificate; Form MW02; 14 days after completion
-    zh: 第一級別小型工程完工證明; MW02表格; 完工後14日
+    en: Class I completion certificate; Form MW02; 14 days after completion; sign off Class 1 job; as-built drawings and photos
+    zh: 第一級別小型工程完工證明; MW02表格; 完工後14日; 一級做完幾時報; 竣工圖及相片; 證明結構安全
   s32:
     en: Class I demolition completion; MW02 for removal works; remaining structure safe
     zh: 第一級別拆卸完工證明; 拆除工程報完工; 餘下構築物安全
   s33:
-    en: Class II commencement notice; Form MW03; contractor submits 7 days before
-    zh: 第二級別小型工程開工通知; MW03表格; 承建商開工前七日呈交
+    en: Class II commencement notice; Form MW03; contractor submits 7 days before; what to submit before Class 2 job; advance notice with photos and plans
+    zh: 第二級別小型工程開工通知; MW03表格; 承建商開工前七日呈交; 二級工程幾時入紙; 要交相片圖則; 開工備案
   s34:
-    en: Class II completion certificate; Form MW04; 14 days
-    zh: 第二級別小型工程完工證明; MW04表格; 完工後14日
+    en: Class II completion certificate; Form MW04; 14 days; sign off Class 2 job; as-built drawings and photos
+    zh: 第二級別小型工程完工證明; MW04表格; 完工後14日; 二級做完幾時報; 竣工圖及相片; 承建商證明結構安全
   s35:
     en: Class II demolition completion; MW04 for removal works
     zh: 第二級別拆卸完工證明; 拆除工程14日內呈報
   s36:
-    en: Class III notification; Form MW05; no advance notice; 14 days after completion; before and after photos
-    zh: 第三級別小型工程呈報; MW05表格; 毋須事先通知; 完工後14日; 工程前後相片
+    en: Class III notification; Form MW05; no advance notice; 14 days after completion; before and after photos; Class 3 paperwork; can we start straight away; report afterwards
+    zh: 第三級別小型工程呈報; MW05表格; 毋須事先通知; 完工後14日; 工程前後相片; 三級工程使唔使先報; 做完先入紙; 事後備案
   s37:
     en: who signs minor works plans; contractor signs Class II drawings; structural calculations
     zh: 小型工程圖則邊個簽; 承建商簽圖; 結構計算簽署責任
@@ -111,11 +111,11 @@ provisions:
     en: AP periodic supervision of Class I works; RSE RGE inspections
     zh: 則師定期監督第一級別小型工程; 工程師視察
   s43:
-    en: contractor supervision of minor works; keep records 12 months
-    zh: 承建商持續監督小型工程; 記錄保存12個月
+    en: contractor supervision of minor works; keep records 12 months; how long to retain site records; continuous oversight
+    zh: 承建商持續監督小型工程; 記錄保存12個月; 監工紀錄留幾耐; 確保按圖施工
   s44:
-    en: individual contractor must do the work himself; no subcontracting
-    zh: 個人牌須親自施工; 不可判上判
+    en: individual contractor must do the work himself; no subcontracting; can sole trader send workers; pass job to others
+    zh: 個人牌須親自施工; 不可判上判; 可唔可以叫伙記做; 不得轉包
   s45:
     en: TCP for Class I minor works; notify BD 7 days
     zh: 小型工程委任適任技術人員; 七日前通知
@@ -126,8 +126,8 @@ provisions:
     en: stop minor works when TCP leaves
     zh: 適任技術人員離任須停工; 小型工程
   s48:
-    en: change contractor or AP in minor works; notify within 7 days
-    zh: 小型工程中途換承建商或則師; 七日內通知
+    en: change contractor or AP in minor works; notify within 7 days; replace builder halfway; new appointment form
+    zh: 小型工程中途換承建商或則師; 七日內通知; 轉判頭要報; 變更施工單位; 修訂監工計劃書
   s49:
     en: temporary stand-in AP for minor works; nomination notice
     zh: 小型工程提名暫代專業人士; 通知期限
@@ -153,8 +153,8 @@ provisions:
     en: keep minor works plans on site; produce to BD
     zh: 小型工程圖則存放現場; 出示
   s58:
-    en: penalty for late minor works submission; failing to submit MW form; level 5 fine
-    zh: 遲交小型工程表格罰則; 冇報小型工程; 第5級罰款
+    en: penalty for late minor works submission; failing to submit MW form; level 5 fine; forgot to notify BD; missed 14 day deadline
+    zh: 遲交小型工程表格罰則; 冇報小型工程; 第5級罰款; 漏報完工罰幾多; 未通知就開工; 逾期申報處罰
   s59:
     en: BD audit of minor works supervision records
     zh: 屋宇署抽查小型工程監督記錄; 查閱
@@ -162,11 +162,11 @@ provisions:
     en: BD acknowledgment is not approval; no waiver of lease
     zh: 認收不等於批准; 不豁免地契條款
   s62:
-    en: Household Minor Works Validation Scheme; Form MW06; who may inspect old air-con frame drying rack canopy
-    zh: 家居小型工程檢核計劃; MW06表格; 邊個可以檢核冷氣機架晾衫架簷篷
+    en: Household Minor Works Validation Scheme; Form MW06; who may inspect old air-con frame drying rack canopy; keep old AC bracket; submit within 14 days of inspection
+    zh: 家居小型工程檢核計劃; MW06表格; 邊個可以檢核冷氣機架晾衫架簷篷; 舊空調架可否保留; 檢查後14日內呈交
   s62A:
-    en: Signboard Validation Scheme; minor amenity features validation; cut-off date 2013 or 2020; revalidation every 5 years; who may inspect
-    zh: 招牌檢核計劃; 小型適意設施檢核; 截止日期; 每五年再檢核; 檢查人資格
+    en: Signboard Validation Scheme; minor amenity features validation; cut-off date 2013 or 2020; revalidation every 5 years; who may inspect; keep existing shop sign; old fence gate or awning safety check
+    zh: 招牌檢核計劃; 小型適意設施檢核; 截止日期; 每五年再檢核; 檢查人資格; 舊廣告牌可否保留; 圍牆鐵閘遮篷安全檢查
   sch1:
     en: list of minor works items; which class is my job; slab opening; internal staircase; replace windows; air-con supporting frame; signboard; canopy and awning; drying rack; drain repair; external wall tiles and rendering; concrete repair; subdivided flat block walls and screed; remove illegal structure; fence wall and metal gate; solar panel support; trellis; cladding and curtain wall repair; water tank; ventilation duct
     zh: 小型工程項目清單; 屬於第幾級; 樓板開洞; 室內樓梯; 換鋁窗; 冷氣機支架; 招牌; 簷篷帳篷; 晾衫架; 換渠改渠; 外牆批盪瓦仔; 石屎維修; 劏房間牆加厚地台; 拆僭建; 圍牆鐵閘; 太陽能板支架; 花棚; 幕牆覆蓋層維修; 水缸; 風喉

@@ -6,35 +6,35 @@ provisions:
     en: EIA applies to government projects
     zh: 政府工程須環評; 約束政府
   s4:
-    en: what is a designated project; does my project need EIA; splitting projects
-    zh: 指定工程項目; 使唔使做環評; 分拆項目規避
+    en: what is a designated project; does my project need EIA; splitting projects; which works need environmental assessment; split to avoid threshold
+    zh: 指定工程項目; 使唔使做環評; 分拆項目規避; 邊啲工程要環評; 環境影響評價範圍; 相連項目
   s5:
-    en: project profile; EIA study brief; apply directly for permit DIR; 45 days; public comment
-    zh: 工程項目簡介; 環評研究概要; 直接申請環境許可證; 公眾意見
+    en: project profile; EIA study brief; apply directly for permit DIR; 45 days; public comment; first step of EIA; skip full study; advertise in newspaper
+    zh: 工程項目簡介; 環評研究概要; 直接申請環境許可證; 公眾意見; 環評第一步; 可否免做報告; 45日內回覆; 登報
   s6:
-    en: submit EIA report; 60 day review; meets study brief
-    zh: 提交環評報告; 60日審閱; 符合研究概要
+    en: submit EIA report; 60 day review; meets study brief; how long EPD checks report; what report must follow
+    zh: 提交環評報告; 60日審閱; 符合研究概要; 環評審查要幾耐; 按技術備忘錄編製
   s7:
-    en: EIA public inspection; 30 days; newspaper advertisement
-    zh: 環評報告公眾查閱; 30日諮詢; 登報
+    en: EIA public inspection; 30 days; newspaper advertisement; public consultation period; send comments
+    zh: 環評報告公眾查閱; 30日諮詢; 登報; 環評公示幾多日; 市民提交書面意見
   s8:
-    en: approval of EIA report; 30 days; deemed approved; rejection
-    zh: 批准環評報告; 30日內決定; 當作批准; 否決
+    en: approval of EIA report; 30 days; deemed approved; rejection; when is EIA passed; approval with conditions
+    zh: 批准環評報告; 30日內決定; 當作批准; 否決; 環評批覆時間; 有條件批准; 要求補充資料
   s9:
-    en: no construction without environmental permit; comply with EP conditions; exempted project; material change
-    zh: 無環境許可證不得動工; 遵守許可證條件; 獲豁免項目; 實質改變
+    en: no construction without environmental permit; comply with EP conditions; exempted project; material change; start work before EP; operate or decommission
+    zh: 無環境許可證不得動工; 遵守許可證條件; 獲豁免項目; 實質改變; 未有環保證可否開工; 未批先建; 營辦或解除運作
   s10:
-    en: apply for environmental permit; EP processing time; conditions
-    zh: 申請環境許可證; 審批時間; 許可證條件
+    en: apply for environmental permit; EP processing time; conditions; who needs EP; after EIA approval; application fee
+    zh: 申請環境許可證; 審批時間; 許可證條件; 點攞環保許可; 環評通過後申請; 考慮因素
   s11:
     en: surrender environmental permit
     zh: 交回環境許可證
   s12:
-    en: further environmental permit FEP; contractor takes over project
-    zh: 新的環境許可證; 承建商接手項目
+    en: further environmental permit FEP; contractor takes over project; transfer EP; change of operator; 30 days
+    zh: 新的環境許可證; 承建商接手項目; 許可證轉名; 換承建商要重新申請; 30日內發出
   s13:
-    en: variation of environmental permit VEP; design change; new EIA needed
-    zh: 更改環境許可證條件; 改設計要否重做環評
+    en: variation of environmental permit VEP; design change; new EIA needed; amend permit conditions; no material change; 30 days
+    zh: 更改環境許可證條件; 改設計要否重做環評; 環評變更; 無實質改變; 30日內通知
   s14:
     en: environmental permit suspended or cancelled; misleading application
     zh: 暫時吊銷或取消環境許可證; 資料誤導
@@ -57,14 +57,14 @@ provisions:
     en: EPD entry to designated project; samples and search
     zh: 環保署進入工程項目視察; 取樣搜查
   s24:
-    en: cessation order; EPD stops project; remedy environmental damage
-    zh: 環保署停工令; 終止工程命令; 補救環境損害
+    en: cessation order; EPD stops project; remedy environmental damage; works halted for permit breach; contractor pays cleanup
+    zh: 環保署停工令; 終止工程命令; 補救環境損害; 違反許可證被叫停; 責令修復環境; 追討費用
   s25:
     en: recover environmental remediation cost; interest
     zh: 追討環境補救費用; 利息
   s26:
-    en: penalty for breaching environmental permit; no EP; $2 million fine; defences
-    zh: 違反環境許可證罰則; 無證施工; 罰款二百萬; 免責辯護
+    en: penalty for breaching environmental permit; no EP; $2 million fine; defences; jail for EP breach; repeat $5 million; emergency action
+    zh: 違反環境許可證罰則; 無證施工; 罰款二百萬; 免責辯護; 違反環評坐監; 再犯五百萬; 每日罰款; 緊急情況免責
   s27:
     en: obstructing EIA inspection; false records
     zh: 妨礙環評執法; 虛假記錄
@@ -72,8 +72,8 @@ provisions:
     en: disclosing confidential EIA information
     zh: 披露環評機密資料
   s29:
-    en: director liability for EIA offence
-    zh: 董事環評罪行刑責
+    en: director liability for EIA offence; boss or manager prosecuted; consent or neglect
+    zh: 董事環評罪行刑責; 老闆經理會否被告; 同意縱容或疏忽
   s30:
     en: project exempted from EIA in public interest
     zh: 基於公眾利益豁免環評
@@ -87,8 +87,8 @@ provisions:
     en: list of designated projects; projects needing environmental permit
     zh: 指定工程項目清單; 須申領環境許可證的工程
   sch2_PI_s0:
-    en: EIA for new highway; trunk or distributor road
-    zh: 快速公路幹道環評
+    en: EIA for new highway; trunk or distributor road; does new road need environmental permit
+    zh: 快速公路幹道環評; 起新路使唔使環評; 主要及地區幹路
   sch2_PI_s0-1:
     en: EIA for railway and stations
     zh: 鐵路及車站環評
@@ -105,8 +105,8 @@ provisions:
     en: EIA for bus or transport depot
     zh: 巴士廠運輸車廠環評
   sch2_PI_s0-6:
-    en: EIA for tunnel over 800 m
-    zh: 隧道長度環評門檻
+    en: EIA for tunnel over 800 m; road or rail tunnel length threshold
+    zh: 隧道長度環評門檻; 行車鐵路隧道超過800米
   sch2_PI_s0-7:
     en: EIA for sea bridge over 100 m
     zh: 跨海橋樑環評
@@ -132,8 +132,8 @@ provisions:
     en: EIA for shipyard
     zh: 船廠環評
   sch2_PI_s0-17:
-    en: EIA for reclamation over 5 hectares
-    zh: 填海五公頃環評門檻
+    en: EIA for reclamation over 5 hectares; how large a sea fill needs permit
+    zh: 填海五公頃環評門檻; 填海幾大要環境許可證
   sch2_PI_s0-18:
     en: EIA for small reclamation near sensitive area
     zh: 近敏感地區填海一公頃環評
@@ -156,8 +156,8 @@ provisions:
     en: EIA for public dumping area
     zh: 公眾傾卸區環評
   sch2_PI_s0-28:
-    en: EIA for dredging; volume threshold
-    zh: 挖泥疏浚環評門檻
+    en: EIA for dredging; volume threshold; seabed excavation over 500,000 cubic metres
+    zh: 挖泥疏浚環評門檻; 挖海泥超過50萬立方米; 近海岸公園泳灘
   sch2_PI_s0-29:
     en: EIA for power station
     zh: 發電廠環評
@@ -231,8 +231,8 @@ provisions:
     en: EIA for metal works
     zh: 冶金廠環評
   sch2_PI_s0-59:
-    en: EIA for concrete batching plant; cement silo capacity
-    zh: 混凝土配料廠環評; 石屎廠水泥廠
+    en: EIA for concrete batching plant; cement silo capacity; ready-mix plant over 10,000 tonnes
+    zh: 混凝土配料廠環評; 石屎廠水泥廠; 攪拌站; 筒倉超過一萬噸
   sch2_PI_s0-60:
     en: EIA for chemical plant
     zh: 化工廠環評

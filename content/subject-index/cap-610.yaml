@@ -9,8 +9,8 @@ provisions:
     en: energy law applies to government buildings
     zh: 能源效益條例適用於政府
   s4:
-    en: buildings exempt from energy code; 100A main switch; village house; monument; to be demolished
-    zh: 不受能源條例規管的樓宇; 總掣100安培; 村屋; 古蹟; 即將拆卸
+    en: buildings exempt from energy code; 100A main switch; village house; monument; to be demolished; small building not covered; three storeys; demolition within 12 months
+    zh: 不受能源條例規管的樓宇; 總掣100安培; 村屋; 古蹟; 即將拆卸; 細樓使唔使跟能源守則; 三層小型屋; 節能規定豁免
   s5:
     en: when energy thresholds are measured
     zh: 能源門檻計算時間
@@ -21,23 +21,23 @@ provisions:
     en: which new buildings need energy declarations
     zh: 邊啲新樓要交能源聲明
   s8:
-    en: stage one declaration; 2 months after superstructure consent; developer fine
-    zh: 首階段聲明; 上蓋施工同意後兩個月; 發展商罰款
+    en: stage one declaration; 2 months after superstructure consent; developer fine; design stage energy submission; when to file with EMSD; $500,000
+    zh: 首階段聲明; 上蓋施工同意後兩個月; 發展商罰款; 設計階段節能申報; 幾時交機電署; 評核人核證
   s9:
-    en: stage two declaration; 4 months after OP; REA certification
-    zh: 次階段聲明; 入伙紙後四個月; 註冊能源效益評核人核證
+    en: stage two declaration; 4 months after OP; REA certification; energy submission after completion; inspection within 30 days
+    zh: 次階段聲明; 入伙紙後四個月; 註冊能源效益評核人核證; 竣工節能申報; 評核人30日內親自檢查
   s10:
-    en: Certificate of Compliance Registration COCR; valid 10 years; issue time
-    zh: 遵行規定登記證明書; 有效十年; 發證時間
+    en: Certificate of Compliance Registration COCR; valid 10 years; issue time; energy certificate for new building; issued within 3 months
+    zh: 遵行規定登記證明書; 有效十年; 發證時間; 新樓節能證書; 三個月內發出; 拒發理由
   s11:
     en: search COCR register
     zh: 查閱登記證明書紀錄冊
   s12:
-    en: owner must maintain energy standard; keep COCR valid; tenant duty
-    zh: 業主須維持能源效益標準; 保持證明書有效; 租戶責任
+    en: owner must maintain energy standard; keep COCR valid; tenant duty; replace equipment with less efficient; ongoing upkeep
+    zh: 業主須維持能源效益標準; 保持證明書有效; 租戶責任; 換設備不得低於原標準; 中央屋宇裝備保養
   s13:
-    en: renew COCR; assessor inspection
-    zh: 登記證明書續期; 評核人檢查
+    en: renew COCR; assessor inspection; energy certificate expiring; ten year renewal
+    zh: 登記證明書續期; 評核人檢查; 節能證書到期; 十年續一次
   s14:
     en: duplicate COCR; lost certificate
     zh: 補領登記證明書複本
@@ -48,11 +48,11 @@ provisions:
     en: buildings subject to retrofit rules
     zh: 裝修能源規定適用樓宇
   s17:
-    en: Form of Compliance FOC; within 2 months of major retrofit; fit-out; who must obtain
-    zh: 遵行規定表格; 主要裝修工程後兩個月; 邊個要攞表格
+    en: Form of Compliance FOC; within 2 months of major retrofit; fit-out; who must obtain; office renovation energy form; tenant or landlord; after replacing chiller or lighting
+    zh: 遵行規定表格; 主要裝修工程後兩個月; 邊個要攞表格; 寫字樓裝修要唔要報機電署; 換冷氣換燈之後; 租客定業主; 可申請延期
   s18:
-    en: who issues Form of Compliance; REA personal inspection; copy to EMSD
-    zh: 邊個簽發遵行規定表格; 評核人親自檢查; 副本交機電署
+    en: who issues Form of Compliance; REA personal inspection; copy to EMSD; who signs retrofit energy form; keep up standard
+    zh: 邊個簽發遵行規定表格; 評核人親自檢查; 副本交機電署; 節能改造簽證; 簽發前30日內; 須維持標準
   s19:
     en: duplicate Form of Compliance
     zh: 補領遵行規定表格複本
@@ -63,11 +63,11 @@ provisions:
     en: which buildings energy audit applies to
     zh: 能源審核適用範圍
   s22:
-    en: how often energy audit; first audit deadline; who carries out audit; report to EMSD; fine
-    zh: 能源審核幾耐做一次; 首次審核期限; 由評核人進行; 交報告; 罰款
+    en: how often energy audit; first audit deadline; who carries out audit; report to EMSD; fine; every 10 years; commercial building energy check
+    zh: 能源審核幾耐做一次; 首次審核期限; 由評核人進行; 交報告; 罰款; 商廈能源審計; 每十年; 業主責任
   s23:
-    en: display Energy Audit Form at main entrance
-    zh: 正門展示能源審核表格
+    en: display Energy Audit Form at main entrance; post audit result in lobby; level 5 fine
+    zh: 正門展示能源審核表格; 審核表貼喺邊; 大堂張貼; 唔貼罰款
   s24:
     en: duplicate Energy Audit Form
     zh: 補領能源審核表格複本
@@ -75,8 +75,8 @@ provisions:
     en: exemption from energy audit
     zh: 申請豁免能源審核
   s26:
-    en: EMSD energy improvement notice; penalty for non-compliance
-    zh: 能源敦促改善通知書; 不遵從罰款
+    en: EMSD energy improvement notice; penalty for non-compliance; EMSD orders rectification; daily fine
+    zh: 能源敦促改善通知書; 不遵從罰款; 機電署限期整改; 每日罰款
   s29:
     en: EMSD entry to inspect installations; 14 days notice; produce documents
     zh: 機電署入內檢查裝置; 14日通知; 交出文件
@@ -186,11 +186,11 @@ provisions:
     en: what are major retrofitting works
     zh: 主要裝修工程定義
   sch3_1:
-    en: 500 square metre retrofit threshold; lighting or air-con replacement within 12 months
-    zh: 裝修面積500平方米; 12個月內換燈換冷氣
+    en: 500 square metre retrofit threshold; lighting or air-con replacement within 12 months; how big a fit-out triggers energy code; floor area trigger
+    zh: 裝修面積500平方米; 12個月內換燈換冷氣; 裝修幾大先要跟能源守則; 同一系列工程
   sch3_2:
-    en: chiller replacement 350 kW; 400A circuit; lift drive modernization
-    zh: 更換冷水機350千瓦; 400安培電路; 更換升降機驅動
+    en: chiller replacement 350 kW; 400A circuit; lift drive modernization; replace central plant; escalator motor upgrade
+    zh: 更換冷水機350千瓦; 400安培電路; 更換升降機驅動; 換中央空調主機; 電梯改造算唔算主要裝修
   sch3_1-1:
     en: clubhouse or car park as separate common area
     zh: 會所停車場當獨立公用地方
