@@ -24,14 +24,14 @@ provisions:
     en: Commissioner decides fatal claim; family application; employer's consent; assessment certificate
     zh: 處長裁定致命個案; 家屬申請; 僱主同意; 補償評估證明書
   s6C:
-    en: interim payment to widow; spouse advance; pending fatal claim
-    zh: 配偶臨時付款; 遺孀預支; 等候死亡補償
+    en: interim payment to widow; spouse advance; pending fatal claim; money for spouse while waiting; monthly advance; employer pays
+    zh: 配偶臨時付款; 遺孀預支; 等候死亡補償; 未判之前家屬生活費; 按月預付; 配偶申請
   s6D:
     en: when to pay death compensation; 42 to 49 days; late surcharge; object to determination
     zh: 支付死亡補償期限; 42至49天; 遲付附加費; 反對裁定
   s6E:
-    en: claim funeral costs; reimburse medical attendance; who paid for burial
-    zh: 申索殯殮費; 發還醫護費; 殮葬費
+    en: claim funeral costs; reimburse medical attendance; who paid for burial; recover cremation bill; apply in 30 days; reimbursement
+    zh: 申索殯殮費; 發還醫護費; 殮葬費; 殮葬費點攞返; 火葬土葬後30天內; 喪葬費報銷
   s6F:
     en: supply particulars in fatal case; Commissioner's request; false details
     zh: 致命個案提供詳情; 處長要求; 虛假資料
@@ -120,8 +120,8 @@ provisions:
     en: appeal injury assessment; District Court; 6 months; challenge board result in court; appeal deadline; late appeal
     zh: 判傷上訴; 區域法院; 6個月; 不服判傷告上法庭; 上訴期限; 申請延期
   s18A:
-    en: disputed injury claim; sue in District Court; employer denies accident
-    zh: 工傷爭議; 入稟區域法院; 僱主唔認工傷
+    en: disputed injury claim; sue in District Court; employer denies accident; employer refuses to pay; take case to court; liability denied
+    zh: 工傷爭議; 入稟區域法院; 僱主唔認工傷; 老闆唔肯賠點算; 工傷打官司; 向法院申請
   s19:
     en: court review of periodical payments; condition changed; convert to lump sum
     zh: 法院覆核按期付款; 傷勢改變; 轉一筆過
@@ -177,8 +177,8 @@ provisions:
     en: meaning of prosthesis; meaning of surgical appliance
     zh: 義製人體器官定義; 外科器具定義
   s36B:
-    en: employer pays for artificial limb; prosthesis; surgical appliance
-    zh: 僱主支付義肢; 假肢裝配; 外科器具
+    en: employer pays for artificial limb; prosthesis; surgical appliance; lost leg or hand; who pays for brace; fitting cost
+    zh: 僱主支付義肢; 假肢裝配; 外科器具; 斷手斷腳裝義肢; 輔助器具費; 邊個俾錢
   s36C:
     en: prosthesis cost cap; maximum for fitting
     zh: 義肢費用上限; 裝配最高金額
@@ -276,8 +276,8 @@ provisions:
     en: works covered by main contractor's policy; specified structures
     zh: 總承判商保單適用工程; 指明構築物
   sch6:
-    en: current compensation amounts; monthly earnings ceiling; minimum death payout; funeral cap; late surcharge
-    zh: 補償金額表; 每月收入上限; 死亡最低補償; 殯殮費上限; 遲付附加費
+    en: current compensation amounts; monthly earnings ceiling; minimum death payout; funeral cap; late surcharge; latest limits; salary cap for calculation; care cost maximum
+    zh: 補償金額表; 每月收入上限; 死亡最低補償; 殯殮費上限; 遲付附加費; 最新賠償限額; 計算人工封頂; 照顧費上限; 義肢費上限
   sch7:
     en: family shares of death compensation; spouse children parents percentage; cohabitee
     zh: 死亡補償分配比例; 配偶子女父母; 同居者; 家屬點分

@@ -45,8 +45,8 @@ provisions:
     en: doctor notifies occupational disease; medical practitioner duty; suspected work illness; who reports work disease; silicosis diagnosis; written form
     zh: 醫生呈報職業病; 通知勞工處; 懷疑職業病; 邊個要報職業病; 診斷後書面呈報; 醫生漏報罰款
   s16:
-    en: informal accident inquiry; Labour Department investigation; cause of accident
-    zh: 非正式研訊; 勞工處調查意外; 事故成因
+    en: informal accident inquiry; Labour Department investigation; cause of accident; who investigates site accident; written findings; no injury needed
+    zh: 非正式研訊; 勞工處調查意外; 事故成因; 出事後邊個查; 事故調查報告; 無人受傷亦可
   s17:
     en: formal accident inquiry; summon witnesses; evidence on oath; refusing to attend
     zh: 正式研訊; 傳召證人; 宣誓作供; 拒絕出席
@@ -108,8 +108,8 @@ provisions:
     en: proving employment relationship; who is the employer; evidence
     zh: 僱傭關係證據; 誰是僱主; 證明受僱
   s38:
-    en: burden of proof on defendant; reasonably practicable defence; reasonable steps
-    zh: 被告舉證責任; 合理地切實可行抗辯; 合理步驟
+    en: burden of proof on defendant; reasonably practicable defence; reasonable steps; who must prove; could not do more; onus
+    zh: 被告舉證責任; 合理地切實可行抗辯; 合理步驟; 邊個要證明; 已經盡力; 不切實可行
   s39:
     en: double jeopardy; charged under both ordinances; same act
     zh: 一罪不兩審; 兩條條例重複檢控; 同一作為
@@ -129,8 +129,8 @@ provisions:
     en: power to make OSH regulations; subjects covered; Commissioner
     zh: 訂立職安規例權力; 規管範圍; 處長
   s44:
-    en: exemption from OSH requirement; waiver conditions; register of exemptions
-    zh: 豁免職安規定; 豁免條件; 豁免登記冊
+    en: exemption from OSH requirement; waiver conditions; register of exemptions; apply for waiver; cannot comply; revocation
+    zh: 豁免職安規定; 豁免條件; 豁免登記冊; 做唔到可唔可以申請豁免; 不切實可行; 撤銷豁免
   s45:
     en: duty shared by several parties; one complies for all; overlapping duties
     zh: 多人負同一責任; 一人遵從即可; 責任重疊

@@ -21,8 +21,8 @@ provisions:
     en: general worker doing skilled work; under instruction and supervision; helper or apprentice; no trade certificate; working under master; unskilled worker
     zh: 普通工人做技術工作; 在技工指示及督導下; 師傅帶學徒; 雜工; 冇大工牌跟師傅做; 普工; 中工可否督導
   s4A:
-    en: identify supervising skilled worker; reasonable measures; employer and main contractor duty
-    zh: 識別督導技工; 合理措施; 僱主及總承建商責任
+    en: identify supervising skilled worker; reasonable measures; employer and main contractor duty; show who supervises labourer; name the master; supervision arrangement
+    zh: 識別督導技工; 合理措施; 僱主及總承建商責任; 點證明跟邊個師傅; 督導安排; 辨認負責大工
   s5:
     en: employing unregistered worker; hiring without registration card; wrong trade; can I hire cardless labourer; employer's duty; unqualified tradesman
     zh: 僱用未註冊工人; 請冇註冊證工人; 工種不符; 可唔可以請無證工人; 聘用無牌技工; 用工限制
@@ -63,8 +63,8 @@ provisions:
     en: construction workers registration levy; CWR levy; who pays; threshold and rate; levy on contract value; contractor pays; small works exempt
     zh: 建造業工人註冊徵款; 誰繳付; 門檻及徵款率; 工人註冊徵費; 按工程價值; 承建商繳交; 小額工程免徵
   s24:
-    en: notify commencement for registration levy; 14 days; contractor and AP
-    zh: 註冊徵款開工通知; 14天; 承建商及獲授權人
+    en: notify commencement for registration levy; 14 days; contractor and AP; report start of works; estimated value; term contract
+    zh: 註冊徵款開工通知; 14天; 承建商及獲授權人; 開工申報工人註冊徵費; 估計總價值; 固定期合約
   s25:
     en: payment and completion notices for registration levy; 14 days
     zh: 註冊徵款付款通知; 竣工通知; 14天
@@ -72,8 +72,8 @@ provisions:
     en: assessment of registration levy; provisional and final; surcharge
     zh: 評估註冊徵款; 臨時及最終評估; 附加費
   s27:
-    en: pay registration levy in 28 days; 5% late penalty
-    zh: 28天內繳付註冊徵款; 逾期罰款百分之5
+    en: pay registration levy in 28 days; 5% late penalty; when is levy due; overdue; further 5% after 3 months
+    zh: 28天內繳付註冊徵款; 逾期罰款百分之5; 註冊徵費幾時交; 遲交; 3個月後再罰
   s28:
     en: recover unpaid registration levy; debt action
     zh: 追討註冊徵款; 欠款訴訟
@@ -99,8 +99,8 @@ provisions:
     en: qualifications for worker registration; green card required; trade test certificate; right to work; imported worker; what is needed to register; work visa; skilled worker requirements
     zh: 工人註冊資格; 須有平安卡; 工藝測試證書; 可在港工作; 外勞; 申請要咩條件; 永久居民或工作簽證; 點考大工
   s40A:
-    en: senior worker registration; 10 years experience; no trade test; grandfathering
-    zh: 資深工人註冊; 10年經驗; 老師傅免試; 評核
+    en: senior worker registration; 10 years experience; no trade test; grandfathering; veteran tradesman; register by experience; assessment instead of test
+    zh: 資深工人註冊; 10年經驗; 老師傅免試; 評核; 做咗十年可唔可以攞大工; 憑年資註冊; 熟練技工
   s41:
     en: course for provisional skilled worker; upgrade to full registration
     zh: 臨時熟練技工訓練課程; 轉正式註冊
@@ -126,20 +126,20 @@ provisions:
     en: add other certificates to card; green card data on worker card
     zh: 註冊證加入其他證書; 平安卡資料合一
   s47:
-    en: data on registration card; smart card; form of card; lending card; selling card; giving card to workmate
-    zh: 註冊證所載資料; 智能卡; 格式; 借卡俾人; 出售註冊證; 轉借
+    en: data on registration card; smart card; form of card; lending card; selling card; giving card to workmate; altering or defacing card; fine
+    zh: 註冊證所載資料; 智能卡; 格式; 借卡俾人; 出售註冊證; 轉借; 塗改損毀註冊證; 罰款
   s48:
     en: carry registration card on site; produce on demand; forgot card sign register; main contractor keeps register; left card at home; show card to inspector; must I bring it
     zh: 隨身攜帶註冊證; 要求出示; 唔記得帶卡簽登記冊; 總承建商備存; 冇帶工人證可唔可以開工; 查證; 帶證上班
   s49:
-    en: cancel worker registration; not renewed; no longer qualified
-    zh: 取消工人註冊; 沒有續期; 不再符合資格
+    en: cancel worker registration; not renewed; no longer qualified; card revoked; 14 days notice; deregistration
+    zh: 取消工人註冊; 沒有續期; 不再符合資格; 工人證被取消; 14天通知; 除名
   s50:
     en: correct register error; wrong worker details
     zh: 更正名冊錯誤; 工人資料有誤
   s51:
-    en: review of registration decision; 2 weeks; Review Board
-    zh: 覆核註冊決定; 兩星期; 覆核委員會
+    en: review of registration decision; 2 weeks; Review Board; application refused what next; challenge Registrar; deadline
+    zh: 覆核註冊決定; 兩星期; 覆核委員會; 申請被拒點算; 不服註冊主任; 覆核期限
   s52:
     en: appeal worker registration decision; notice of appeal; card reader exemption refused
     zh: 工人註冊上訴; 上訴通知; 讀證裝置豁免被拒

@@ -84,8 +84,8 @@ provisions:
     en: pay levy despite objection; pay first
     zh: 反對仍須先交徵款; 先繳後議
   s49:
-    en: levy refund; waiver; overpaid
-    zh: 退還徵款; 寬免; 多繳
+    en: levy refund; waiver; overpaid; get levy back; paid twice; special circumstances
+    zh: 退還徵款; 寬免; 多繳; 交多咗可唔可以退; 重複繳付; 特殊情況減免
   s50:
     en: home renovation levy exemption; flat decoration; domestic unit; does flat refurbishment pay levy; owner occupier; residential repair
     zh: 家居裝修免徵款; 住用單位; 維修翻新; 屋企裝修使唔使交; 自住單位; 住宅改建
@@ -96,8 +96,8 @@ provisions:
     en: value of works for levy; contract sum; open market value; what sum is levy based on; no contract; undervalued price
     zh: 徵款工程價值計算; 合約金額; 市場價值; 徵費計算基數; 冇合約; 作價偏低
   s53:
-    en: total value of works; aggregate works orders; stages added together
-    zh: 工程總價值; 施工通知合計; 各階段總和
+    en: total value of works; aggregate works orders; stages added together; splitting contract into phases; threshold calculation; term contract total
+    zh: 工程總價值; 施工通知合計; 各階段總和; 分期工程點計門檻; 定期合約累計; 總造價
   s54:
     en: Objections Board; who hears levy disputes
     zh: 處理反對事宜委員會; 審理徵款爭議
@@ -108,8 +108,8 @@ provisions:
     en: decision on levy objection; 28 days; reduce or cancel
     zh: 反對徵款的決定; 28天; 減少或取消
   s57:
-    en: levy appeal; District Court; 30 days
-    zh: 徵款上訴; 區域法院; 30天
+    en: levy appeal; District Court; 30 days; objection rejected; pay before appeal; deadline
+    zh: 徵款上訴; 區域法院; 30天; 反對失敗點算; 須先繳款; 上訴期限
   s59:
     en: give CIC project information; amounts paid; duty of employer and contractor
     zh: 向議會提供工程資料; 付款金額; 聘用人承建商責任
@@ -126,8 +126,8 @@ provisions:
     en: appoint authorized person for levy; no AP on project; employer notifies CIC
     zh: 為徵款委任獲授權人; 沒有認可人士; 聘用人通知議會
   s67:
-    en: levy evasion; false documents; understating value; penalty
-    zh: 逃避徵款; 虛假文件; 報細數; 罰則
+    en: levy evasion; false documents; understating value; penalty; dodging levy; fake contract sum; fraud
+    zh: 逃避徵款; 虛假文件; 報細數; 罰則; 瞞報工程造價; 欺詐; 假紀錄
   s70:
     en: change of levy rate; tender submitted before change; old rate applies
     zh: 修訂徵款率; 修訂前投標; 沿用舊率

@@ -87,8 +87,8 @@ provisions:
     en: gondola owner penalty; fine for uninspected cradle; $400,000 and 12 months; how much is fine; uncertified operator; overloaded cradle
     zh: 吊船擁有人罰則; 冇驗吊船罰款; 40萬及監禁; 吊船違例罰幾多; 無牌工人; 吊籃超載處罰
   s30:
-    en: worker fine on gondola; no harness; tampering penalty; $150,000
-    zh: 吊船工人罰款; 唔戴安全帶; 干擾裝置罰則; 15萬
+    en: worker fine on gondola; no harness; tampering penalty; $150,000; can worker be prosecuted; unclipped in cradle; 6 months jail
+    zh: 吊船工人罰款; 唔戴安全帶; 干擾裝置罰則; 15萬; 吊籃工人被告; 冇扣救生繩罰幾多; 監禁6個月
   s31:
-    en: false gondola certificate; examiner penalty; late report
-    zh: 虛假吊船證書; 檢驗員罰則; 遲交報告
+    en: false gondola certificate; examiner penalty; late report; engineer signs untrue report; $200,000 and jail; certificate withheld
+    zh: 虛假吊船證書; 檢驗員罰則; 遲交報告; 吊船紙造假; 罰20萬及監禁; 不交證書

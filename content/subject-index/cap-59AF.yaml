@@ -39,8 +39,8 @@ provisions:
     en: how often safety audit; every 6 months for construction; appoint registered safety auditor; RSA; audit frequency; twice a year; who can audit site; 12 months other undertakings
     zh: 安全審核幾耐一次; 建築工程每6個月; 委任註冊安全審核員; 半年一次; 安全審計頻率; 邊個做審核; 其他經營每12個月
   s14:
-    en: assist safety auditor; in-house auditor workload; facilities and information
-    zh: 協助安全審核員; 內部審核員工作量; 提供設施資料
+    en: assist safety auditor; in-house auditor workload; facilities and information; give auditor access; time off other duties; cooperate
+    zh: 協助安全審核員; 內部審核員工作量; 提供設施資料; 配合審核; 僱員兼任審核員; 不得派太多其他工作
   s15:
     en: audit report in 28 days; auditor keeps copy 5 years; submit to contractor; when is audit report due; deadline after audit; retention
     zh: 審核報告28天內提交; 審核員保存5年; 交承建商; 審核完幾耐交報告; 安全審計報告期限; 副本留幾耐
@@ -48,8 +48,8 @@ provisions:
     en: after receiving audit report; countersign; action plan 14 days; send to Labour Department 21 days; keep 5 years; respond to audit findings; corrective plan deadline; implement recommendations
     zh: 收到審核報告後; 加簽; 14天內改善計劃; 21天內交勞工處; 保存5年; 審核建議點跟進; 整改方案期限; 報告留幾耐
   s17:
-    en: produce audit report; officer inspection; copy within 14 days
-    zh: 出示審核報告; 供查閱; 14天內交副本
+    en: produce audit report; officer inspection; copy within 14 days; show audit to inspector; supporting documents; improvement plan
+    zh: 出示審核報告; 供查閱; 14天內交副本; 勞工處要睇審核報告; 證明文件; 改善計劃
   s18:
     en: advance notice of safety audit; 14 days before; auditor notifies Commissioner; tell Labour Department before audit; notice period; date time place
     zh: 安全審核預先通知; 14天前; 審核員通知勞工處; 審核前幾多日通知; 日期時間地點; 事先報備
@@ -96,8 +96,8 @@ provisions:
     en: penalty for no safety management system; missed audit fine; no safety committee; imprisonment; how much is fine; $400,000 and 6 months; late audit report
     zh: 沒有安全管理制度罰則; 漏做審核罰款; 沒有安全委員會; 監禁; 罰幾多; 40萬及6個月; 遲交審核報告
   s35:
-    en: defence for not following audit recommendation; economically impracticable; alternative steps
-    zh: 未落實審核建議免責辯護; 經濟上不可行; 其他改善步驟
+    en: defence for not following audit recommendation; economically impracticable; alternative steps; recommendation too expensive; must all findings be fixed
+    zh: 未落實審核建議免責辯護; 經濟上不可行; 其他改善步驟; 建議太貴做唔到; 係咪一定要跟; 已採取足夠步驟
   s37:
     en: serving safety management notices; post or fax; company address
     zh: 送達安全管理通知; 郵寄傳真; 公司地址

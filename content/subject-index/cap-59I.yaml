@@ -18,14 +18,14 @@ provisions:
     en: material hoist weekly inspection; Form 1; hoist maintenance; anchoring and support; operator or competent person checks; how often to check goods hoist; builder's hoist report; safe working order
     zh: 吊重機每週檢查; 物料架; 表格一; 保養維修; 錨固支承; 物料提升機; 物料𨋢幾耐檢查一次; 操作員或合資格的人檢查; 井架; 構造良好無欠妥
   s8:
-    en: hoist driver's cabin; operator shelter; weather protection; clear view
-    zh: 吊重機駕駛室; 操作員遮蔽; 擋風雨; 視野清晰
+    en: hoist driver's cabin; operator shelter; weather protection; clear view; must hoist operator have a roof; rain and sun; access for maintenance
+    zh: 吊重機駕駛室; 操作員遮蔽; 擋風雨; 視野清晰; 物料架機手要唔要有上蓋; 日曬雨淋; 方便檢查維修
   s8A:
     en: when hoist cabin not needed; operator indoors; cabin exemption
     zh: 豁免吊重機駕駛室; 操作員在室內; 毋須駕駛艙
   s9:
-    en: hoist drum and pulley; two turns of rope on drum; drum diameter; rope secured
-    zh: 吊重機鼓及滑輪; 捲筒最少兩圈; 威也固定; 直徑
+    en: hoist drum and pulley; two turns of rope on drum; drum diameter; rope secured; minimum wraps on hoist winch; wire left on drum; sheave size
+    zh: 吊重機鼓及滑輪; 捲筒最少兩圈; 威也固定; 直徑; 物料架威也剩幾多圈; 鋼絲繩安全圈; 滑輪大小
   s10:
     en: hoist brakes; winch brake; control lever lock; labelled switches; accidental operation; hoist load dropping; buttons marked; spring return handle
     zh: 吊重機制動器; 絞車煞掣; 控制桿鎖定; 開關標示; 防止誤觸; 吊重機剎車; 防止貨物失控下墜; 按鈕註明用途
@@ -36,11 +36,11 @@ provisions:
     en: hoistway enclosure; landing gates 2 metres high; keep gate closed; safety catch if rope fails; overrun device; material hoist gate height; fence around hoist shaft; gate left open; 900 mm minimum
     zh: 吊重機槽圍封; 閘門高度2米; 用後關閘; 斷纜防墜裝置; 防過捲; 物料架閘門幾高; 井架圍欄; 樓層卸料平台門; 最低900毫米; 衝頂限位
   s32:
-    en: hoist controlled from one position; landing signals; operator cannot see cage; stop at floor
-    zh: 吊重機單一操作位置; 樓層訊號; 操作員睇唔到機籠; 停層
+    en: hoist controlled from one position; landing signals; operator cannot see cage; stop at floor; blind hoist operation; bell or intercom; each floor
+    zh: 吊重機單一操作位置; 樓層訊號; 操作員睇唔到機籠; 停層; 物料架樓層聯絡; 視線受阻打訊號; 只可一處控制
   s33:
-    en: hoist winch; dead man control; automatic brake on release; pawl and ratchet
-    zh: 吊重機絞車; 放手自動煞停; 棘爪棘輪; 捲揚機
+    en: hoist winch; dead man control; automatic brake on release; pawl and ratchet; let go of lever; hold to run; ratchet winch banned
+    zh: 吊重機絞車; 放手自動煞停; 棘爪棘輪; 捲揚機; 鬆手剎車; 物料架絞車要求; 禁用須脫開棘爪才下降的絞車
   s34:
     en: hoist safe working load marking; SWL sign; overloading hoist; no passengers notice; how much can hoist carry; capacity plate; maximum weight
     zh: 吊重機安全操作負荷; 標明載重; 超載; 禁止載人告示; 物料架可載幾重; 限重牌; 額定載荷; 測試時才可超重
@@ -108,11 +108,11 @@ provisions:
     en: who may drive site plant; excavator or bulldozer operator; trained and competent; under 18 banned; banksman age; digger driver training; dumper loader roller; learner under supervision
     zh: 機動設備操作員; 揸挖泥機推土機; 受訓合資格機手; 未滿18歲不得操作; 訊號員年齡; 開挖掘機資格; 鏟車壓路機泥頭車; 學員在監督下操作; 工程機械司機
   s46:
-    en: young person cleaning machinery; running machine; dangerous parts; underage
-    zh: 青年清潔機械; 機器運轉中; 危險部件; 未成年工人
+    en: young person cleaning machinery; running machine; dangerous parts; underage; teenager wiping mixer; cleaning while in motion; apprentice
+    zh: 青年清潔機械; 機器運轉中; 危險部件; 未成年工人; 後生仔抹機; 開住機清洗; 學徒
   s47:
-    en: electrical safety on site; live cable; overhead power lines; electric shock; isolate supply; crane near cable; buried cable strike; electrocution; make dead before work; goal post barriers
-    zh: 地盤用電安全; 帶電電纜; 架空電線; 觸電; 截電; 臨時用電; 掘到電線; 漏電電親; 高壓線防護屏障; 開工前斷電; 吊機掂到電纜
+    en: electrical safety on site; live cable; overhead power lines; electric shock; isolate supply; crane near cable; buried cable strike; electrocution; make dead before work; goal post barriers; temporary cable contact
+    zh: 地盤用電安全; 帶電電纜; 架空電線; 觸電; 截電; 掘到電線; 漏電電親; 高壓線防護屏障; 開工前斷電; 吊機掂到電纜; 接觸帶電器具
   s48:
     en: hard hat; safety helmet; who provides helmets; visitors must wear; entering site without helmet; is helmet compulsory; PPE head protection; employer supplies; delivery driver entering
     zh: 安全帽; 頭盔; 承建商提供; 訪客入地盤要戴帽; 冇戴安全帽; 邊個提供安全帽; 一定要戴帽; 進入施工現場; 確保工人佩戴
@@ -168,8 +168,8 @@ provisions:
     en: stretcher; 50 or more workers; kept beside first aid box; when is a stretcher required; carrying casualty; site headcount
     zh: 擔架; 擔架床; 50名工人以上; 放急救箱旁; 幾多人要有擔架; 抬傷者; 工地配備
   s65:
-    en: first aid room; site clinic; exemption from first aid box rules; display notice
-    zh: 急救室; 地盤醫療室; 豁免急救規定; 展示通知
+    en: first aid room; site clinic; exemption from first aid box rules; display notice; medical room on site; all injuries treated there; written notice
+    zh: 急救室; 地盤醫療室; 豁免急救規定; 展示通知; 有醫療室使唔使急救箱; 工地醫務室; 處長書面豁免
   s66:
     en: drinking water; rest shelter; eating area; welfare facilities; shelter from rain; potable water for workers; canteen or mess room; rest area; heating lunch
     zh: 飲用水; 休息處; 食飯地方; 福利設施; 避雨; 煮食爐; 地盤要唔要供水飲; 工人休息室; 飯堂; 惡劣天氣遮蔽

@@ -108,14 +108,14 @@ provisions:
     en: crane owner penalty; fine for uncertified crane; overload fine; unlicensed operator; $400,000; expired certificate penalty; jail for lifting in storm; missed weekly check
     zh: 起重機擁有人罰則; 吊機冇驗罰款; 超載罰款; 無牌機手; 40萬; 證書過期罰幾多; 惡劣天氣吊運監禁; 機主被檢控
   s20:
-    en: worker offence in lifting; wilfully endangering near crane; rigger fine
-    zh: 工人吊運違例; 故意危害他人; 埋碼員罰款
+    en: worker offence in lifting; wilfully endangering near crane; rigger fine; reckless slinger; unsafe act under crane; personal liability
+    zh: 工人吊運違例; 故意危害他人; 埋碼員罰款; 吊運時亂嚟; 違章作業; 工人被檢控
   s21:
-    en: false crane certificate; examiner penalty; engineer fails to deliver report
-    zh: 虛假驗機證書; 檢驗員罰則; 工程師不交報告
+    en: false crane certificate; examiner penalty; engineer fails to deliver report; engineer signs without testing; $200,000 and jail; late certificate
+    zh: 虛假驗機證書; 檢驗員罰則; 工程師不交報告; 冇驗就出機紙; 罰20萬及監禁; 遲交證書
   s22:
-    en: false weekly crane form; competent person penalty; not delivering certificate
-    zh: 虛假每週檢查表; 合資格的人罰則; 亂簽表格一
+    en: false weekly crane form; competent person penalty; not delivering certificate; signing without checking; $200,000 and jail; forged record
+    zh: 虛假每週檢查表; 合資格的人罰則; 亂簽表格一; 冇檢查就簽; 罰20萬及監禁; 造假紀錄
   sch1:
     en: proof load procedure; how to load test crane and gear; test method
     zh: 驗證負荷程序; 起重機械測試方法; 試重

@@ -24,8 +24,8 @@ provisions:
     en: serving arbitration notices; deemed receipt; email; when notice counts as delivered; last known address; registered letter
     zh: 送達仲裁通知; 視為收到; 電郵; 文件幾時當收到; 最後地址; 搵唔到對方
   s11:
-    en: waiver of objection; failing to object promptly
-    zh: 放棄異議權; 沒有及時反對
+    en: waiver of objection; failing to object promptly; too late to complain; procedural breach; carried on without protest
+    zh: 放棄異議權; 沒有及時反對; 事後先投訴; 明知違反程序; 繼續仲裁
   s12:
     en: court interference in arbitration; limited intervention
     zh: 法院干預仲裁; 限制介入
@@ -78,8 +78,8 @@ provisions:
     en: how to remove arbitrator; challenge in 15 days; court decides; object to arbitrator; written reasons; challenge deadline
     zh: 撤換仲裁員程序; 15天內申請迴避; 法院決定; 點換仲裁員; 書面理由; 申請期限
   s27:
-    en: arbitrator unable to act; undue delay; mandate ends
-    zh: 仲裁員不能履職; 拖延; 終止委任
+    en: arbitrator unable to act; undue delay; mandate ends; arbitrator too slow; illness; resignation
+    zh: 仲裁員不能履職; 拖延; 終止委任; 仲裁員太慢; 患病; 辭任
   s28:
     en: replacement arbitrator; vacancy
     zh: 替代仲裁員; 補缺
@@ -93,8 +93,8 @@ provisions:
     en: umpire's role; arbitrators deadlocked
     zh: 公斷人職能; 仲裁員意見不一
   s32:
-    en: appoint mediator; mediation clause; mediator later arbitrates
-    zh: 委任調解員; 調解條款; 調解員轉任仲裁員
+    en: appoint mediator; mediation clause; mediator later arbitrates; no mediator named; nominator refuses; HKIAC appoints
+    zh: 委任調解員; 調解條款; 調解員轉任仲裁員; 邊個揀調解員; 指定人拒絕委任; 仲裁中心委任
   s33:
     en: arbitrator as mediator; arb-med; written consent; switch to mediation; proceedings paused; confidential talks
     zh: 仲裁員兼任調解員; 仲裁中調解; 書面同意; 仲裁中途傾和解; 暫停仲裁; 調解資料保密
@@ -135,20 +135,20 @@ provisions:
     en: arbitration procedure; choose rules; evidence rules
     zh: 仲裁程序規則; 各方議定; 證據規則
   s48:
-    en: seat of arbitration; hearing venue
-    zh: 仲裁地點; 聆訊場地
+    en: seat of arbitration; hearing venue; where is arbitration held; place not agreed; meet elsewhere
+    zh: 仲裁地點; 聆訊場地; 喺邊度仲裁; 冇約定由仲裁庭決定; 可在別處開庭
   s49:
     en: start arbitration; notice of arbitration; commencement date; how to begin; when does it start; written request received
     zh: 展開仲裁; 仲裁通知; 開始日期; 點樣提出仲裁; 申請仲裁; 對方收到書面要求
   s50:
-    en: language of arbitration; Chinese or English; translation
-    zh: 仲裁語文; 中文或英文; 翻譯
+    en: language of arbitration; Chinese or English; translation; can we use Cantonese; language not agreed; translate documents
+    zh: 仲裁語文; 中文或英文; 翻譯; 可唔可以用廣東話; 冇約定由仲裁庭決定; 文件譯本
   s51:
     en: statement of claim and defence; pleadings; amend claim
     zh: 申索陳述書; 答辯書; 修改申索
   s52:
-    en: oral hearing or documents only; notice of hearing
-    zh: 開庭或書面審理; 聆訊通知
+    en: oral hearing or documents only; notice of hearing; must there be a hearing; paper arbitration; request oral argument
+    zh: 開庭或書面審理; 聆訊通知; 使唔使開庭; 只睇文件; 要求口頭聆訊
   s53:
     en: party does not turn up; no defence filed; peremptory order; respondent ignores arbitration; proceed in absence; default award
     zh: 一方缺席; 不交答辯; 最後敦促令; 對方唔理仲裁; 缺席裁決; 申索人不交陳述即終止
@@ -168,8 +168,8 @@ provisions:
     en: missed contractual deadline to arbitrate; extend time; time bar clause; notice of arbitration served late; out of time; relief from deadline
     zh: 錯過合約仲裁期限; 延長時限; 逾期失權條款; 遲咗出仲裁通知; 過期補救; 申請延期
   s59:
-    en: delay in pursuing claim; dismiss for want of prosecution
-    zh: 拖延申索; 仲裁庭撤銷申索
+    en: delay in pursuing claim; dismiss for want of prosecution; claimant sits on case; dormant arbitration; strike out
+    zh: 拖延申索; 仲裁庭撤銷申索; 申索人拖住唔搞; 不合理延誤; 禁止再提
   s60:
     en: court order to inspect or preserve property; samples
     zh: 法院命令檢查保存財產; 取樣
@@ -192,8 +192,8 @@ provisions:
     en: settle during arbitration; consent award; enforce settlement; deal reached midway; agreed terms; same effect as award
     zh: 仲裁期間和解; 和解裁決; 執行和解協議; 中途傾掂數; 按協議作裁決; 同等效力
   s67:
-    en: form of award; signed with reasons; date and place
-    zh: 裁決形式內容; 簽署及理由; 日期地點
+    en: form of award; signed with reasons; date and place; must award give reasons; in writing; majority signatures
+    zh: 裁決形式內容; 簽署及理由; 日期地點; 裁決書要寫乜; 使唔使理由; 書面及多數簽署
   s68:
     en: end of arbitration; withdraw claim; final award
     zh: 仲裁程序終止; 撤回申索; 最終裁決
@@ -207,8 +207,8 @@ provisions:
     en: partial award; interim award; separate issues
     zh: 部分裁決; 中期裁決; 分項處理
   s72:
-    en: deadline for award; court extends time
-    zh: 作出裁決期限; 法院延期
+    en: deadline for award; court extends time; how long does arbitrator have; award overdue; no fixed limit
+    zh: 作出裁決期限; 法院延期; 幾耐出裁決; 遲遲未判; 審理期限
   s73:
     en: award final and binding; effect; can I appeal; is decision final; bound by result
     zh: 裁決最終及具約束力; 一裁終局; 仲裁結果可唔可以上訴; 係咪最終; 雙方受約束
@@ -222,8 +222,8 @@ provisions:
     en: recover claims consultant's fees; non-lawyer costs
     zh: 追討索償顧問費; 非律師費用
   s77:
-    en: dispute arbitrator's fees; award withheld until paid
-    zh: 爭議仲裁員收費; 未付費扣起裁決
+    en: dispute arbitrator's fees; award withheld until paid; arbitrator overcharging; release of award; pay into court
+    zh: 爭議仲裁員收費; 未付費扣起裁決; 仲裁員收費太貴; 唔俾錢唔發裁決; 繳存法院
   s78:
     en: liability for arbitrator's fees; joint and several
     zh: 支付仲裁員費用責任; 共同及各別
@@ -243,8 +243,8 @@ provisions:
     en: documents to enforce award; certified copy; translation
     zh: 執行裁決所需文件; 核證副本; 譯本
   s86:
-    en: resist enforcement of award; grounds for refusal
-    zh: 拒絕執行裁決理由; 抗辯
+    en: resist enforcement of award; grounds for refusal; stop winner enforcing; no proper notice; invalid agreement
+    zh: 拒絕執行裁決理由; 抗辯; 點阻止執行; 未獲通知; 仲裁協議無效
   s87:
     en: enforce foreign award; New York Convention
     zh: 執行外國裁決; 紐約公約
@@ -402,8 +402,8 @@ provisions:
     en: sole arbitrator by default; number not agreed
     zh: 獨任仲裁員; 未議定人數
   sch2_s2:
-    en: consolidate arbitrations; main contract and subcontract heard together; multi-party
-    zh: 合併仲裁; 主合約分判一併審理; 多方爭議
+    en: consolidate arbitrations; main contract and subcontract heard together; multi-party; join related disputes; common question; concurrent hearings
+    zh: 合併仲裁; 主合約分判一併審理; 多方爭議; 幾單仲裁一齊審; 共同問題; 同時聆訊
   sch2_s3:
     en: preliminary question of law; court ruling during arbitration
     zh: 初步法律問題; 仲裁期間由法院決定

@@ -63,8 +63,8 @@ provisions:
     en: lift load test; every 5 years; examination with load; full load test frequency; five-yearly; test weights
     zh: 升降機負載檢驗; 每五年; 電梯試重; 幾耐做一次載重測試; 載荷試驗; 五年大驗
   s24:
-    en: lift safety certificate; engineer signs; unsafe result reported
-    zh: 升降機安全證書; 工程師簽發; 驗𨋢不合格; 電梯
+    en: lift safety certificate; engineer signs; unsafe result reported; who signs elevator report; failed inspection; thorough examination
+    zh: 升降機安全證書; 工程師簽發; 驗𨋢不合格; 電梯; 邊個簽驗𨋢紙; 電梯檢驗報告; 徹底檢驗
   s25:
     en: safety certificate after lift alteration; affected part
     zh: 升降機更改後安全證書; 受影響部分; 電梯
@@ -99,8 +99,8 @@ provisions:
     en: lift removal order; dismantle dangerous equipment
     zh: 升降機拆除令; 拆走危險𨋢; 電梯
   s36:
-    en: lift improvement order; rectify defects; EMSD notice
-    zh: 升降機改善令; 糾正欠妥; 機電署命令; 電梯
+    en: lift improvement order; rectify defects; EMSD notice; EMSD tells owner to fix; rectification notice; dangerous condition
+    zh: 升降機改善令; 糾正欠妥; 機電署命令; 電梯; 收到機電署命令; 電梯整改通知; 有受傷風險
   s37:
     en: EMSD removes lift in default; order ignored; government works
     zh: 機電署代拆升降機; 不遵從命令; 代辦工程; 電梯
@@ -210,8 +210,8 @@ provisions:
     en: lift Registrar functions; handles applications
     zh: 升降機註冊主任職能; 處理申請
   s74:
-    en: register as lift contractor; apply for licence; fit and proper
-    zh: 註冊升降機承辦商; 申請牌照; 適當人選
+    en: register as lift contractor; apply for licence; fit and proper; start a lift company; maintenance firm licence; registration conditions
+    zh: 註冊升降機承辦商; 申請牌照; 適當人選; 開𨋢公司; 電梯維保資質; 註冊條件
   s75:
     en: renew lift contractor registration; renewal application; late renewal
     zh: 升降機承辦商註冊續期; 續牌; 逾期申請
@@ -222,8 +222,8 @@ provisions:
     en: lift contractor application result; 90 days; reasons for refusal
     zh: 升降機承辦商申請結果; 90日; 拒絕理由
   s78:
-    en: register as lift engineer; apply for licence; fit and proper
-    zh: 註冊升降機工程師; 申請牌照; 適當人選
+    en: register as lift engineer; apply for licence; fit and proper; become RLE; elevator engineer licence; experience needed
+    zh: 註冊升降機工程師; 申請牌照; 適當人選; 點做註冊𨋢工程師; 電梯工程師牌; 所需經驗
   s79:
     en: renew lift engineer registration; renewal application; late renewal
     zh: 升降機工程師註冊續期; 續牌; 逾期申請
@@ -234,8 +234,8 @@ provisions:
     en: lift engineer application result; 90 days; reasons for refusal
     zh: 升降機工程師申請結果; 90日; 拒絕理由
   s82:
-    en: register as lift worker; apply for licence; fit and proper
-    zh: 註冊升降機工程人員; 申請牌照; 適當人選
+    en: register as lift worker; apply for licence; fit and proper; lift mechanic licence; elevator technician; experience needed
+    zh: 註冊升降機工程人員; 申請牌照; 適當人選; 𨋢師傅點攞牌; 電梯維修工證; 所需經驗
   s83:
     en: renew lift worker registration; renewal application; late renewal
     zh: 升降機工程人員註冊續期; 續牌; 逾期申請
@@ -372,8 +372,8 @@ provisions:
     en: compensation for seized items; loss or damage
     zh: 檢取物件補償; 損失損壞
   s140:
-    en: vandalising lift or escalator; misuse; false information
-    zh: 破壞升降機自動梯; 誤用干擾; 虛假資料
+    en: vandalising lift or escalator; misuse; false information; tampering with elevator; wilful interference; misleading EMSD
+    zh: 破壞升降機自動梯; 誤用干擾; 虛假資料; 搞壞部𨋢; 故意干擾電梯; 向機電署交假文件
   s141:
     en: director liable for lift offence; company officers; partners
     zh: 升降機罪行董事責任; 公司人員; 合夥人

@@ -36,8 +36,8 @@ provisions:
     en: contracting out; waive adjudication rights; void clause; contract overrides statute; can parties opt out; clause banning adjudication; signed waiver
     zh: 不得以合約排除條例; 放棄審裁權; 條款無效; 合約與條例抵觸; 合約寫明唔准審裁; 簽咗放棄權利; 約定排除
   s12:
-    en: meaning of billing date; when to submit claim; month end default
-    zh: 發單日定義; 幾時入糧單; 預設月底
+    en: meaning of billing date; when to submit claim; month end default; default claim date; contract silent; monthly application
+    zh: 發單日定義; 幾時入糧單; 預設月底; 合約冇寫入單日; 每月最後一日; 請款日期
   s13:
     en: right to progress payment; interim payment entitlement; supplier right to be paid; entitled to be paid for work done; stage payment; goods delivered
     zh: 收取進度款權利; 中期糧款; 有權出糧; 做咗嘢有冇權收錢; 工程進度款; 供貨後收款
@@ -48,8 +48,8 @@ provisions:
     en: payment deadline; 60 days maximum; how long to pay subcontractor; due date; 90 day terms; when must client pay; late payment; longest credit period; earlier agreed date
     zh: 付款限期; 最長60日; 幾耐要出糧; 數期; 找數期限; 入糧單後幾多日收錢; 拖糧; 工程款支付期限; 合約可訂較早日期
   s16:
-    en: agreeing payment terms; payment intervals; milestone payments; number of payments
-    zh: 議定付款條款; 出糧周期; 階段付款; 期數
+    en: agreeing payment terms; payment intervals; milestone payments; number of payments; can we set our own schedule; monthly or stage; agreed response date
+    zh: 議定付款條款; 出糧周期; 階段付款; 期數; 可唔可以自訂糧期; 按月或按節點; 議定回應日期
   s17:
     en: pay when paid; pay if paid; back to back payment; conditional payment unenforceable; main con not yet paid; withholding until employer pays; upstream payment; is clause legal
     zh: 有條件付款條文; 先收款後付款; 背靠背; 大判未收錢唔出糧; 收到先俾; 條款無效; 業主未俾錢可唔可以拖; 上家未找數; 甲方付款為前提
@@ -84,8 +84,8 @@ provisions:
     en: no nominating body in contract; claimant names two; respondent picks in 5 working days; contract silent on ANB; several bodies listed; respondent fails to choose
     zh: 合約沒有指明提名團體; 申索人提名兩個; 答辯人5個工作日內選擇; 合約冇寫機構; 對方唔揀; 申索人3個工作日內自選
   s28:
-    en: who can be adjudicator; panel; eligibility; conflict of interest
-    zh: 誰可任審裁員; 名單; 資格; 利益衝突
+    en: who can be adjudicator; panel; eligibility; conflict of interest; adjudicator qualifications; impartial; must be on panel
+    zh: 誰可任審裁員; 名單; 資格; 利益衝突; 邊個做得審裁員; 須在提名團體名單; 獨立公正
   s29:
     en: adjudicator declaration; disclose interests; independence
     zh: 審裁員申報利益; 披露; 獨立公正
@@ -99,8 +99,8 @@ provisions:
     en: claimant's reply; 2 working days; answer to adjudication response; time to rebut defence; object to new material; longer period
     zh: 審裁答覆; 2個工作日; 申索人回覆; 收到答辯後幾耐回覆; 反對新材料; 可延長
   s33:
-    en: adjudicator jurisdiction; what can be decided; jurisdiction challenge
-    zh: 審裁員管轄權; 可裁定事項; 質疑權限
+    en: adjudicator jurisdiction; what can be decided; jurisdiction challenge; can adjudicator decide other issues; rules on own power; scope
+    zh: 審裁員管轄權; 可裁定事項; 質疑權限; 審裁員有冇權審; 只限付款爭議; 自行裁定管轄權
   s34:
     en: conduct of adjudication; rules of evidence do not apply; procedure
     zh: 審裁如何進行; 不受證據規則約束; 程序
@@ -108,11 +108,11 @@ provisions:
     en: adjudicator powers and duties; site inspection; appoint expert; conference; opening up; language
     zh: 審裁員權力職責; 實地視察; 委任專家; 會議; 開鑿檢查; 語文
   s36:
-    en: respondent ignores adjudication; no response filed; decide on available papers
-    zh: 答辯人不理審裁; 沒有回應; 按現有文件裁定
+    en: respondent ignores adjudication; no response filed; decide on available papers; what if other side stays silent; default decision; ignoring directions
+    zh: 答辯人不理審裁; 沒有回應; 按現有文件裁定; 對方唔答辯點算; 缺席裁定; 不遵從指示
   s37:
-    en: late submissions; ambush; new evidence disregarded; unseen documents
-    zh: 逾期陳詞; 突襲; 不理會新證據; 未見過的文件
+    en: late submissions; ambush; new evidence disregarded; unseen documents; missed filing deadline; surprise expert report; not considered
+    zh: 逾期陳詞; 突襲; 不理會新證據; 未見過的文件; 遲交文件; 臨時先交報告; 不予考慮
   s38:
     en: lawyer in adjudication; representation; claims consultant; changing representative; do I need a solicitor; QS can represent; non-lawyer
     zh: 審裁要唔要律師; 代表; 索償顧問; 更換代表; 可唔可以搵測量師代表; 代理人; 毋須法律資格
@@ -135,8 +135,8 @@ provisions:
     en: is adjudication binding; interim binding; pay now argue later; final or not; must I comply with decision; until arbitration or court; settlement overrides
     zh: 裁定約束力; 暫時約束; 先付款後爭議; 是否最終; 審裁結果使唔使跟; 直至仲裁或法院判決; 書面和解
   s45:
-    en: slip rule; correct calculation error; typo in determination
-    zh: 更正裁定; 計錯數; 文書錯誤
+    en: slip rule; correct calculation error; typo in determination; wrong figure in decision; arithmetic mistake; payment time unchanged
+    zh: 更正裁定; 計錯數; 文書錯誤; 裁定打錯字; 筆誤補正; 付款期限不變
   s46:
     en: second adjudication; earlier valuation binds; value changed
     zh: 其後審裁; 沿用先前估值; 價值改變
@@ -147,11 +147,11 @@ provisions:
     en: enforce adjudication decision; loser refuses to pay; leave of court; judgment; won but still unpaid; apply to court; affidavit
     zh: 強制執行裁定; 輸咗唔俾錢; 法院許可; 判決; 贏咗收唔到錢; 申請法院執行; 誓章
   s51:
-    en: arbitration or litigation alongside adjudication; right to sue; parallel proceedings
-    zh: 審裁與仲裁訴訟並行; 仍可打官司; 其他程序
+    en: arbitration or litigation alongside adjudication; right to sue; parallel proceedings; can I arbitrate at same time; court case ongoing; does adjudication stop
+    zh: 審裁與仲裁訴訟並行; 仍可打官司; 其他程序; 可唔可以同時仲裁; 已經入稟; 審裁不受影響
   s52:
-    en: adjudication confidentiality; disclose decision; tell bank or insurer
-    zh: 審裁保密; 披露裁定; 告知銀行保險公司
+    en: adjudication confidentiality; disclose decision; tell bank or insurer; is adjudication private; publish result; share with adviser
+    zh: 審裁保密; 披露裁定; 告知銀行保險公司; 結果可唔可以公開; 話俾人知; 告知專業顧問
   s53:
     en: legal costs in adjudication; each side bears own; recover lawyer fees; can winner claim solicitor costs; consultant fees; no costs shifting
     zh: 審裁律師費; 各自承擔; 可否追討訟費; 贏咗可唔可以攞返律師費; 顧問費自付; 輸方毋須賠
