@@ -60,8 +60,8 @@ provisions:
     en: certificate of preparation of plans; AP certifies compliance on submission
     zh: 擬備圖則證明書; 入則時證明符合條例
   s19:
-    en: plan author no longer engaged; notify BD within 7 days; AP dismissed after submission
-    zh: 擬備圖則者不再受聘; 七日內通知; 入則後則師被炒
+    en: plan author no longer engaged; notify BD within 7 days; AP dismissed after submission; architect stops acting; written notice
+    zh: 擬備圖則者不再受聘; 七日內通知; 入則後則師被炒; 設計師解約; 書面通知屋宇署
   s20:
     en: notice of commencement; Form BA10; 7 days before starting work; contractor undertaking; notify TCP appointment; how early to tell BD we are starting; contractor appointment notice; start date
     zh: 開工通知; BA10表格; 開工前七日通知屋宇署; 承建商承諾書; 申報適任技術人員; 幾時報開工; 開工備案; 委任承建商通知
@@ -78,14 +78,14 @@ provisions:
     en: certificate of completion; Form BA13; Form BA14; BA12; contractor 7 days and AP 14 days; report completion to BD; demolition completion; paperwork when works finish; deadline to sign off; built to approved plans
     zh: 完工證明書; 報完工; BA13表格; BA14表格; 承建商七日則師十四日; 竣工證明; 完工紙; 做完幾多日內要報; 竣工報告期限; 證明按圖施工
   s25A:
-    en: water supply certificate for OP; WSD permanent connection; flushing water; well supply
-    zh: 供水證明書; 水紙; 水務署永久接駁; 入伙前沖廁水供應
+    en: water supply certificate for OP; WSD permanent connection; flushing water; well supply; Water Authority letter at completion; wells
+    zh: 供水證明書; 水紙; 水務署永久接駁; 入伙前沖廁水供應; 竣工要交通水證明; 井水供應
   s26:
     en: completion certificate for street works; private road finished; 7 and 14 days
     zh: 街道工程完工證明; 私家路完工; 報完工期限
   s28:
-    en: emergency work engagement certificate; 48 hours; AP and contractor confirm
-    zh: 緊急工程受聘證明; 48小時內核證; 搶修工程表格
+    en: emergency work engagement certificate; 48 hours; AP and contractor confirm; hired for urgent repair; deadline to sign
+    zh: 緊急工程受聘證明; 48小時內核證; 搶修工程表格; 應急工程簽表; 則師承建商確認受聘
   s29:
     en: apply for plan approval; Form BA5; submit plans separately; resubmission counts as fresh application; how to submit drawings; application fee
     zh: 申請批准圖則; BA5表格; 入則申請; 分開呈交; 補交資料當新申請; 點樣入則; 報審圖紙; 申請費
@@ -114,8 +114,8 @@ provisions:
     en: AP forwards contractor cessation notice; 7 days
     zh: 則師轉交承建商離任通知; 七日內呈交
   s39:
-    en: re-inspection fee; failed OP inspection; additional visit
-    zh: 覆驗費用; 驗收唔合格再驗; 額外視察
+    en: re-inspection fee; failed OP inspection; additional visit; second completion visit; AP pays
+    zh: 覆驗費用; 驗收唔合格再驗; 額外視察; 竣工複查收費; 違例或資料錯誤
   s40:
     en: keep approved plans on site; produce drawings to BD; supervision plan at site office; must drawings be at the works; inspector asks for stamped plans
     zh: 地盤存放批准圖則; 出示圖則; 監工計劃書放地盤; 現場要唔要擺圖; 屋宇署巡查要睇則; 工地備存圖紙

@@ -6,8 +6,8 @@ provisions:
     en: meaning of balcony; meaning of canopy; meaning of verandah; meaning of detached building; meaning of external air; meaning of open space; meaning of usable floor space
     zh: 露台定義; 簷篷定義; 外廊定義; 獨立建築物定義; 室外空氣定義; 空地定義; 實用樓面空間定義
   s3:
-    en: balcony headroom; clear height of balcony
-    zh: 露台淨高; 騎樓高度
+    en: balcony headroom; clear height of balcony; how high must balcony ceiling be; same as storey height
+    zh: 露台淨高; 騎樓高度; 陽台淨空; 不低於所屬樓層
   s3A:
     en: window sill height; barrier at external wall opening; 1100 mm guard; solid lowest 150 mm; full height window railing; how high must window be from floor; fall protection at opening; low bay window guard; child climbing
     zh: 窗台高度; 外牆開口防護欄障; 1100毫米; 落地窗欄杆; 底部150毫米實心; 窗邊欄河要幾高; 防墮護欄; 臨空窗台防護高度; 防止攀爬或跌出
@@ -27,11 +27,11 @@ provisions:
     en: canopy over footpath; canopy headroom 3.3 m or 5.5 m; maximum canopy projection; canopy drainage; entrance cover over pavement; clearance under canopy; one-tenth of street width or 3 m; 600 mm from kerb
     zh: 行人路簷篷淨高; 簷篷最多伸出幾多; 雨篷高度; 簷篷排水; 簷篷底離地幾高; 街闊十分一或3米; 雨棚挑出長度; 近馬路5.5米
   s12:
-    en: door onto canopy; using canopy as terrace
-    zh: 開門通往簷篷; 簷篷當平台用
+    en: door onto canopy; using canopy as terrace; access to top of canopy; walk out onto overhang
+    zh: 開門通往簷篷; 簷篷當平台用; 雨篷頂可否開門出去; 外牆門口
   s13:
-    en: balcony over street used as kitchen or toilet; verandah storeroom
-    zh: 騎樓改廚房廁所; 街道上露台用途限制; 外廊作貯物室
+    en: balcony over street used as kitchen or toilet; verandah storeroom; convert overhanging balcony; bathroom or workshop on verandah
+    zh: 騎樓改廚房廁所; 街道上露台用途限制; 外廊作貯物室; 臨街陽台改衞生間; 騎樓做工場
   s15:
     en: door swinging over pavement; outward opening gate; exit or transformer room door exception; can shop door open outwards; shutter or window projecting into street; below 2.5 m
     zh: 門向街外開; 閘門窗戶伸出行人路; 緊急出口火牛房門例外; 舖門可唔可以向外開; 外開門佔用人行道; 機房垃圾房門; 離地2.5米以下
@@ -57,8 +57,8 @@ provisions:
     en: hotel concession; hotel as non-domestic plot ratio; back of house GFA; converting hotel to other use; guesthouse floor area; laundry and staff canteen not counted; drop-off area
     zh: 酒店寬免; 旅館當非住用; 後勤設施不計樓面; 酒店改用途; 酒店地積比率; 洗衣房員工飯堂; 上落客區不計面積
   s24:
-    en: minimum ceiling height; headroom 2.5 m; 2.3 m under beam; room height for flat or office; sloping ceiling; floor to ceiling; how low can a bedroom be; clearance below beam
-    zh: 樓底高度; 最低樓層高度; 陣底淨高; 住宅寫字樓淨高; 層高; 斜天花; 天花最矮幾多; 樓底最少2.5米; 梁下淨空2.3米; 睡房高度
+    en: minimum ceiling height; headroom 2.5 m; 2.3 m under beam; room height for flat or office; sloping ceiling; floor to ceiling; how low can a bedroom be; clearance below beam; habitable room headroom; attic lowest point 2 m
+    zh: 樓底高度; 最低樓層高度; 陣底淨高; 住宅寫字樓淨高; 層高; 斜天花; 天花最矮幾多; 樓底最少2.5米; 梁下淨空2.3米; 睡房高度; 居室淨高要求; 斜頂最低2米
   s25:
     en: open space behind residential building; rear yard; 1.5 m from rear boundary; backyard size; rear setback; build over existing yard
     zh: 住用建築物空地; 後院天井; 距後面地界1.5米; 屋後要留幾多位; 後退地界; 改建不得縮減空地
@@ -72,8 +72,8 @@ provisions:
     en: service lane requirement; back lane; scavenging lane; rear alley for flats; existing 3 m public lane; detached house exempt
     zh: 後巷; 通道巷; 住宅須設後巷; 屋後留巷; 已有3米公共巷; 獨立屋半獨立屋豁免
   s28A:
-    en: TBE room; telecom riser; broadband and TV access facilities
-    zh: 電訊及廣播接達設施; 電訊機房; 光纖管槽
+    en: TBE room; telecom riser; broadband and TV access facilities; fibre and antenna ducts; single house exempt
+    zh: 電訊及廣播接達設施; 電訊機房; 光纖管槽; 弱電井; 寬頻電視線管; 單戶住宅除外
   s29:
     en: each storey needs light and ventilation; office and residential floors
     zh: 每層須有照明通風; 住宅辦公室採光
@@ -87,8 +87,8 @@ provisions:
     en: maximum room depth; 9 m from window; how deep can living room be; furthest point from daylight; long narrow flat
     zh: 房間深度; 離窗不超過9米; 進深; 客廳最深幾多; 離窗最遠距離; 房間太長採光
   s33:
-    en: window onto enclosed balcony; borrowed light; conservatory
-    zh: 窗向圍封露台; 封露台後採光; 密封外廊
+    en: window onto enclosed balcony; borrowed light; conservatory; glazed-in balcony; combined floor area for window size
+    zh: 窗向圍封露台; 封露台後採光; 密封外廊; 封陽台後窗夠唔夠; 房間連露台面積計
   s34:
     en: office without windows; mechanical ventilation; 5 air changes per hour; artificial lighting; internal office fresh air rate; ACH; no daylight workspace
     zh: 無窗辦公室; 機械通風; 每小時換氣五次; 人工照明; 寫字樓冇窗得唔得; 鮮風量; 新風換氣次數
@@ -102,8 +102,8 @@ provisions:
     en: toilet or bathroom window; windowless toilet; toilet door opening into kitchen; WC ventilation opening one-tenth of floor; washroom next to food room; skylight
     zh: 廁所浴室窗戶; 黑廁; 廁所門向廚房; 洗手間通風; 衞生間要唔要窗; 窗面積地面十分一; 廁所不得直通食物房
   s37:
-    en: blocking neighbour light and air; new building overshadows
-    zh: 遮擋鄰樓光線空氣; 採光權; 新樓擋光
+    en: blocking neighbour light and air; new building overshadows; right to daylight; next door loses ventilation
+    zh: 遮擋鄰樓光線空氣; 採光權; 新樓擋光; 起樓遮住隔籬窗; 影響相鄰建築日照通風
   s39:
     en: stair width 900 mm; riser and tread size; 16 steps per flight; stair headroom; handrail size; stair to roof; how steep can stairs be; step height 175 mm; going 225 mm; steps before a landing
     zh: 樓梯闊度; 梯級高度深度; 每段最多16級; 樓梯淨高; 扶手尺寸; 樓梯通天台; 樓梯最窄幾多; 踏步高寬; 幾多級要有平台; 級高175級深225
@@ -111,8 +111,8 @@ provisions:
     en: common staircase natural light; stairwell ventilation; stairwell window; shared stairs daylight; vent at top
     zh: 公用樓梯天然採光; 梯間通風; 樓梯間要唔要窗; 每層採光; 頂部通風
   s40A:
-    en: escalator not an escape route; cannot replace stairs
-    zh: 扶手電梯不算逃生途徑; 不可代替樓梯
+    en: escalator not an escape route; cannot replace stairs; does escalator count as exit; moving stairs in evacuation
+    zh: 扶手電梯不算逃生途徑; 不可代替樓梯; 自動扶梯可否作疏散; 走火計唔計扶手電梯
   s41:
     en: means of escape MOE; when second staircase needed; single stair building; over 6 storeys or 17 m; number of fire exits; two escape stairs; fire escape
     zh: 逃生途徑; 走火通道; 幾時要兩條樓梯; 單梯樓宇; 超過六層; 疏散樓梯; 安全出口數量; 後樓梯; 一條樓梯得唔得; 高過17米
@@ -135,8 +135,8 @@ provisions:
     en: travel distance to staircase; 24 m to exit; how far to nearest stair; maximum walking distance; flats schools assembly halls
     zh: 到樓梯最遠距離; 24米; 逃生距離; 疏散距離; 行幾遠到走火梯; 住宅學校集會場所
   s44:
-    en: revolving door; turnstile; alternative exit
-    zh: 旋轉門; 轉閘; 另設出口
+    en: revolving door; turnstile; alternative exit; exit beside rotating door; barrier gates on escape line
+    zh: 旋轉門; 轉閘; 另設出口; 轉門旁要有平開門; 閘機不得阻走火
   s45:
     en: flat must have kitchen; kitchen wall tiles 1.2 m; sink and cooking bench; can a unit have no kitchen; splashback height; water supply for cooking
     zh: 住宅須有廚房; 廚房牆磚高度; 鋅盤灶台; 單位冇廚房得唔得; 牆身防水飾面1.2米; 洗滌盆及供水
@@ -147,8 +147,8 @@ provisions:
     en: house against retaining wall; 1.5 m gap; wall over 4.5 m; rock face; gap between home and earth wall; building at foot of high wall
     zh: 住宅貼擋土牆; 與護土牆距離; 石壁; 屋離擋土牆幾遠; 牆高過4.5米; 留1.5米空間
   s48:
-    en: retaining wall as part of home; waterproofing and condensation
-    zh: 擋土牆作樓宇一部分; 防水防潮
+    en: retaining wall as part of home; waterproofing and condensation; damp basement room; earth against living space
+    zh: 擋土牆作樓宇一部分; 防水防潮; 屋牆貼住泥; 防冷凝隔熱
   s49:
     en: dangerous trade in residential building; car repair shop under flats; dry cleaning; paint shop; caretaker quarters; garage or spray painting below homes; dangerous goods in apartment block
     zh: 住宅樓內危險行業; 樓下開車房; 乾洗店油漆工場; 存放危險品; 住宅樓下汽修噴漆; 看更宿舍50平方米; 可申請豁免
@@ -156,8 +156,8 @@ provisions:
     en: entertainment venue in own building; no mixed use
     zh: 公眾娛樂場所位置; 不得與其他用途共用樓宇
   s49B:
-    en: cinema in mall or mixed building; 2000 seats limit; incompatible uses
-    zh: 商場內戲院; 電影院2000人上限; 不相容用途
+    en: cinema in mall or mixed building; 2000 seats limit; incompatible uses; movie theatre above factory or school; non-domestic part only
+    zh: 商場內戲院; 電影院2000人上限; 不相容用途; 戲院可否開喺工廈; 不得與學校安老院油站同樓
   s49C:
     en: no living quarters in entertainment venue
     zh: 公眾娛樂場所不得住人; 住用地方
@@ -174,8 +174,8 @@ provisions:
     en: temporary building permit; how long may it stay; apply to erect; short-term structure approval; temporary pavilion or sales office
     zh: 臨時建築物許可證; 申請搭臨時構築物; 存在期限; 臨時建築報批; 搭臨時屋要唔要申請; 可以擺幾耐
   s52:
-    en: combustible temporary building spacing; 3 m clear
-    zh: 易燃臨時建築物距離; 三米空間
+    en: combustible temporary building spacing; 3 m clear; timber hut distance; fire gap from boundary
+    zh: 易燃臨時建築物距離; 三米空間; 木屋離地界幾遠; 臨建防火間距
   s53:
     en: site office permit; contractor's shed; container office; Form BA18; worker quarters on site; site hut; portable cabin approval; temporary accommodation floor raised 1 m
     zh: 承建商屋棚許可證; 地盤寫字樓; 貨櫃辦公室; 工棚; 地盤宿舍; 臨時板房申請; 項目部臨建; 住人屋棚地台高1米
@@ -204,8 +204,8 @@ provisions:
     en: maintain hoarding; erect before works start; advertising on hoarding; close boarded; do not block drain; posters on site fence; who repairs covered walkway; project name only
     zh: 圍板保養; 開工前先圍板; 圍板賣廣告; 密封圍板; 不得阻塞渠道; 圍擋貼廣告得唔得; 圍板爛咗邊個整; 只可寫項目及公司名
   s67:
-    en: owner liable for hoarding default; damage to government pavement; BD recovers cost
-    zh: 圍板持證人責任; 損壞政府財產; 屋宇署代建追費
+    en: owner liable for hoarding default; damage to government pavement; BD recovers cost; who pays for damaged footpath; fence not kept to permit
+    zh: 圍板持證人責任; 損壞政府財產; 屋宇署代建追費; 圍板整爛行人路邊個賠; 業主不遵守許可條件
   s68:
     en: hoarding near live wire; gantry near power cable
     zh: 圍板近帶電電線; 門架電纜安全
@@ -225,11 +225,11 @@ provisions:
     en: elderly-friendly design; age-friendly building requirements; which buildings apply; senior citizens; ageing in place; residential and commercial buildings
     zh: 長者友善樓宇設計; 方便老人家; 適老化; 適用樓宇; 老年人住宅設計; 住宅及商業樓宇; 單戶屋高過13米
   sch1:
-    en: plot ratio table; site coverage table; by building height and site class; domestic 8 9 10; non-domestic 15
-    zh: 地積比率表; 上蓋面積百分率表; 按高度及地盤類別; 住用非住用最高容積率
+    en: plot ratio table; site coverage table; by building height and site class; domestic 8 9 10; non-domestic 15; maximum FAR for tower over 61 m; allowable density
+    zh: 地積比率表; 上蓋面積百分率表; 按高度及地盤類別; 住用非住用最高容積率; 高過61米地積比; 建築密度上限; 住宅8至10倍商業15倍
   sch2:
-    en: how much open space; fraction of roofed-over area; by site class
-    zh: 空地面積要求; 有蓋面積比例; 按地盤類別
+    en: how much open space; fraction of roofed-over area; by site class; yard half third or quarter; residential outdoor area
+    zh: 空地面積要求; 有蓋面積比例; 按地盤類別; 住宅要留幾多空地; 一半三分一四分一
   sch3:
     en: barrier free design requirements; Design Manual obligatory items; accessibility figures
     zh: 無障礙設計規定; 設計手冊暢通無阻的通道; 殘疾人士設施圖樣
@@ -243,8 +243,8 @@ provisions:
     en: number of wheelchair spaces in cinema or theatre; wheelchair seat size; 4 spaces up to 800 seats; disabled seating
     zh: 觀眾席輪椅位數目; 戲院輪椅位尺寸; 800座位最少四個; 劇場輪椅席
   sch3_P2_D1_s5:
-    en: wheelchair access to stage and backstage; dressing rooms
-    zh: 輪椅上舞台; 後台化妝間無障礙
+    en: wheelchair access to stage and backstage; dressing rooms; disabled performer; changing room route
+    zh: 輪椅上舞台; 後台化妝間無障礙; 殘疾表演者; 更衣室排練室通道
   sch3_P2_D1_s6:
     en: auditorium Braille exit map; warning strip at stage stairs
     zh: 觀眾席點字走火圖; 舞台樓梯警示帶
@@ -258,11 +258,11 @@ provisions:
     en: disabled parking bay width 3.5 m; shared loading aisle; handicap parking size; 1200 mm hatched strip; route to lift
     zh: 傷殘車位闊度; 無障礙車位尺寸; 上落區; 殘疾人車位寬3.5米; 黃色斜線共用區; 通往升降機
   sch3_P2_D3_s10:
-    en: disabled bay floor marking; wheelchair logo size
-    zh: 傷殘車位地面標記; 輪椅標誌大小
+    en: disabled bay floor marking; wheelchair logo size; paint symbol 1500 mm; bay number
+    zh: 傷殘車位地面標記; 輪椅標誌大小; 車位畫輪椅圖案; 車位編號
   sch3_P2_D4_s11:
-    en: accessible route from lot boundary to entrance; steep terrain exception
-    zh: 地界至入口無障礙通道; 地勢困難例外
+    en: accessible route from lot boundary to entrance; steep terrain exception; step-free way from street; main door not accessible
+    zh: 地界至入口無障礙通道; 地勢困難例外; 由街入大廈無梯級; 正門入唔到要指示牌
   sch3_P2_D4_s12:
     en: accessible route width 1050 mm; firm surface; no obstacles; how wide for wheelchair path; minimum clear passage
     zh: 無障礙通道闊度; 路面堅固; 無障礙物; 輪椅通道最少幾闊; 淨寬1050毫米
@@ -288,8 +288,8 @@ provisions:
     en: ramp edge kerb 100 mm; barrier at foot of ramp; ramp colour contrast; stop wheelchair rolling off; upstand; wall projections 90 mm
     zh: 斜道邊壆; 斜道底欄障; 顏色對比; 防輪椅跌出; 坡道擋邊100毫米; 牆身凸出物
   sch3_P2_D6_s20:
-    en: where dropped kerb is needed; pedestrian crossing kerb ramp
-    zh: 幾時要下斜路緣; 過路處低壆
+    en: where dropped kerb is needed; pedestrian crossing kerb ramp; curb cut at footpath end; kerb beside driveway
+    zh: 幾時要下斜路緣; 過路處低壆; 行人路盡頭落斜; 路口緣石坡道
   sch3_P2_D6_s21:
     en: dropped kerb size and gradient; 1 in 10; 15 mm upstand; curb ramp dimensions; 1200 mm wide; warning strip
     zh: 下斜路緣尺寸斜度; 路壆高差; 緣石坡道; 1比10; 低壆闊1200毫米
@@ -324,20 +324,20 @@ provisions:
     en: corridor width for wheelchair; dead end turning space; lobby length; minimum passage 1050 mm; 1500 mm turning circle
     zh: 走廊闊度; 輪椅轉動空間; 掘頭路; 門廊長度; 走道最小淨寬; 輪椅迴轉1500毫米
   sch3_P2_D9_s32:
-    en: channel cover flush; hole size 20 mm
-    zh: 渠蓋與路面齊平; 渠蓋孔大小
+    en: channel cover flush; hole size 20 mm; gap in drain lid; trip hazard on path
+    zh: 渠蓋與路面齊平; 渠蓋孔大小; 溝蓋板縫隙; 最大20毫米
   sch3_P2_D9_s33:
-    en: grating slot width 13 mm; slot direction
-    zh: 渠柵罅闊度; 疏冷方向
+    en: grating slot width 13 mm; slot direction; wheel caught in grille; drain grate gaps
+    zh: 渠柵罅闊度; 疏冷方向; 排水箅子縫寬; 13毫米; 卡輪椅轆
   sch3_P2_D9_s34:
-    en: protruding objects in corridor; 90 mm from wall
-    zh: 走廊凸出物; 牆身裝置伸出限制
+    en: protruding objects in corridor; 90 mm from wall; hose reel cabinet sticking out; below 2 m
+    zh: 走廊凸出物; 牆身裝置伸出限制; 消防箱凸出走道; 2米以下最多90毫米
   sch3_P2_D9_s35:
     en: wheelchair checkout lane; turnstile gate 800 mm
     zh: 收銀處輪椅通道; 闊閘機
   sch3_P2_D9_s36:
-    en: low headroom guardrail; under stair below 2 m
-    zh: 淨空不足警示欄; 樓梯底撞頭
+    en: low headroom guardrail; under stair below 2 m; blind person hits head; cane detection 680 mm
+    zh: 淨空不足警示欄; 樓梯底撞頭; 高度不足2米; 視障防撞欄
   sch3_P2_D10_s37:
     en: which doors must be accessible; doors on accessible route
     zh: 無障礙門適用範圍; 通道上的門
@@ -345,8 +345,8 @@ provisions:
     en: wheelchair door clear width; 800 mm; minimum doorway opening; disabled door size; double leaf
     zh: 無障礙門淨闊; 輪椅門口要幾闊; 門洞淨寬800毫米; 雙扇門單邊
   sch3_P2_D10_s39:
-    en: clear space beside door handle; 330 mm
-    zh: 門柄旁淨空; 330毫米
+    en: clear space beside door handle; 330 mm; latch side clearance; door near corner
+    zh: 門柄旁淨空; 330毫米; 門把手側留位; 近牆角開門方向
   sch3_P2_D10_s40:
     en: double swing door; vision panel height
     zh: 雙向自動關閉門; 視窗高度
@@ -360,17 +360,17 @@ provisions:
     en: door opening force; door closer timing; fire door 30 N; door too heavy; 22 N internal; 3 seconds
     zh: 開門力度; 氣鼓關門時間; 防火門推力; 門太重推唔開; 閉門器力度; 最少三秒
   sch3_P2_D10_s44:
-    en: glass door marking; manifestation height
-    zh: 無框玻璃門標記; 防撞貼高度
+    en: glass door marking; manifestation height; stickers on glazing; 900 to 1500 mm
+    zh: 無框玻璃門標記; 防撞貼高度; 玻璃門要唔要貼紙; 防撞條離地
   sch3_P2_D10_s45:
-    en: automatic door at main entrance; mall office hotel hospital
-    zh: 正門自動門; 商場寫字樓酒店醫院
+    en: automatic door at main entrance; mall office hotel hospital; must entrance be powered; sensor door
+    zh: 正門自動門; 商場寫字樓酒店醫院; 大門要唔要自動; 感應門
   sch3_P2_D11_s46:
     en: how many disabled toilets per floor; accessible cubicle provision; handicapped restroom count; more than 20 cubicles
     zh: 每層傷殘廁所數目; 暢通易達水廁間; 要幾多個殘廁; 無障礙衞生間數量; 超過20格要兩個
   sch3_P2_D11_s47:
-    en: unisex accessible toilet; independent access
-    zh: 男女通用無障礙洗手間; 獨立殘廁
+    en: unisex accessible toilet; independent access; disabled WC inside gents or ladies; gender neutral
+    zh: 男女通用無障礙洗手間; 獨立殘廁; 殘廁可否放男廁入面; 每層最少一個
   sch3_P2_D11_s48:
     en: location of disabled toilet; space in front of cubicle
     zh: 傷殘廁所位置; 廁格前空間
@@ -384,8 +384,8 @@ provisions:
     en: accessible basin height; knee clearance; lever tap; disabled sink 750 mm; faucet type
     zh: 殘廁洗手盆高度; 盆底淨空; 槓桿水龍頭; 無障礙洗面盆幾高; 感應龍頭
   sch3_P2_D11_s52:
-    en: disabled toilet door; lock released from outside
-    zh: 殘廁門; 門鎖可由外面打開
+    en: disabled toilet door; lock released from outside; lever or push handle; one hand operation
+    zh: 殘廁門; 門鎖可由外面打開; 無障礙衞生間門把手; 單手開關
   sch3_P2_D11_s53:
     en: toilet grab bars; folding rail height; L-shaped rail; support rail beside WC; drop-down bar; 150 kg load
     zh: 殘廁扶手; 摺合扶手高度; L形扶手; 坐廁安全抓桿; 扶手直徑及承重; 門上扶手
@@ -393,8 +393,8 @@ provisions:
     en: disabled toilet needs call bell; emergency alarm
     zh: 殘廁須設緊急召援鐘; 救命鐘
   sch3_P2_D11_s55:
-    en: accessible urinal height; urinal grab rails
-    zh: 無障礙尿兜高度; 尿盆扶手
+    en: accessible urinal height; urinal grab rails; low urinal 400 mm; clear space in front
+    zh: 無障礙尿兜高度; 尿盆扶手; 低位小便器; 前面留空
   sch3_P2_D12_s56:
     en: accessible bathtub height; tub seat and floor space
     zh: 無障礙浴缸高度; 浴缸座位及空間
@@ -408,8 +408,8 @@ provisions:
     en: hand-held shower; hose length; slide bar
     zh: 手提花灑; 花灑喉長度
   sch3_P2_D12_s60:
-    en: accessible shower size; roll-in shower space
-    zh: 無障礙淋浴間尺寸; 企缸空間
+    en: accessible shower size; roll-in shower space; wheelchair shower 1500 by 900 mm; hotel bathroom
+    zh: 無障礙淋浴間尺寸; 企缸空間; 輪椅沖涼間要幾大; 酒店無障礙浴室
   sch3_P2_D12_s61:
     en: shower grab bars; height and load
     zh: 淋浴間扶手; 高度及承重
@@ -432,8 +432,8 @@ provisions:
     en: hearing loop sign; hearing loss symbol
     zh: 聽障標誌; 聆聽輔助系統標誌
   sch3_P2_D13_s68:
-    en: Braille toilet sign; tactile fire exit map height
-    zh: 廁所點字標誌; 觸覺走火圖高度
+    en: Braille toilet sign; tactile fire exit map height; raised lettering on washroom door; mounting height
+    zh: 廁所點字標誌; 觸覺走火圖高度; 盲文標識裝幾高; 男女廁指示
   sch3_P2_D14_s69:
     en: tactile floor plan; guide path to lift and toilet; visual display board; blind and deaf users
     zh: 點字觸覺平面圖; 引路帶至升降機廁所; 視像顯示板; 視障聽障設施
@@ -453,8 +453,8 @@ provisions:
     en: sensor or manual light switching
     zh: 感應或手動開燈; 照明開關
   sch3_P2_D17_s75:
-    en: toilet alarm signal; buzzer at caretaker office
-    zh: 殘廁召援鐘警報; 接駁管理處
+    en: toilet alarm signal; buzzer at caretaker office; panic alarm outside WC; audible or visible
+    zh: 殘廁召援鐘警報; 接駁管理處; 求助鈴裝喺門外; 聲光報警
   sch3_P2_D17_s76:
     en: emergency call button height; waterproof push button; panic button position; 600 to 650 mm
     zh: 召援鐘按鈕高度; 防水按鈕; 殘廁求助掣裝幾高; 緊急呼叫按鈕
@@ -474,8 +474,8 @@ provisions:
     en: lift arrival chime; hall lantern; floor number on jamb
     zh: 升降機到達聲響; 方向燈; 門框觸覺樓層號
   sch3_P2_D19_s82:
-    en: lift voice announcement; floor indicator in car
-    zh: 升降機報層廣播; 機廂樓層顯示
+    en: lift voice announcement; floor indicator in car; elevator speaks three languages; display numeral size
+    zh: 升降機報層廣播; 機廂樓層顯示; 電梯語音報站; 粵語英語普通話
   sch3_P2_D19_s83:
     en: sign identifying accessible lift; lobby symbol
     zh: 無障礙升降機標誌; 𨋢大堂標示
@@ -501,8 +501,8 @@ provisions:
     en: elderly corridor width 1200 mm; slip-resistant floor; 120 lux
     zh: 長者走廊闊度; 防滑地面; 照明度
   sch4_P2_s4:
-    en: elderly stair dimensions; 300 tread 150 riser
-    zh: 長者樓梯尺寸; 級深級高
+    en: elderly stair dimensions; 300 tread 150 riser; age-friendly step size; gentler main stairs
+    zh: 長者樓梯尺寸; 級深級高; 老人樓梯踏步; 深300高150毫米
   sch4_P2_s5:
     en: dual-level handrails; upper and lower rail height
     zh: 雙層扶手; 上下扶手高度
@@ -522,8 +522,8 @@ provisions:
     en: automatic door for residential lobby
     zh: 住宅大堂自動門; 屋苑正門
   sch4_P3_s11:
-    en: flat entrance door width; 850 mm main door
-    zh: 單位大門闊度; 入戶門淨寬
+    en: flat entrance door width; 850 mm main door; front door clear opening; apartment door size
+    zh: 單位大門闊度; 入戶門淨寬; 屋企大門最少幾闊; 850毫米
   sch4_P3_s12:
     en: flat entrance threshold; 15 mm
     zh: 單位大門門檻; 入戶門檻高度

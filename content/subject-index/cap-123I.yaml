@@ -45,8 +45,8 @@ provisions:
     en: toilet discharge to foul drain; soil disposal
     zh: 便溺污水排放; 糞渠接污水渠
   s12:
-    en: where waste pipe discharges; sink waste to gully; connect to soil stack
-    zh: 廢水管排放位置; 鋅盤去水入集水溝; 接駁糞管
+    en: where waste pipe discharges; sink waste to gully; connect to soil stack; can basin drain into toilet pipe; hopper head
+    zh: 廢水管排放位置; 鋅盤去水入集水溝; 接駁糞管; 洗手盆去水可否駁屎渠; 排入水斗
   s13:
     en: WC material; glazed sanitary ware
     zh: 坐廁物料; 陶瓷潔具
@@ -60,8 +60,8 @@ provisions:
     en: urinal channel fall; distance to trap
     zh: 尿槽斜度; 與隔氣彎管距離
   s17:
-    en: flushing water system; salt water resistant pipes
-    zh: 沖廁供水系統; 鹹水喉物料
+    en: flushing water system; salt water resistant pipes; seawater flush plumbing; tank material
+    zh: 沖廁供水系統; 鹹水喉物料; 海水沖廁管材; 水缸須耐鹹水
   s18:
     en: flushing rim; bidet and slop sink
     zh: 沖水邊; 坐盆污水盆沖洗
@@ -69,14 +69,14 @@ provisions:
     en: cistern flush volume; litres per flush; refill time; automatic urinal flush; toilet tank 9 to 14 litres; ball valve
     zh: 沖廁水箱容量; 每次沖水量; 注水時間; 尿兜自動沖水; 馬桶水箱幾多升; 兩分鐘注滿
   s20:
-    en: flush valve instead of cistern; pressure valve
-    zh: 沖水閥代替水箱; 壓力閥
+    en: flush valve instead of cistern; pressure valve; flushometer; tankless WC
+    zh: 沖水閥代替水箱; 壓力閥; 冇水箱馬桶; 水壓足夠
   s21:
     en: flush pipe diameter
     zh: 沖水管直徑; 沖廁喉尺寸
   s22:
-    en: flushing water storage tank; cover and cleaning access
-    zh: 沖廁貯水箱; 鹹水缸; 缸蓋及清洗
+    en: flushing water storage tank; cover and cleaning access; roof salt water tank; above highest fitting
+    zh: 沖廁貯水箱; 鹹水缸; 缸蓋及清洗; 天台沖廁水缸; 高過最高潔具
   s23:
     en: tank overflow pipe; warning pipe size
     zh: 溢流管; 水缸滿水喉
@@ -96,8 +96,8 @@ provisions:
     en: bends in soil or waste pipe; offset; cleaning eye at bend; elbow in stack; avoid sharp turn
     zh: 污水管轉彎; 喉管彎位; 彎位清理孔; 排水管彎頭; 鈍角大彎
   s29:
-    en: rodding access to pipes; clearing blockage
-    zh: 通渠口; 污水管清理孔; 塞渠
+    en: rodding access to pipes; clearing blockage; cleanout; snake the drain
+    zh: 通渠口; 污水管清理孔; 塞渠; 清掃口; 檢查口位置
   s30:
     en: anti-syphon pipe; trap venting; loss of water seal; vent size; siphonage; shared stack; within 300 mm of trap
     zh: 反虹吸管; 防止水封流失; 隔氣透氣喉; 隔氣被抽乾; 器具通氣管; 共用立管; 管徑及接駁位置
@@ -117,8 +117,8 @@ provisions:
     en: watertight pipe connections; jointing above ground
     zh: 喉管接駁不漏水; 駁口
   s36:
-    en: pipe brackets; fixing to wall; seal slab penetration
-    zh: 喉管固定; 喉碼; 穿牆穿樓板封孔
+    en: pipe brackets; fixing to wall; seal slab penetration; clips for stack; fill gap around sleeve
+    zh: 喉管固定; 喉碼; 穿牆穿樓板封孔; 立管管卡; 補洞封堵
   s37:
     en: pipe duct access panel; concealed pipes; boxing in pipes; inspection hatch
     zh: 管槽檢修門; 暗喉生口; 包喉要留門; 管井檢修口
@@ -144,8 +144,8 @@ provisions:
     en: subsoil water to storm drain; groundwater discharge
     zh: 地下水排放; 下層土水接雨水渠
   s44:
-    en: underground drain material; concrete or cast iron pipe; wall thickness
-    zh: 地渠物料; 石屎管生鐵管; 管壁厚度
+    en: underground drain material; concrete or cast iron pipe; wall thickness; buried sewer pipe type; anti-rust coating
+    zh: 地渠物料; 石屎管生鐵管; 管壁厚度; 埋地排水管材; 防鏽塗層
   s45:
     en: subsoil drain construction; field pipes
     zh: 下層土排水渠; 疏水管
@@ -165,8 +165,8 @@ provisions:
     en: branch drain junction angle; Y junction; 45 degree connection; branch joins in manhole
     zh: 支渠接駁角度; Y形叉喉; 支管順水接入; 45度或60度
   s50:
-    en: drain joints; watertight under 1.5 m head; caulking
-    zh: 地渠接口; 承受水壓; 接縫物料
+    en: drain joints; watertight under 1.5 m head; caulking; leaking sewer socket; pressure rating
+    zh: 地渠接口; 承受水壓; 接縫物料; 管道接頭漏水; 1.5米水頭
   s51:
     en: trapped drain inlet; 75 mm seal
     zh: 渠口隔氣; 入水口水封
@@ -201,8 +201,8 @@ provisions:
     en: surface channel gradient; U-channel; silt grille; channel cover; open drain fall 1 in 100; cover holes 20 mm
     zh: 地面排水明渠斜度; U渠; 隔沙格柵; 渠蓋; 排水溝坡度; 明渠蓋孔大小
   s62:
-    en: septic tank effluent and sludge; approval of disposal
-    zh: 化糞池污水污泥處置; 申請批准
+    en: septic tank effluent and sludge; approval of disposal; where septic overflow goes; nuisance
+    zh: 化糞池污水污泥處置; 申請批准; 化糞池出水排去邊; 不得妨擾衞生
   s63:
     en: septic tank distance from well or stream; 18 m; how far from drinking water source; desludging access
     zh: 化糞池位置; 距水井溪流18米; 化糞池離水源幾遠; 方便吸糞
@@ -222,8 +222,8 @@ provisions:
     en: septic tank venting; gas build-up
     zh: 化糞池通風; 排沼氣
   s69:
-    en: cesspool distance from house or well
-    zh: 污水池位置; 距樓宇水井距離
+    en: cesspool distance from house or well; 20 m from stream; 15 m from dwelling
+    zh: 污水池位置; 距樓宇水井距離; 離水源20米; 離屋15米
   s70:
     en: emptying cesspool; desludging access
     zh: 清理污水池; 吸糞通道
@@ -237,11 +237,11 @@ provisions:
     en: drain test before backfill; apply to BD for drainage test; retest fee; inspection before covering pipes; who applies for water test
     zh: 驗渠; 回填前試渠; 申請排水工程測試; 重驗費; 閉水試驗; 隱蔽前驗收; 唔合格要執修
   s74:
-    en: backfilled before drain test; reopen trench
-    zh: 未驗渠先回泥; 要求掘開渠坑
+    en: backfilled before drain test; reopen trench; covered pipes before inspection; dig up again
+    zh: 未驗渠先回泥; 要求掘開渠坑; 未驗收已覆土; 挖開重驗
   s75:
-    en: who connects to public sewer; connection cost
-    zh: 邊個接駁公共污水渠; 駁渠費用
+    en: who connects to public sewer; connection cost; can we tap government drain ourselves; owner pays
+    zh: 邊個接駁公共污水渠; 駁渠費用; 可否自己駁政府渠; 接市政管由業主付費
   s76:
     en: who builds terminal manhole; cost of disconnecting trap
     zh: 邊個建尾井; 隔斷彎管費用

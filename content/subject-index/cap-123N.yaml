@@ -21,8 +21,8 @@ provisions:
     en: individual Class III contractor requirements; skilled worker; training course; 3 months processing; handyman qualification; trade test; criminal record
     zh: 個人小型工程牌資格; 第III級別; 註冊熟練技工; 認可訓練課程; 三個月審批; 大工可否申請; 要上咩堂; 刑事紀錄
   s12:
-    en: company minor works registration requirements; technical director and signatory experience; committee interview; processing time
-    zh: 公司小型工程牌資格; 技術董事及簽署人經驗; 委員會面試; 審批時間
+    en: company minor works registration requirements; technical director and signatory experience; committee interview; processing time; firm applying for Class I or II; deferred up to 6 months
+    zh: 公司小型工程牌資格; 技術董事及簽署人經驗; 委員會面試; 審批時間; 公司申請一二級資質; 押後最多六個月
   s13:
     en: how long minor works registration lasts; 3 years; licence expiry; third anniversary
     zh: 小型工程牌有效期; 三年; 幾耐到期; 註冊有效幾多年
@@ -39,8 +39,8 @@ provisions:
     en: minor works contractor removed from register; failed to renew
     zh: 小型工程承建商除名; 冇續牌
   s18:
-    en: restore expired minor works registration; within 2 years
-    zh: 小型工程牌過期復牌; 兩年內申請恢復
+    en: restore expired minor works registration; within 2 years; lapsed licence; reinstate name
+    zh: 小型工程牌過期復牌; 兩年內申請恢復; 細牌過咗期; 重新列入名冊
   s19:
     en: decision on restoring minor works registration
     zh: 小型工程復牌審批; 重新列入名冊結果
@@ -48,8 +48,8 @@ provisions:
     en: validity of restored minor works registration
     zh: 復牌後有效期; 小型工程牌三年
   s21:
-    en: add class type or item; upgrade minor works licence
-    zh: 加級別類型或項目; 小型工程牌升級; 加牌
+    en: add class type or item; upgrade minor works licence; extend licence scope; do more kinds of work
+    zh: 加級別類型或項目; 小型工程牌升級; 加牌; 資質增項; 想做多幾類工程
   s22:
     en: individual adds Class III items; approval criteria
     zh: 個人加第III級別項目; 審批條件
@@ -99,8 +99,8 @@ provisions:
     en: Class III notification; Form MW05; no advance notice; 14 days after completion; before and after photos; Class 3 paperwork; can we start straight away; report afterwards
     zh: 第三級別小型工程呈報; MW05表格; 毋須事先通知; 完工後14日; 工程前後相片; 三級工程使唔使先報; 做完先入紙; 事後備案
   s37:
-    en: who signs minor works plans; contractor signs Class II drawings; structural calculations
-    zh: 小型工程圖則邊個簽; 承建商簽圖; 結構計算簽署責任
+    en: who signs minor works plans; contractor signs Class II drawings; structural calculations; who draws submission; AP or RSE for Class I
+    zh: 小型工程圖則邊個簽; 承建商簽圖; 結構計算簽署責任; 一級由則師工程師簽; 二三級邊個出圖
   s38:
     en: scale of minor works drawings
     zh: 小型工程圖則比例; 比例尺
@@ -108,8 +108,8 @@ provisions:
     en: colouring minor works plans; clear drawings
     zh: 小型工程圖則上色; 清晰區分新舊
   s42:
-    en: AP periodic supervision of Class I works; RSE RGE inspections
-    zh: 則師定期監督第一級別小型工程; 工程師視察
+    en: AP periodic supervision of Class I works; RSE RGE inspections; consultant site visits; no material deviation
+    zh: 則師定期監督第一級別小型工程; 工程師視察; 顧問要唔要巡場; 不得嚴重偏離圖則
   s43:
     en: contractor supervision of minor works; keep records 12 months; how long to retain site records; continuous oversight
     zh: 承建商持續監督小型工程; 記錄保存12個月; 監工紀錄留幾耐; 確保按圖施工
@@ -117,8 +117,8 @@ provisions:
     en: individual contractor must do the work himself; no subcontracting; can sole trader send workers; pass job to others
     zh: 個人牌須親自施工; 不可判上判; 可唔可以叫伙記做; 不得轉包
   s45:
-    en: TCP for Class I minor works; notify BD 7 days
-    zh: 小型工程委任適任技術人員; 七日前通知
+    en: TCP for Class I minor works; notify BD 7 days; site supervisor for small works; change of TCP
+    zh: 小型工程委任適任技術人員; 七日前通知; 一級工程要派監工; 更換後七日內通知
   s46:
     en: BD rejects minor works TCP; insufficient experience
     zh: 拒絕小型工程適任技術人員; 資歷不足
@@ -135,8 +135,8 @@ provisions:
     en: professional ceases minor works appointment; notify BD
     zh: 專業人士停止受委任; 小型工程辭任通知
   s51:
-    en: minor works contractor quits or is terminated; certify work done
-    zh: 小型工程承建商退場; 證明已做部分
+    en: minor works contractor quits or is terminated; certify work done; builder walks off small job; 7 days notice
+    zh: 小型工程承建商退場; 證明已做部分; 判頭中途唔做; 七日內交表
   s52:
     en: AP forwards minor works contractor cessation notice
     zh: 則師轉交小型工程承建商離任通知; 七日
@@ -150,8 +150,8 @@ provisions:
     en: BD requests information on minor works
     zh: 屋宇署要求小型工程資料; 補交資料
   s57:
-    en: keep minor works plans on site; produce to BD
-    zh: 小型工程圖則存放現場; 出示
+    en: keep minor works plans on site; produce to BD; drawings at job location; Class I and II
+    zh: 小型工程圖則存放現場; 出示; 一二級工程現場要擺圖; 監工計劃書副本
   s58:
     en: penalty for late minor works submission; failing to submit MW form; level 5 fine; forgot to notify BD; missed 14 day deadline
     zh: 遲交小型工程表格罰則; 冇報小型工程; 第5級罰款; 漏報完工罰幾多; 未通知就開工; 逾期申報處罰
@@ -159,8 +159,8 @@ provisions:
     en: BD audit of minor works supervision records
     zh: 屋宇署抽查小型工程監督記錄; 查閱
   s61:
-    en: BD acknowledgment is not approval; no waiver of lease
-    zh: 認收不等於批准; 不豁免地契條款
+    en: BD acknowledgment is not approval; no waiver of lease; does BD receipt make it legal; lease still applies
+    zh: 認收不等於批准; 不豁免地契條款; 收到回條係咪合法; 備案不等於許可
   s62:
     en: Household Minor Works Validation Scheme; Form MW06; who may inspect old air-con frame drying rack canopy; keep old AC bracket; submit within 14 days of inspection
     zh: 家居小型工程檢核計劃; MW06表格; 邊個可以檢核冷氣機架晾衫架簷篷; 舊空調架可否保留; 檢查後14日內呈交

@@ -21,8 +21,8 @@ provisions:
     en: what must be repaired after inspection; all defects found
     zh: 修葺範圍; 驗出欠妥項目全部要修
   s8:
-    en: repair standard; render safe; testing after repair
-    zh: 修葺標準; 修至安全; 修後測試
+    en: repair standard; render safe; testing after repair; how good must the fix be; latest applicable standard
+    zh: 修葺標準; 修至安全; 修後測試; 維修要做到咩程度; 按最新適用標準
   s9:
     en: which projections are inspected; balcony planter box drying rack; window canopy; air-con support; do private balconies need checking; external pipes and ducts
     zh: 須檢驗的伸出物; 露台花槽晾衫架; 窗簷; 冷氣機架; 私人露台使唔使驗; 外牆喉管; 空調支架
@@ -48,8 +48,8 @@ provisions:
     en: when detailed investigation is needed; serious structural defect; cause unknown; further testing; extent of damage unclear
     zh: 幾時要詳細調查; 嚴重結構欠妥; 成因不明; 深入檢測; 損壞範圍不明; 嚴重危害健康
   s18:
-    en: detailed investigation proposal; BD endorsement
-    zh: 詳細調查建議書; 呈交屋宇署認可
+    en: detailed investigation proposal; BD endorsement; approval before further testing; photos and marked plans
+    zh: 詳細調查建議書; 呈交屋宇署認可; 深入檢測方案報批; 附相片及標註圖
   s19:
     en: BD reply on investigation proposal; 28 days
     zh: 屋宇署回覆調查建議; 28日
@@ -72,14 +72,14 @@ provisions:
     en: BD rejects RI representative
     zh: 屋宇署拒絕檢驗人員代表; 資歷不足
   s27:
-    en: RI or QP resigns; notify in 7 days
-    zh: 檢驗人員或合資格人士辭任; 七日內通知
+    en: RI or QP resigns; notify in 7 days; inspector quits midway; written notice
+    zh: 檢驗人員或合資格人士辭任; 七日內通知; 驗樓顧問中途唔做; 書面通知屋宇署
   s28:
     en: temporary stand-in RI; nomination notice
     zh: 提名暫代檢驗人員; 通知
   s29:
-    en: stop repair without RI or QP; resume after replacement
-    zh: 冇檢驗人員監督須停工; 重新委任後復工
+    en: stop repair without RI or QP; resume after replacement; can repairs continue with no supervisor; notify new appointment
+    zh: 冇檢驗人員監督須停工; 重新委任後復工; 顧問走咗可否繼續維修; 先通知新委任
   s30:
     en: owner's copy of inspection report; give report to contractor; deadline for copies; am I entitled to the report; within 7 days
     zh: 業主取得驗樓報告副本; 交報告予承建商; 驗窗證明副本; 法團有冇權攞報告; 七日內交業主

@@ -21,8 +21,8 @@ provisions:
     en: prohibition order; District Court bans occupation; fire upgrade not done; building barred from use; 7 days notice
     zh: 禁止令; 區域法院禁止佔用; 未做消防改善; 唔做消防會唔會封樓; 申請前七日通知
   s8:
-    en: effect of prohibition order; vacate in 28 days; secure premises
-    zh: 禁止令效力; 28日後生效; 遷出及封閉
+    en: effect of prohibition order; vacate in 28 days; secure premises; must residents leave; enter to do works with permission
+    zh: 禁止令效力; 28日後生效; 遷出及封閉; 住戶幾時要搬; 獲書面准許入內施工
   s9:
     en: occupying despite prohibition order; penalty; still living there after ban; $250,000 and 3 years
     zh: 違反禁止令入住; 罰款監禁; 照住照用; 罰二十五萬監三年
@@ -33,8 +33,8 @@ provisions:
     en: police remove occupants under prohibition order
     zh: 警方按禁止令驅離
   s12:
-    en: fire safety certificate of compliance; lift prohibition order
-    zh: 符合安全證明書; 解除禁止令
+    en: fire safety certificate of compliance; lift prohibition order; upgrade finished; get the ban lifted
+    zh: 符合安全證明書; 解除禁止令; 做完改善工程點解封; 申請證明
   s13:
     en: apply to court to revoke prohibition order
     zh: 向區域法院申請撤銷禁止令
@@ -135,8 +135,8 @@ provisions:
     en: leaking information from fire enforcement
     zh: 披露消防執法所得資料
   s22A:
-    en: OC committee member or director liability; fire safety offence
-    zh: 法團委員或董事刑責; 消防罪行
+    en: OC committee member or director liability; fire safety offence; chairman personally prosecuted; partner neglect
+    zh: 法團委員或董事刑責; 消防罪行; 法團主席會否被告; 同意縱容或疏忽
   s22B:
     en: time limit to prosecute fire direction offence; 12 months
     zh: 消防檢控期限; 12個月
@@ -159,8 +159,8 @@ provisions:
     en: retrofit sprinklers in shops; hydrant and hose reel; fire alarm; emergency lighting; ventilation cut-off; what equipment must shop owners add; commercial podium
     zh: 商舖加裝花灑; 消防栓喉轆; 火警鐘; 緊急照明; 通風自動停止裝置; 商住樓地舖要裝乜; 自動噴淋
   sch1_s2:
-    en: commercial portion escape stairs; fire doors; fireman's lift upgrade; basement smoke vents
-    zh: 非住用部分走火樓梯; 防火門; 提升消防𨋢; 地庫排煙口
+    en: commercial portion escape stairs; fire doors; fireman's lift upgrade; basement smoke vents; widen stairs in old shops; fire separation
+    zh: 非住用部分走火樓梯; 防火門; 提升消防𨋢; 地庫排煙口; 舊商場加闊樓梯; 耐火分隔; 外牆開口保護
   sch2:
     en: fire upgrade for residential floors
     zh: 住用部分業主消防措施
@@ -174,8 +174,8 @@ provisions:
     en: fire measures for shop tenants
     zh: 商戶佔用人消防措施
   sch3_s1:
-    en: tenant emergency lighting; ventilation automatic cut-off in shop
-    zh: 租戶裝緊急照明; 舖內通風自動停止裝置
+    en: tenant emergency lighting; ventilation automatic cut-off in shop; what must shop tenant install; fan shutdown
+    zh: 租戶裝緊急照明; 舖內通風自動停止裝置; 租舖要做咩消防; 應急燈; 風機切斷
   sch3_s2:
     en: meaning of fire compartment
     zh: 防火間定義

@@ -42,8 +42,8 @@ provisions:
     en: duplicate COCR; lost certificate
     zh: 補領登記證明書複本
   s15:
-    en: energy code exemption for new building; heritage or technical reason
-    zh: 新樓申請豁免能源標準; 保育或技術理由
+    en: energy code exemption for new building; heritage or technical reason; cannot meet energy standard; written waiver
+    zh: 新樓申請豁免能源標準; 保育或技術理由; 做唔到節能要求; 書面申請豁免
   s16:
     en: buildings subject to retrofit rules
     zh: 裝修能源規定適用樓宇
@@ -72,8 +72,8 @@ provisions:
     en: duplicate Energy Audit Form
     zh: 補領能源審核表格複本
   s25:
-    en: exemption from energy audit
-    zh: 申請豁免能源審核
+    en: exemption from energy audit; skip audit; heritage or technical reason
+    zh: 申請豁免能源審核; 唔做能源審計得唔得; 保育技術或運作理由
   s26:
     en: EMSD energy improvement notice; penalty for non-compliance; EMSD orders rectification; daily fine
     zh: 能源敦促改善通知書; 不遵從罰款; 機電署限期整改; 每日罰款
@@ -90,8 +90,8 @@ provisions:
     en: appealable energy decisions; appeal against EMSD
     zh: 能源決定上訴; 不服機電署
   s33:
-    en: energy appeal deadline; 14 days
-    zh: 能源上訴期限; 14日內交通知
+    en: energy appeal deadline; 14 days; how to challenge EMSD; notice with witnesses
+    zh: 能源上訴期限; 14日內交通知; 點樣上訴機電署決定; 指明表格
   s37:
     en: energy appeal hearing; representation
     zh: 能源上訴聆訊; 律師代表
@@ -114,8 +114,8 @@ provisions:
     en: serving energy notices
     zh: 能源通知送達方式
   s48:
-    en: forged energy certificate; false information to assessor
-    zh: 偽造能源證明; 向評核人提供虛假資料
+    en: forged energy certificate; false information to assessor; fake compliance form; level 6 and 6 months
+    zh: 偽造能源證明; 向評核人提供虛假資料; 節能文件造假; 罰款監六個月
   s49:
     en: REA false certification; posing as assessor
     zh: 評核人虛假核證; 冒認評核人
