@@ -1,0 +1,9 @@
+export const MAX_QUERY_LENGTH = 500;
+export const MAX_COMPARED_SERIES_COUNT = 4;
+export const MAX_PDF_SIZE_BYTES = 100 * 1024 * 1024;
+export const MAX_PROJECT_NAME_LENGTH = 80;
+export const MAX_LABEL_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 10000;
+export const MAX_RECENT_ITEM_COUNT = 20;
+export const ANSWER_PASSAGE_COUNT = 8;
+export const REFRESH_TIMEOUT_MS = 20000;
