@@ -1,0 +1,3 @@
+export function SourceFetcherControl() {
+  return null;
+}

@@ -1,0 +1,6 @@
+export const dictionaryTab = {
+  getList: () => require('./screens/DictionaryListScreen').DictionaryListScreen,
+  getOverview: () => require('./screens/DictionaryOverviewScreen').DictionaryOverviewScreen,
+};
+
+export const dictionaryScreens = {};

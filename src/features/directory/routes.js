@@ -1,0 +1,6 @@
+export const directoryTab = {
+  getList: () => require('./screens/DirectoryListScreen').DirectoryListScreen,
+  getOverview: () => require('./screens/DirectoryOverviewScreen').DirectoryOverviewScreen,
+};
+
+export const directoryScreens = {};

@@ -1,0 +1,3 @@
+export function DirectoryListScreen() {
+  return null;
+}

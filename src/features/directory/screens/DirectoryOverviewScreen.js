@@ -1,0 +1,3 @@
+export function DirectoryOverviewScreen() {
+  return null;
+}

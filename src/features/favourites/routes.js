@@ -1,0 +1,4 @@
+export const favouritesTab = {
+  getList: () => require('./screens/FavouritesListScreen').FavouritesListScreen,
+  getOverview: () => require('./screens/FavouritesOverviewScreen').FavouritesOverviewScreen,
+};

@@ -1,0 +1,3 @@
+export function FavouritesListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IndexesTab() {
+  return null;
+}

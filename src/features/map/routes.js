@@ -1,0 +1,1 @@
+export const mapTab = { getOverview: () => require('./screens/MapScreen').MapScreen };

@@ -1,0 +1,3 @@
+export function ProjectsOverviewScreen() {
+  return null;
+}

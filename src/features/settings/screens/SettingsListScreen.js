@@ -1,0 +1,3 @@
+export function SettingsListScreen() {
+  return null;
+}

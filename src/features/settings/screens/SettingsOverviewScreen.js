@@ -1,0 +1,3 @@
+export function SettingsOverviewScreen() {
+  return null;
+}

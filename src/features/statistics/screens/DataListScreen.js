@@ -1,0 +1,3 @@
+export function DataListScreen() {
+  return null;
+}

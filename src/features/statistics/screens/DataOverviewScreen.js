@@ -1,0 +1,3 @@
+export function DataOverviewScreen() {
+  return null;
+}

@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { colors, radii, sizes, spacing } from '../constants/theme';
+
+function useIsKeyboardVisible() {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
+}
+
+/** The narrow layout's bar: seven icons, the active one labelled. It gives way to the keyboard. */
+export function TabBar({ tabs, activeName, bottomInset, onSelect }) {
+  const { t } = useTranslation();
+  if (useIsKeyboardVisible()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottomInset, spacing.sm) }]}>
+      {tabs
+        .filter((tab) => !tab.isRailOnly)
+        .map(({ name, icon }) => {
+          const isActive = name === activeName;
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              onPress={() => onSelect(name)}
+              style={[styles.tab, isActive && styles.activeTab]}
+            >
+              <Icon
+                name={isActive ? icon : `${icon}-outline`}
+                size={isActive ? 18 : 22}
+                color={isActive ? colors.textOnDark : colors.railIcon}
+              />
+              {isActive && (
+                <AppText
+                  variant="small"
+                  weight="semibold"
+                  color={colors.textOnDark}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.1}
+                  style={styles.label}
+                >
+                  {label}
+                </AppText>
+              )}
+            </Touchable>
+          );
+        })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.rail,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: 46,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.dialog,
+  },
+  activeTab: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: 3,
+    backgroundColor: colors.accent,
+  },
+  label: { flexShrink: 1, fontSize: 11, lineHeight: 15 },
+});
