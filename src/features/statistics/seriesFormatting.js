@@ -1,0 +1,52 @@
+import { formatNumber, joinDetails } from '../../utils/formatting';
+import { isChangeView } from './seriesViews';
+
+const MISSING_VALUE = '–';
+const DERIVED_FRACTION_DIGIT_COUNT = 1;
+
+/** "2,347.8", at the publisher's precision, for a place where the unit is stated. A gap is a dash. */
+export function formatSeriesNumber(series, value) {
+  return value === null ? MISSING_VALUE : formatNumber(value, series.fractionDigitCount);
+}
+
+/** "HK$2,347.8", "3.2%" or "1,836". */
+export function formatSeriesValue(series, value) {
+  const number = formatSeriesNumber(series, value);
+  if (value === null) return number;
+  if (series.unitKind === 'price') return `HK$${number}`;
+  return series.unitKind === 'percent' ? `${number}%` : number;
+}
+
+/** "+0.9%", or "−0.2 pp" for a series of percentages. */
+export function formatChange({ t }, series, change) {
+  if (change === null) return MISSING_VALUE;
+  const number = formatNumber(change, DERIVED_FRACTION_DIGIT_COUNT);
+  const signedNumber = change > 0 && /[1-9]/.test(number) ? `+${number}` : number;
+  return series.unitKind === 'percent'
+    ? t('statistics.percentagePoints', { number: signedNumber })
+    : `${signedNumber}%`;
+}
+
+/** A value of a Timeline column, in that column's view. */
+export function formatColumnValue(formatter, { series, view = 'values' }, value) {
+  if (isChangeView(view)) return formatChange(formatter, series, value);
+  if (view === 'values' || value === null) return formatSeriesNumber(series, value);
+  return formatNumber(value, DERIVED_FRACTION_DIGIT_COUNT);
+}
+
+/** "HK$ per day · Monthly". */
+export function formatSeriesUnit({ t, localize }, series) {
+  return joinDetails([localize(series.unitName), t(`statistics.frequencies.${series.frequency}`)]);
+}
+
+/** What the values of a view measure: the unit, "On a year earlier" or "Jan 2020 = 100". */
+export function formatViewMeasure({ t, localize, formatDate }, series, view, basePeriod) {
+  if (view === 'values') return localize(series.unitName);
+  if (view === 'rebased') return t('statistics.basePeriod', { period: formatDate(basePeriod) });
+  return t(`statistics.changeTitles.${view === 'yearChange' ? 'annual' : series.frequency}`);
+}
+
+/** "Jan 2020 – May 2026". */
+export function formatPeriodRange({ formatDate }, { from, to }) {
+  return `${formatDate(from)} – ${formatDate(to)}`;
+}
