@@ -3,7 +3,7 @@ import { isJsonColumn, toPropertyName } from './rowMapping';
 const BATCH_ROW_COUNT = 500;
 
 export async function listColumnNames(executor, tableName) {
-  const columns = await executor.getAll("SELECT name FROM pragma_table_info(?, 'main')", [tableName]);
+  const columns = await executor.getAll('SELECT name FROM pragma_table_info(?)', [tableName]);
   return columns.map((column) => column.name);
 }
 
