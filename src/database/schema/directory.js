@@ -1,1 +1,38 @@
-export const DIRECTORY_SCHEMA = '';
+// A company is never deleted, because favourites, which are outside the database, store its id.
+// Its search key and filter values are columns of its own row, so a copied row is searchable at once.
+export const DIRECTORY_SCHEMA = `
+CREATE TABLE companies (
+  id TEXT PRIMARY KEY,
+  is_listed INTEGER NOT NULL DEFAULT 1,
+  sort_key TEXT NOT NULL,
+  search_key TEXT NOT NULL,
+  trades_json TEXT NOT NULL,
+  classes_json TEXT NOT NULL,
+  district TEXT,
+  name_en TEXT,
+  name_zh TEXT,
+  registrations_json TEXT NOT NULL,
+  source_id TEXT NOT NULL,
+  source_date TEXT NOT NULL
+);
+
+CREATE TABLE contacts (
+  id TEXT PRIMARY KEY,
+  company_id TEXT NOT NULL REFERENCES companies (id),
+  name TEXT NOT NULL,
+  role TEXT NOT NULL,
+  phone TEXT,
+  email TEXT,
+  notes TEXT NOT NULL,
+  updated TEXT NOT NULL
+);
+CREATE INDEX contacts_by_company ON contacts (company_id);
+
+CREATE TABLE collab_notes (
+  id TEXT PRIMARY KEY,
+  company_id TEXT NOT NULL REFERENCES companies (id),
+  body TEXT NOT NULL,
+  updated TEXT NOT NULL
+);
+CREATE INDEX collab_notes_by_company ON collab_notes (company_id);
+`;
