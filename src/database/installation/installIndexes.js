@@ -1,1 +1,6 @@
-export async function installIndexes() {}
+import { replaceTableRows } from './copyPackRows';
+
+export async function installIndexes(transaction) {
+  await replaceTableRows(transaction, 'papers');
+  await replaceTableRows(transaction, 'title_index');
+}

@@ -57,6 +57,8 @@ CREATE TABLE passages (
 );
 CREATE UNIQUE INDEX passages_by_position ON passages (version_id, position);
 CREATE INDEX passages_by_provision ON passages (version_id, provision_id);
+CREATE INDEX passages_by_clause ON passages (upper(clause_ref)) WHERE clause_ref IS NOT NULL;
+CREATE INDEX passages_by_schedule ON passages (upper(schedule_number)) WHERE provision_type = 'schedule';
 
 CREATE VIRTUAL TABLE passage_index USING fts5 (
   heading, body, content = '', contentless_delete = 1, tokenize = 'ascii'
