@@ -1,26 +1,27 @@
 import { v4 as createUuid } from 'uuid';
 import { MAX_LABEL_LENGTH } from '../../constants/limits';
-import { listPassageDetails } from '../../database/passageQueries';
 import { insertRows } from '../../database/insertRows';
 import { parseInput } from '../../utils/validation';
+import { attachPassages } from './attachPassages';
 import { insertPin } from './pinnedVersionRepository';
 import { changeProject } from './projectRepository';
 import { bookmarkSchema } from './projectSchemas';
 
+const RECENT_BOOKMARK_COUNT = 5;
+
 /** Oldest first, each with its `passage` and that passage's version and document. */
 export async function listBookmarks(database, projectId) {
+  const sql = 'SELECT * FROM bookmarks WHERE project_id = ? ORDER BY created, rowid';
+  return attachPassages(database, await database.getAll(sql, [projectId]));
+}
+
+/** The newest bookmarks of all projects, each with its `projectName` and `passage`. */
+export async function listRecentBookmarks(database) {
   const bookmarks = await database.getAll(
-    'SELECT * FROM bookmarks WHERE project_id = ? ORDER BY created, rowid',
-    [projectId],
+    `SELECT bookmarks.*, projects.name AS project_name FROM bookmarks JOIN projects ON projects.id = project_id
+     ORDER BY bookmarks.created DESC LIMIT ${RECENT_BOOKMARK_COUNT}`,
   );
-  const passages = await listPassageDetails(
-    database,
-    bookmarks.map((bookmark) => bookmark.passageId),
-  );
-  const passagesById = new Map(passages.map((passage) => [passage.id, passage]));
-  return bookmarks
-    .map((bookmark) => ({ ...bookmark, passage: passagesById.get(bookmark.passageId) }))
-    .filter((bookmark) => bookmark.passage);
+  return attachPassages(database, bookmarks);
 }
 
 /** The ids of the passages that any project has bookmarked. */

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { insertRows } from '../../database/insertRows';
-import { listPassageDetails } from '../../database/passageQueries';
 import { parseInput } from '../../utils/validation';
+import { attachPassages } from './attachPassages';
 import { changeProject } from './projectRepository';
 import { noteSchema } from './projectSchemas';
 
@@ -20,13 +20,7 @@ const NOTES_SQL = `
 
 /** Newest first. A note on a bookmark or a passage has its `passage`, and one on a series its `series`. */
 export async function listNotes(database, projectId) {
-  const notes = await database.getAll(NOTES_SQL, [projectId]);
-  const passages = await listPassageDetails(
-    database,
-    notes.map((note) => note.passageId),
-  );
-  const passagesById = new Map(passages.map((passage) => [passage.id, passage]));
-  return notes.map((note) => ({ ...note, passage: passagesById.get(note.passageId) ?? null }));
+  return attachPassages(database, await database.getAll(NOTES_SQL, [projectId]));
 }
 
 /** Creates a note, or with an `id` rewrites its body. */

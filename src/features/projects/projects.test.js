@@ -56,7 +56,9 @@ test('bookmarks a clause once per project', async () => {
 test('names the newest version beside an older pinned one', async () => {
   await pinVersion(database, projectId, VERSION_ID);
 
-  expect(await listPinnedVersions(database, projectId)).toMatchObject([{ isNewest: false, newestVersionId: 'sample-contract-v2' }]);
+  expect(await listPinnedVersions(database, projectId)).toMatchObject([
+    { isNewest: false, newestVersionId: 'sample-contract-v2' },
+  ]);
 });
 
 test('moves the note of a deleted bookmark to its clause', async () => {
@@ -64,7 +66,9 @@ test('moves the note of a deleted bookmark to its clause', async () => {
 
   await deleteProjectItem(database, 'bookmarks', bookmark);
 
-  expect(await listNotes(database, projectId)).toMatchObject([{ targetType: 'passage', passage: { id: bookmark.passageId } }]);
+  expect(await listNotes(database, projectId)).toMatchObject([
+    { targetType: 'passage', passage: { id: bookmark.passageId } },
+  ]);
 });
 
 test('moves the note of a deleted version to its project', async () => {
@@ -72,7 +76,9 @@ test('moves the note of a deleted version to its project', async () => {
 
   await database.runStatement('DELETE FROM document_versions WHERE id = ?', [VERSION_ID]);
 
-  expect(await listNotes(database, projectId)).toMatchObject([{ targetType: 'project', targetId: projectId, body: 'Check this' }]);
+  expect(await listNotes(database, projectId)).toMatchObject([
+    { targetType: 'project', targetId: projectId, body: 'Check this' },
+  ]);
 });
 
 test('deletes a project with its bookmarks and notes', async () => {
@@ -80,7 +86,11 @@ test('deletes a project with its bookmarks and notes', async () => {
 
   await deleteProject(database, projectId);
 
-  expect([await getProject(database, projectId), await listBookmarks(database, projectId), await listNotes(database, projectId)]).toEqual([null, [], []]);
+  expect([
+    await getProject(database, projectId),
+    await listBookmarks(database, projectId),
+    await listNotes(database, projectId),
+  ]).toEqual([null, [], []]);
 });
 
 test('keeps the documents of a deleted project', async () => {

@@ -8,7 +8,12 @@ import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { formatDocumentName, formatPage, formatProvision, formatVersionSource } from '../../../utils/citations';
+import {
+  formatDocumentName,
+  formatPage,
+  formatProvision,
+  formatVersionSource,
+} from '../../../utils/citations';
 import { joinDetails } from '../../../utils/formatting';
 import { listBookmarks, renameBookmark } from '../bookmarkRepository';
 import { useItemDeletion } from '../hooks/useItemDeletion';
@@ -22,9 +27,23 @@ function BookmarkLabelDialog({ bookmark, onClose }) {
   const { database } = useServices();
   const form = useForm({ resolver: zodResolver(bookmarkSchema), defaultValues: { label: bookmark.label } });
   return (
-    <FormDialog form={form} icon="bookmark-outline" title={t('projects.renameBookmark')} onSubmit={({ label }) => renameBookmark(database, bookmark, label)} onClose={onClose}>
+    <FormDialog
+      form={form}
+      icon="bookmark-outline"
+      title={t('projects.renameBookmark')}
+      onSubmit={({ label }) => renameBookmark(database, bookmark, label)}
+      onClose={onClose}
+    >
       {(submitForm) => (
-        <FormField control={form.control} name="label" label={t('projects.bookmarkLabel')} errorValues={{ limit: MAX_LABEL_LENGTH }} autoFocus returnKeyType="done" onSubmitEditing={submitForm} />
+        <FormField
+          control={form.control}
+          name="label"
+          label={t('projects.bookmarkLabel')}
+          errorValues={{ limit: MAX_LABEL_LENGTH }}
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
+        />
       )}
     </FormDialog>
   );
@@ -45,12 +64,23 @@ export function BookmarksTab({ projectId }) {
     return (
       <ProjectItemCard
         title={bookmark.label}
-        subtitle={joinDetails([formatDocumentName(formatter, passage), !bookmark.label.includes(provision) && provision])}
+        subtitle={joinDetails([
+          formatDocumentName(formatter, passage),
+          !bookmark.label.includes(provision) && provision,
+        ])}
         excerpt={passage.text.replace(/\s+/g, ' ')}
         sourceParts={[formatVersionSource(formatter, passage), formatPage(formatter, passage)]}
         actions={[
-          { icon: 'create-outline', label: t('projects.noteOnBookmark'), onPress: () => setNotedBookmark(bookmark) },
-          { icon: 'pencil-outline', label: t('projects.renameBookmark'), onPress: () => setRenamedBookmark(bookmark) },
+          {
+            icon: 'create-outline',
+            label: t('projects.noteOnBookmark'),
+            onPress: () => setNotedBookmark(bookmark),
+          },
+          {
+            icon: 'pencil-outline',
+            label: t('projects.renameBookmark'),
+            onPress: () => setRenamedBookmark(bookmark),
+          },
           getDeleteAction(bookmark),
         ]}
         onPress={() => openScreen('Reader', { versionId: passage.versionId, passageId: passage.id })}
@@ -63,13 +93,23 @@ export function BookmarksTab({ projectId }) {
       <ProjectItemList
         tabName="bookmarks"
         query={bookmarksQuery}
-        addButton={{ icon: 'search-outline', label: t('projects.findClause'), onPress: () => openTab('Documents') }}
+        addButton={{
+          icon: 'search-outline',
+          label: t('projects.findClause'),
+          onPress: () => openTab('Documents'),
+        }}
         renderItem={renderBookmark}
       />
       {deletionDialog}
-      {renamedBookmark && <BookmarkLabelDialog bookmark={renamedBookmark} onClose={() => setRenamedBookmark(null)} />}
+      {renamedBookmark && (
+        <BookmarkLabelDialog bookmark={renamedBookmark} onClose={() => setRenamedBookmark(null)} />
+      )}
       {notedBookmark && (
-        <NoteDialog note={{ projectId, targetType: 'bookmark', targetId: notedBookmark.id }} subject={notedBookmark.label} onClose={() => setNotedBookmark(null)} />
+        <NoteDialog
+          note={{ projectId, targetType: 'bookmark', targetId: notedBookmark.id }}
+          subject={notedBookmark.label}
+          onClose={() => setNotedBookmark(null)}
+        />
       )}
     </>
   );

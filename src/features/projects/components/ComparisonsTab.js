@@ -24,9 +24,16 @@ export function ComparisonsTab({ projectId }) {
         title={formatDocumentName(formatter, summary.right)}
         subtitle={`${formatVersion(formatter, summary.left)} → ${formatVersion(formatter, summary.right)}`}
         badges={Object.entries(CHANGE_TONES).map(([type, tone]) => (
-          <Badge key={type} tone={tone} label={t(`projects.changes.${type}`, { number: summary[`${type}Count`] })} />
+          <Badge
+            key={type}
+            tone={tone}
+            label={t(`projects.changes.${type}`, { number: summary[`${type}Count`] })}
+          />
         ))}
-        sourceParts={[formatInstitution(summary.right.institution), t('projects.comparedOn', { date: formatDate(comparison.created) })]}
+        sourceParts={[
+          formatInstitution(summary.right.institution),
+          t('projects.comparedOn', { date: formatDate(comparison.created) }),
+        ]}
         actions={[getDeleteAction(comparison)]}
         onPress={() => openScreen('Comparison', { comparisonId: comparison.id })}
       />
@@ -38,7 +45,11 @@ export function ComparisonsTab({ projectId }) {
       <ProjectItemList
         tabName="comparisons"
         query={comparisonsQuery}
-        addButton={{ icon: 'git-compare-outline', label: t('projects.compareVersions'), onPress: () => openScreen('NewComparison', { projectId }) }}
+        addButton={{
+          icon: 'git-compare-outline',
+          label: t('projects.compareVersions'),
+          onPress: () => openScreen('NewComparison', { projectId }),
+        }}
         renderItem={renderComparison}
       />
       {deletionDialog}

@@ -49,8 +49,13 @@ export function DocumentsTab({ projectId }) {
     return (
       <ProjectItemCard
         title={localize(version.title)}
-        subtitle={joinDetails([formatDocumentReference(formatter, version), t(`common.languages.${version.language}`)])}
-        badges={!version.isNewest && <Badge tone="warning" icon="time-outline" label={t('projects.newerVersion')} />}
+        subtitle={joinDetails([
+          formatDocumentReference(formatter, version),
+          t(`common.languages.${version.language}`),
+        ])}
+        badges={
+          !version.isNewest && <Badge tone="warning" icon="time-outline" label={t('projects.newerVersion')} />
+        }
         sourceParts={[formatVersionSource(formatter, version)]}
         actions={actions.filter(Boolean)}
         onPress={() => openScreen('Reader', { versionId: version.id })}
@@ -66,7 +71,13 @@ export function DocumentsTab({ projectId }) {
         addButton={{ icon: 'add', label: t('projects.addDocuments'), onPress: () => setIsPicking(true) }}
         renderItem={renderVersion}
       />
-      {isPicking && <VersionPickerDialog projectId={projectId} pinnedIds={pinnedIds} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <VersionPickerDialog
+          projectId={projectId}
+          pinnedIds={pinnedIds}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 }

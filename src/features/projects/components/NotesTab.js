@@ -41,7 +41,11 @@ export function NotesTab({ projectId }) {
 
   function renderNote(note) {
     const target = describeTarget(formatter, note);
-    const openAction = target.route && { icon: target.icon, label: t('projects.openNoteTarget'), onPress: () => openScreen(...target.route) };
+    const openAction = target.route && {
+      icon: target.icon,
+      label: t('projects.openNoteTarget'),
+      onPress: () => openScreen(...target.route),
+    };
     return (
       <ProjectItemCard
         title={target.title}
@@ -57,9 +61,20 @@ export function NotesTab({ projectId }) {
 
   return (
     <>
-      <ProjectItemList tabName="notes" query={notesQuery} addButton={{ icon: 'add', label: t('projects.newNote'), onPress: startNewNote }} renderItem={renderNote} />
+      <ProjectItemList
+        tabName="notes"
+        query={notesQuery}
+        addButton={{ icon: 'add', label: t('projects.newNote'), onPress: startNewNote }}
+        renderItem={renderNote}
+      />
       {deletionDialog}
-      {editedNote && <NoteDialog note={editedNote} subject={describeTarget(formatter, editedNote).title} onClose={() => setEditedNote(null)} />}
+      {editedNote && (
+        <NoteDialog
+          note={editedNote}
+          subject={describeTarget(formatter, editedNote).title}
+          onClose={() => setEditedNote(null)}
+        />
+      )}
     </>
   );
 }

@@ -31,6 +31,12 @@ export function ProjectItemCard({ title, subtitle, excerpt, badges, sourceParts,
 const styles = StyleSheet.create({
   excerpt: { marginTop: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 6 },
-  footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs, backgroundColor: colors.footer },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.footer,
+  },
   source: { flex: 1, paddingVertical: 6 },
 });

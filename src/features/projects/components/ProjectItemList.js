@@ -21,7 +21,11 @@ export function ProjectItemList({ tabName, query, addButton, renderItem }) {
     <QueryView query={query}>
       {(items) =>
         items.length === 0 ? (
-          <EmptyState icon={icon} title={t(`projects.empty.${tabName}.title`)} message={t(`projects.empty.${tabName}.message`)}>
+          <EmptyState
+            icon={icon}
+            title={t(`projects.empty.${tabName}.title`)}
+            message={t(`projects.empty.${tabName}.message`)}
+          >
             <Button {...addButton} />
           </EmptyState>
         ) : (

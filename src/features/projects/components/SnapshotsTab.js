@@ -21,8 +21,19 @@ export function SnapshotsTab({ projectId }) {
       <ProjectItemCard
         title={localize(series.name)}
         subtitle={t('projects.takenOn', { date: formatDate(snapshot.taken) })}
-        excerpt={latest && joinDetails([formatNumber(latest.value, series.fractionDigitCount), localize(series.unitName), formatDate(latest.period)])}
-        badges={snapshot.hasNewerData && <Badge tone="warning" icon="time-outline" label={t('projects.newerData')} />}
+        excerpt={
+          latest &&
+          joinDetails([
+            formatNumber(latest.value, series.fractionDigitCount),
+            localize(series.unitName),
+            formatDate(latest.period),
+          ])
+        }
+        badges={
+          snapshot.hasNewerData && (
+            <Badge tone="warning" icon="time-outline" label={t('projects.newerData')} />
+          )
+        }
         sourceParts={[formatSource(series)]}
         actions={[getDeleteAction(snapshot)]}
         onPress={() => openScreen('Snapshot', { snapshotId: snapshot.id })}
@@ -35,7 +46,11 @@ export function SnapshotsTab({ projectId }) {
       <ProjectItemList
         tabName="snapshots"
         query={snapshotsQuery}
-        addButton={{ icon: 'stats-chart-outline', label: t('projects.findSeries'), onPress: () => openTab('Data') }}
+        addButton={{
+          icon: 'stats-chart-outline',
+          label: t('projects.findSeries'),
+          onPress: () => openTab('Data'),
+        }}
         renderItem={renderSnapshot}
       />
       {deletionDialog}

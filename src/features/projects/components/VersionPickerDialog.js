@@ -21,7 +21,11 @@ import { listPinnableVersions, pinVersion, unpinVersion } from '../pinnedVersion
 function filterVersions(formatter, versions, queryText) {
   const queryKeys = queryText.split(/\s+/).map(toSearchKey);
   return versions.filter((version) => {
-    const names = [...Object.values(version.title), formatDocumentReference(formatter, version), version.versionLabel];
+    const names = [
+      ...Object.values(version.title),
+      formatDocumentReference(formatter, version),
+      version.versionLabel,
+    ];
     const versionKey = toSearchKey(names.join(' '));
     return queryKeys.every((queryKey) => versionKey.includes(queryKey));
   });
@@ -34,7 +38,9 @@ export function VersionPickerDialog({ projectId, pinnedIds, onClose }) {
   const { database } = useServices();
   const versionsQuery = useDatabaseQuery(listPinnableVersions);
   const [queryText, setQueryText] = useState('');
-  const [toggleVersion] = useAction((versionId) => (pinnedIds.has(versionId) ? unpinVersion : pinVersion)(database, projectId, versionId));
+  const [toggleVersion] = useAction((versionId) =>
+    (pinnedIds.has(versionId) ? unpinVersion : pinVersion)(database, projectId, versionId),
+  );
 
   function renderVersion({ item: version }) {
     const isPinned = pinnedIds.has(version.id);
@@ -48,7 +54,13 @@ export function VersionPickerDialog({ projectId, pinnedIds, onClose }) {
           formatVersion(formatter, version),
           t(`common.languages.${version.language}`),
         ])}
-        trailing={<Icon name={isPinned ? 'checkbox' : 'square-outline'} size={24} color={isPinned ? colors.accent : colors.textMuted} />}
+        trailing={
+          <Icon
+            name={isPinned ? 'checkbox' : 'square-outline'}
+            size={24}
+            color={isPinned ? colors.accent : colors.textMuted}
+          />
+        }
         onPress={() => toggleVersion(version.id)}
       />
     );
@@ -62,13 +74,24 @@ export function VersionPickerDialog({ projectId, pinnedIds, onClose }) {
       actions={<Button variant="primary" label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <SearchField value={queryText} onChangeText={setQueryText} placeholder={t('projects.findDocument')} style={styles.search} />
+      <SearchField
+        value={queryText}
+        onChangeText={setQueryText}
+        placeholder={t('projects.findDocument')}
+        style={styles.search}
+      />
       <QueryView query={versionsQuery}>
         {(versions) => (
           <VirtualList
             data={filterVersions(formatter, versions, queryText)}
             renderItem={renderVersion}
-            ListEmptyComponent={<EmptyState icon="search-outline" title={t('projects.noDocumentTitle')} message={t('projects.noDocumentMessage')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="search-outline"
+                title={t('projects.noDocumentTitle')}
+                message={t('projects.noDocumentMessage')}
+              />
+            }
           />
         )}
       </QueryView>

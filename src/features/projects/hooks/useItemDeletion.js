@@ -20,7 +20,12 @@ export function useItemDeletion(tableName) {
 
   return {
     deletionDialog: item && (
-      <ConfirmDialog title={label} message={t(`projects.deleteItem.${tableName}.message`)} onConfirm={deleteItem} onClose={() => setItem(null)} />
+      <ConfirmDialog
+        title={label}
+        message={t(`projects.deleteItem.${tableName}.message`)}
+        onConfirm={deleteItem}
+        onClose={() => setItem(null)}
+      />
     ),
     getDeleteAction: (cardItem) => ({ icon: 'trash-outline', label, onPress: () => setItem(cardItem) }),
   };
