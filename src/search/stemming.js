@@ -23,12 +23,15 @@ const SPELLING_RULES = [
   [/sulph/, 'sulf'],
 ];
 
-/** Reduces a normalised English word to its stem. Other tokens are returned as they are. */
-export function stemWord(word) {
-  if (!/^[a-z]{3,}$/.test(word)) return word;
-  const americanWord = SPELLING_RULES.reduce(
+/** Returns one spelling for the British and American forms of a normalised word. */
+export function foldSpelling(word) {
+  return SPELLING_RULES.reduce(
     (spelling, [pattern, replacement]) => spelling.replace(pattern, replacement),
     word,
   );
-  return stemmer(americanWord);
+}
+
+/** Reduces a normalised English word to its stem. Other tokens are returned as they are. */
+export function stemWord(word) {
+  return /^[a-z]{3,}$/.test(word) ? stemmer(foldSpelling(word)) : word;
 }
