@@ -20,7 +20,7 @@
   chapter: 123F
   definition: One level of a building, from a floor to the floor or roof above it.
   definitionZh: 建築物的其中一層，由樓面起至上一層樓面或屋頂止。
-  related: [ground-floor, typical-floor, floor-to-floor-height]
+  related: [ground-floor, typical-floor, storey-height]
 - en: ground floor
   zh: 地面樓層
   abbreviations: [G/F]
@@ -98,7 +98,7 @@
   chapter: 121
   definition: A wall shared by two adjoining buildings, common in older tenement rows.
   definitionZh: 兩幢毗鄰建築物共用的牆，常見於相連的舊式唐樓。
-  related: [wall, tong-lau]
+  related: [wall, tenement-building]
 - en: parapet
   zh: 護牆
   synonyms: [parapet wall]
@@ -142,7 +142,7 @@
   chapter: 123F
   definition: A covered, open-sided projection from a building that is carried on columns.
   definitionZh: 從建築物伸出、由柱支承的有蓋開敞構築物。
-  related: [balcony, tong-lau]
+  related: [balcony, tenement-building]
 - en: canopy
   zh: 簷篷
   zhSynonyms: [簷蓬, 檐篷, 雨篷]
@@ -232,13 +232,6 @@
   definition: An area where the floor is omitted, leaving the space open to the level below.
   definitionZh: 不設樓板、與下層連通的空間。
   related: [atrium, balustrade]
-- en: floor-to-floor height
-  zh: 層高
-  synonyms: [storey height]
-  zhSynonyms: [層與層之間的高度, 樓層高度]
-  definition: The vertical distance between the top of one structural slab and the top of the next.
-  definitionZh: 由一層結構樓板面至上一層結構樓板面的垂直距離。
-  related: [storey, structural-floor-level]
 - en: drying rack
   zh: 晾衣架
   synonyms: [laundry rack]
@@ -344,18 +337,12 @@
   definition: A fixed vertical ladder for maintenance access to roofs, tanks and pits.
   definitionZh: 供維修人員通往屋頂、水缸或井坑的固定直梯。
   related: [upper-roof, staircase]
-- en: tong lau
-  zh: 唐樓
-  synonyms: [tenement building, tenement house, Chinese tenement]
-  definition: An older low-rise building without a lift, typically with shops below and homes above.
-  definitionZh: 不設升降機的舊式低層樓宇，一般下舖上居。
-  related: [verandah, party-wall]
 - en: village house
   zh: 村屋
   zhSynonyms: [鄉村屋宇]
   definition: A low-rise house in a New Territories village, commonly of three storeys.
   definitionZh: 新界鄉村的低層屋宇，一般樓高三層。
-  related: [tong-lau, flat-roof]
+  related: [tenement-building, flat-roof]
 - en: adaptive reuse
   zh: 活化再用
   synonyms: [revitalisation]
@@ -363,7 +350,7 @@
   mainland: [活化利用]
   definition: Converting an old building to a new use while retaining its fabric and character.
   definitionZh: 在保留原有構造及特色的前提下，把舊建築改作新用途。
-  related: [renovation, tong-lau]
+  related: [renovation, tenement-building]
 - en: room
   zh: 房間
   zhSynonyms: [房]
@@ -2282,7 +2269,7 @@
   site: [還原]
   definition: Returning premises or a disturbed surface to its original condition.
   definitionZh: 把處所或受工程影響的表面回復原狀。
-  related: [bare-shell, making-good]
+  related: [bare-shell, rectification]
 - en: joinery
   zh: 細木工程
   synonyms: [woodwork, millwork]
@@ -2616,15 +2603,6 @@
   definition: An insect that eats timber from within, damaging doors, floors and roofs.
   definitionZh: 從內部蛀食木材、損壞門、地板及屋頂的昆蟲。
   related: [timber-flooring, joinery]
-- en: snag list
-  zh: 執修清單
-  synonyms: [punch list, snagging list, defect list]
-  zhSynonyms: [缺漏清單]
-  site: [執漏紙]
-  mainland: [整改清单]
-  definition: A list of minor faults and unfinished items to be corrected at handover.
-  definitionZh: 交付時列出有待修正的小毛病及未完成項目的清單。
-  related: [touch-up, making-good]
 - en: touch-up
   zh: 修飾
   synonyms: [touching up]
@@ -2633,7 +2611,7 @@
   mainland: [补漆]
   definition: Small local repairs to paint or other finishes.
   definitionZh: 對油漆或其他飾面作小範圍修補。
-  related: [snag-list, scratch]
+  related: [defects-list, scratch]
 - en: basement
   zh: 地庫
   abbreviations: [B/F]
@@ -2651,7 +2629,7 @@
   site: [樓底]
   definition: The clear vertical distance from a floor or stair to the lowest obstruction above it.
   definitionZh: 由地面或梯級至上方最低障礙物的垂直淨距離。
-  related: [floor-to-floor-height, false-ceiling]
+  related: [storey-height, false-ceiling]
 - en: step
   zh: 梯級
   synonyms: [stair step]
@@ -2850,15 +2828,6 @@
   definition: An edge joint in which a ridge on one board fits a slot in the next.
   definitionZh: 一塊板的凸邊嵌入相鄰板凹槽的拼接方式。
   related: [timber-flooring, mortise-and-tenon-joint]
-- en: acrylic sheet
-  zh: 亞加力膠板
-  synonyms: [acrylic, Perspex]
-  zhSynonyms: [亞加力膠]
-  site: [亞加力]
-  mainland: [亚克力板, 有机玻璃]
-  definition: A clear or coloured rigid plastic sheet used for signs, screens and light diffusers.
-  definitionZh: 用於標誌、屏板及燈罩的透明或有色硬膠板。
-  related: [polycarbonate, signage]
 - en: spray painting
   zh: 噴漆
   zhSynonyms: [噴塗]
@@ -2881,4 +2850,4 @@
   mainland: [验房]
   definition: Checking a flat's finishes, fittings and services for defects at handover.
   definitionZh: 交收單位時檢查飾面、裝置及設備有否缺陷。
-  related: [snag-list, hammer-tapping-test, handover]
+  related: [defects-list, hammer-tapping-test, handover]

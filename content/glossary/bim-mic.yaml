@@ -714,7 +714,7 @@
   zh: 雙層樓板
   definition: The floor of one module and the ceiling of the one below, which together deepen the floor zone.
   definitionZh: 上層組件的地板與下層組件的頂板相疊，使樓板總厚度增加。
-  related: [module, floor-to-floor-height]
+  related: [module, storey-height]
 - en: module installation
   zh: 組件安裝
   synonyms: [module erection, module lifting]

@@ -30,21 +30,13 @@
   zhSynonyms: [房署]
   definition: The executive arm of the Housing Authority, which builds and manages public housing.
   definitionZh: 房屋委員會的執行機關，負責興建及管理公營房屋。
-  related: [hong-kong-housing-authority, independent-checking-unit]
-- en: Hong Kong Housing Authority
-  zh: 香港房屋委員會
-  abbreviations: [HKHA, HA]
-  synonyms: [Housing Authority]
-  zhSynonyms: [房委會, 房屋委員會]
-  definition: The statutory body that develops and runs most of Hong Kong's public rental and subsidised sale housing.
-  definitionZh: 發展及營運香港大部分公共租住房屋及資助出售房屋的法定機構。
-  related: [housing-department, independent-checking-unit]
+  related: [housing-authority, independent-checking-unit]
 - en: Independent Checking Unit
   zh: 獨立審查組
   abbreviations: [ICU]
   definition: The unit that vets Housing Authority building works and exercises delegated building control over its sold properties.
   definitionZh: 審核房委會建築工程，並獲授權對其已出售物業執行建築管制的組別。
-  related: [hong-kong-housing-authority, building-authority]
+  related: [housing-authority, building-authority]
 - en: Home Affairs Department
   zh: 民政事務總署
   abbreviations: [HAD]
@@ -164,7 +156,7 @@
   chapter: "123"
   definition: The engineer registered under the Buildings Ordinance who designs and supervises the geotechnical part of building works.
   definitionZh: 根據《建築物條例》註冊，負責設計及監督建築工程岩土部分的工程師。
-  related: [authorized-person, site-formation-works]
+  related: [authorized-person, site-formation]
 - en: registered inspector
   zh: 註冊檢驗人員
   abbreviations: [RI]
@@ -278,16 +270,6 @@
   definition: The forming, surfacing and draining of a private street or access road.
   definitionZh: 私家街道或通路的築造、鋪面及排水工程。
   related: [private-street, access-road]
-- en: site formation works
-  zh: 地盤平整工程
-  synonyms: [site formation]
-  zhSynonyms: [工地平整工程, 土地平整工程]
-  site: [開山]
-  mainland: [场地平整]
-  chapter: "123"
-  definition: Cutting, filling, retaining and draining land to create platforms for development.
-  definitionZh: 以削土、填土、擋土及排水工程造出供發展用的平台。
-  related: [site-formation-plan, registered-geotechnical-engineer]
 - en: specialized works
   zh: 專門工程
   synonyms: [specialised works]
@@ -349,10 +331,10 @@
   zh: 地盤平整工程圖則
   synonyms: [site formation plans]
   zhSynonyms: [地盤平整圖則]
-  chapter: "123A"
+  chapter: 123A
   definition: The submission showing proposed platforms, slopes, retaining walls and drainage, supported by a geotechnical report.
   definitionZh: 顯示擬建平台、斜坡、擋土牆及排水設施，並附岩土報告的呈審圖則。
-  related: [site-formation-works, registered-geotechnical-engineer]
+  related: [site-formation, registered-geotechnical-engineer]
 - en: block plan
   zh: 區劃圖
   synonyms: [site location plan]
@@ -905,15 +887,6 @@
   definition: A building whose condition puts its occupants, neighbours or passers-by at risk of injury.
   definitionZh: 狀況足以令佔用人、鄰居或途人有受傷危險的建築物。
   related: [repair-order, closure-order]
-- en: subdivided flat
-  zh: 分間單位
-  abbreviations: [SDU]
-  synonyms: [subdivided unit]
-  zhSynonyms: [分間樓宇單位]
-  site: [劏房]
-  definition: A flat split into smaller units for separate letting, often with added walls, toilets and raised floors.
-  definitionZh: 被分隔成多個小單位分租的住所，通常加建了牆、廁所及加高地台。
-  related: [unauthorized-building-works, basic-housing-unit]
 - en: rooftop structure
   zh: 天台構築物
   synonyms: [illegal rooftop structure]
@@ -1235,6 +1208,7 @@
 - en: storey height
   zh: 樓層高度
   synonyms: [floor-to-floor height]
+  zhSynonyms: [層高, 層與層之間的高度]
   mainland: [层高]
   definition: The vertical distance from one floor to the next, subject to a minimum for habitation and to limits on excess.
   definitionZh: 相鄰兩層樓面之間的垂直距離；居住用途設有下限，過高亦受限制。

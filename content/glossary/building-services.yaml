@@ -2459,7 +2459,6 @@
   related: [kitchen-exhaust-hood, exhaust-fan]
 - en: pump
   zh: 泵
-  synonyms: [water pump]
   zhSynonyms: [水泵]
   definition: A machine that moves liquid through pipework by raising its pressure.
   definitionZh: 提升液體壓力，使其沿喉管流動的機器。

@@ -576,7 +576,7 @@
   mainland: [滚动计划]
   definition: A detailed short-term programme that is moved forward at each update.
   definitionZh: 每次更新時向前推展的短期詳細施工計劃。
-  related: [master-programme, progress-meeting]
+  related: [master-programme, site-meeting]
 - en: as-built programme
   zh: 實際施工時間表
   synonyms: [as-built schedule]
@@ -732,9 +732,10 @@
   related: [defect, limitation-period]
 - en: defects list
   zh: 缺陷清單
-  synonyms: [snag list, punch list, schedule of defects]
-  zhSynonyms: [執修清單]
+  synonyms: [snag list, punch list, schedule of defects, snagging list, defect list]
+  zhSynonyms: [執修清單, 缺漏清單]
   site: [執漏紙]
+  mainland: [整改清单]
   definition: A list of the faults found on inspection that the contractor must put right.
   definitionZh: 列出檢查時發現而承建商須修妥的缺陷的清單。
   related: [defect, rectification]
@@ -764,8 +765,8 @@
   related: [final-account, final-payment]
 - en: rectification
   zh: 修正
-  synonyms: [making good, remedial works, defect rectification]
-  zhSynonyms: [修補, 補救工程]
+  synonyms: [making good, remedial works, defect rectification, make good, patching]
+  zhSynonyms: [修補, 補救工程, 修復, 修葺]
   site: [執修, 執漏, 執手尾]
   mainland: [整改, 返修]
   definition: Repairing or replacing defective work so that it meets the contract.
@@ -1689,15 +1690,7 @@
   mainland: [施工月报]
   definition: A periodic account of work achieved, resources, delays and information needed.
   definitionZh: 定期匯報已完成工作、資源、延誤及所需資料的文件。
-  related: [progress, progress-meeting]
-- en: progress meeting
-  zh: 進度會議
-  synonyms: [site meeting]
-  zhSynonyms: [工地會議, 地盤會議]
-  mainland: [工地例会]
-  definition: A regular meeting of the contractor and the employer's team to review progress and problems.
-  definitionZh: 承建商與僱主團隊定期檢討進度及問題的會議。
-  related: [minutes-of-meeting, progress-report]
+  related: [progress, site-meeting]
 - en: minutes of meeting
   zh: 會議記錄
   abbreviations: [MOM]
@@ -1706,7 +1699,7 @@
   mainland: [会议纪要]
   definition: The written record of a meeting's decisions and of who must act on them.
   definitionZh: 記載會議決定及跟進負責人的書面記錄。
-  related: [progress-meeting, contemporary-records]
+  related: [site-meeting, contemporary-records]
 - en: site memo
   zh: 工地便箋
   synonyms: [site memorandum]
@@ -1773,7 +1766,7 @@
   mainland: [第一次工地会议]
   definition: The first meeting after award, at which roles, procedures and early submissions are agreed.
   definitionZh: 批出合約後的首次會議，議定各方角色、程序及初期須提交的文件。
-  related: [commencement-date, progress-meeting]
+  related: [commencement-date, site-meeting]
 - en: risk register
   zh: 風險登記冊
   synonyms: [risk log]

@@ -1117,12 +1117,13 @@
   related: [excavation, excavation-and-lateral-support]
 - en: site formation
   zh: 地盤平整
-  zhSynonyms: [工地平整, 土地平整, 工地平整工程]
+  synonyms: [site formation works]
+  zhSynonyms: [工地平整, 土地平整, 工地平整工程, 地盤平整工程, 土地平整工程]
   site: [開山]
   mainland: [场地平整]
   definition: Cutting, filling and retaining the ground to create platforms for development.
   definitionZh: 以削土、填土及擋土工程開闢發展用的平台。
-  related: [cut-and-fill, formation-level, site-formation-works]
+  related: [cut-and-fill, formation-level]
 - en: earthworks
   zh: 土方工程
   zhSynonyms: [土工工程]

@@ -1004,7 +1004,7 @@
   related: [public-rental-housing, deed-of-mutual-covenant]
 - en: tenement building
   zh: 唐樓
-  synonyms: [tong lau, tenement house]
+  synonyms: [tong lau, tenement house, Chinese tenement]
   definition: An older low-rise walk-up block, typically with shops at street level and homes above.
   definitionZh: 沒有升降機的舊式低層樓宇，一般地下為商舖，樓上為住宅。
   related: [urban-renewal, subdivided-unit]

@@ -821,8 +821,9 @@
   zh: 亞加力膠
   abbreviations: [PMMA]
   synonyms: [acrylic sheet, Perspex]
-  zhSynonyms: [亞加力, 有機玻璃]
-  mainland: [亚克力]
+  zhSynonyms: [亞加力, 有機玻璃, 亞加力膠板]
+  site: [亞加力]
+  mainland: [亚克力, 亚克力板, 有机玻璃]
   definition: A clear rigid plastic, lighter than glass, used for signs, screens and noise barrier panels.
   definitionZh: 比玻璃輕的透明硬塑膠，用於招牌、屏板及隔音屏障面板。
   related: [polycarbonate, noise-barrier]

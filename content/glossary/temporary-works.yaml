@@ -1090,7 +1090,7 @@
   mainland: [人工拆除]
   definition: Demolition with hand-held breakers and cutting tools, used where machines cannot work safely.
   definitionZh: 以手提破碎及切割工具拆卸，用於機械不能安全操作的位置。
-  related: [mechanical-demolition, breaking-out]
+  related: [mechanical-demolition, hacking]
 - en: soft strip
   zh: 清拆非結構裝置
   synonyms: [strip-out, soft stripping]
@@ -1147,7 +1147,7 @@
   mainland: [高压水射流破除]
   definition: Removing concrete with a very high pressure water jet that leaves the reinforcement intact.
   definitionZh: 以超高壓水柱清除混凝土而不損鋼筋。
-  related: [breaking-out, saw-cutting]
+  related: [hacking, saw-cutting]
 - en: non-explosive demolition agent
   zh: 非爆炸性破碎劑
   abbreviations: [NEDA]
@@ -1205,15 +1205,6 @@
   definition: A steel or compacted slope on which plant moves between floors or into an excavation.
   definitionZh: 以鋼材或壓實物料造成的斜路，供機械往來樓層或進出挖掘區。
   related: [mechanical-demolition, haul-road]
-- en: breaking out
-  zh: 打鑿
-  synonyms: [hacking off, concrete breaking]
-  zhSynonyms: [鑿除]
-  site: [打石屎, 打拆]
-  mainland: [破除, 剔凿]
-  definition: Removing concrete, masonry or finishes with a breaker or chisel.
-  definitionZh: 以破碎機或鑿除去混凝土、磚石或飾面。
-  related: [manual-demolition, saw-cutting]
 - en: site layout plan
   zh: 工地佈置圖
   synonyms: [site logistics plan]

@@ -924,13 +924,13 @@
   related: [master-craftsman, ground-breaking-ceremony]
 - en: hacking
   zh: 打鑿
-  synonyms: [hacking off, chipping, breaking out]
+  synonyms: [hacking off, chipping, breaking out, concrete breaking]
   zhSynonyms: [鑿除]
   site: [打石屎, 打拆]
-  mainland: [剔凿]
+  mainland: [剔凿, 破除]
   definition: Breaking away concrete, plaster or tiles with a chisel or breaker.
   definitionZh: 以鑿或破碎機除去混凝土、批盪或瓷磚。
-  related: [chasing, making-good]
+  related: [chasing, rectification]
 - en: chasing
   zh: 開坑槽
   synonyms: [wall chasing]
@@ -948,14 +948,6 @@
   definition: Cutting a round hole or sample from concrete with a hollow diamond bit.
   definitionZh: 以空心鑽石鑽頭在混凝土開圓孔或取樣。
   related: [drilling, builders-work]
-- en: making good
-  zh: 修補
-  synonyms: [make good, patching]
-  zhSynonyms: [修復, 修葺]
-  site: [執修, 執漏, 執手尾]
-  definition: Repairing surfaces or work left damaged or incomplete.
-  definitionZh: 修復受損或未妥善完成的表面或工程。
-  related: [snag-list, rework]
 - en: rework
   zh: 重做
   synonyms: [redo]
@@ -1034,7 +1026,7 @@
   mainland: [开荒保洁]
   definition: The thorough cleaning of a building just before handover.
   definitionZh: 樓宇交付前的徹底清潔。
-  related: [snag-list, demobilisation]
+  related: [defects-list, demobilisation]
 - en: builder's work
   zh: 建築配合工程
   abbreviations: [BWIC]
@@ -1080,7 +1072,7 @@
   related: [sandpaper, polished-finish]
 - en: packing
   zh: 墊平
-  synonyms: [shimming, shim, packer]
+  synonyms: [shimming, packer]
   zhSynonyms: [墊片]
   site: [攝, 攝片]
   definition: Inserting thin pieces in a gap to bring a component to line and level.

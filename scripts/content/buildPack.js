@@ -30,7 +30,8 @@ export async function buildPack(steps, inputs, basePackBytes) {
   });
   await connection.executeScript('VACUUM');
   const counts = await database.getFirst(`
-    SELECT (SELECT count(*) FROM series) AS series, (SELECT count(*) FROM documents) AS documents,
+    SELECT (SELECT count(*) FROM terms) AS terms,
+      (SELECT count(*) FROM series) AS series, (SELECT count(*) FROM documents) AS documents,
       (SELECT count(*) FROM passages) AS passages`);
   const bytes = connection.exportBytes();
   await database.close();

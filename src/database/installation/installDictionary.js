@@ -1,1 +1,8 @@
-export async function installDictionary() {}
+import { replaceTableRows } from './copyPackRows';
+
+const TABLE_NAMES = ['terms', 'statutory_definitions', 'term_names', 'term_keys', 'spelling_candidates'];
+
+export async function installDictionary(transaction) {
+  for (const tableName of TABLE_NAMES) await replaceTableRows(transaction, tableName);
+  await transaction.executeScript("INSERT INTO main.term_index (term_index) VALUES ('rebuild')");
+}

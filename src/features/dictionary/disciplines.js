@@ -1,0 +1,22 @@
+/** In display order. Each id names a file in content/glossary and a translation. */
+export const DISCIPLINES = [
+  'structural',
+  'site-safety',
+  'contracts-claims',
+  'geotechnical',
+  'temporary-works',
+  'architecture-finishes',
+  'building-services',
+  'building-control',
+  'quantity-surveying',
+  'civil-roads',
+  'drainage-water',
+  'materials-testing',
+  'fire-safety',
+  'plant-tools',
+  'trades',
+  'land-planning',
+  'surveying',
+  'environment',
+  'bim-mic',
+];
