@@ -6,6 +6,7 @@ export function installSources(transaction) {
 
 export async function installStatistics(transaction) {
   await upsertTableRows(transaction, 'series');
+  await replaceTableRows(transaction, 'series_definitions');
   await replaceTableRows(transaction, 'observations');
   await replaceTableRows(transaction, 'source_records');
 }

@@ -1,3 +1,16 @@
+/**
+ * A series is in `series` once it has figures; `series_definitions` has every series that a source can
+ * supply. `unit` is the comparison key, `short_name` the name within its group, `position` the list
+ * order, and the `unit_kind` 'price' is HK$ per something. A period without a figure has a NULL `value`
+ * or no row. In a count series, `value` and `record_count` are the number of its records in that period.
+ *
+ * In `source_records`, `title` is a LocalizedText, `source_ref` is the record's URL, and `fields` is a
+ * list of {label: LocalizedText, value: LocalizedText | number}. A number's unit is in its label. A field
+ * without a value is left out, so the records of one series can differ in their fields.
+ *
+ * `last_updated`, `last_error` (an AppError's code and values), the two counts and `observation_revisions`
+ * describe a source's last refresh on this device.
+ */
 export const STATISTICS_SCHEMA = `
 CREATE TABLE sources (
   id TEXT PRIMARY KEY,
@@ -13,7 +26,9 @@ CREATE TABLE sources (
   is_refreshable INTEGER NOT NULL DEFAULT 0,
   last_updated TEXT,
   status TEXT NOT NULL DEFAULT 'ok' CHECK (status IN ('ok', 'updating', 'failed', 'offline')),
-  last_error TEXT
+  last_error_json TEXT,
+  added_count INTEGER,
+  changed_count INTEGER
 );
 
 CREATE TABLE series (
@@ -55,4 +70,18 @@ CREATE TABLE source_records (
   source_ref TEXT NOT NULL,
   PRIMARY KEY (series_id, period, id)
 );
+
+CREATE TABLE series_definitions (
+  id TEXT PRIMARY KEY,
+  source_id TEXT NOT NULL REFERENCES sources (id),
+  definition_json TEXT NOT NULL
+);
+
+CREATE TABLE observation_revisions (
+  series_id TEXT NOT NULL REFERENCES series (id) ON DELETE CASCADE,
+  period TEXT NOT NULL,
+  old_value REAL,
+  new_value REAL,
+  PRIMARY KEY (series_id, period)
+) WITHOUT ROWID;
 `;
