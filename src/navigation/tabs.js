@@ -1,3 +1,4 @@
+import { backupScreens } from '../features/backup/routes';
 import { comparisonScreens } from '../features/comparisons/routes';
 import { dictionaryScreens, dictionaryTab } from '../features/dictionary/routes';
 import { directoryScreens, directoryTab } from '../features/directory/routes';
@@ -43,4 +44,5 @@ export const DETAIL_SCREENS = {
   ...exportScreens,
   ...directoryScreens,
   ...settingsScreens,
+  ...backupScreens,
 };

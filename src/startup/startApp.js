@@ -7,6 +7,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { TEMPORARY_DIRECTORY } from '../constants/directories';
 import { openDatabase } from '../database/openDatabase';
+import { applyPendingPreferences } from '../features/backup/pendingPreferences';
 import { removeOrphanedFiles } from '../features/imports/removeOrphanedFiles';
 import { recoverInterruptedRefresh } from '../features/sources/recoverInterruptedRefresh';
 import { createStore } from '../store/createStore';
@@ -39,6 +40,7 @@ export async function startApp(services, i18n, onInstallationProgress) {
   const database = await openDatabase(services.database, onInstallationProgress);
   const openedServices = { ...services, database };
   try {
+    await applyPendingPreferences(openedServices, store);
     await recoverInterruptedRefresh(database);
     await removeOrphanedFiles(openedServices);
   } catch (error) {

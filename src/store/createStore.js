@@ -1,4 +1,4 @@
-import { combineSlices, configureStore, createSlice } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createAction, createSlice } from '@reduxjs/toolkit';
 import { comparedSeriesSlice } from './comparedSeriesSlice';
 import { documentsPaneSlice } from './documentsPaneSlice';
 import { draftsSchema, draftsSlice } from './draftsSlice';
@@ -14,6 +14,8 @@ const PERSISTED_SCHEMAS = {
   drafts: draftsSchema,
 };
 
+const PERSISTED_NAMES = Object.keys(PERSISTED_SCHEMAS);
+
 /** The last failed write to the key-value store, for the snackbar to report. */
 const storageErrorSlice = createSlice({
   name: 'storageError',
@@ -21,7 +23,7 @@ const storageErrorSlice = createSlice({
   reducers: { reportStorageError: (storageError, { payload }) => payload },
 });
 
-const reducer = combineSlices(
+const reduceSlices = combineSlices(
   settingsSlice,
   favouritesSlice,
   historySlice,
@@ -30,6 +32,12 @@ const reducer = combineSlices(
   comparedSeriesSlice,
   storageErrorSlice,
 );
+
+const replaceSlices = createAction('replaceSlices');
+
+function reduceState(state, action) {
+  return reduceSlices(replaceSlices.match(action) ? { ...state, ...action.payload } : state, action);
+}
 
 // Undefined selects the slice's initial state.
 function parseStoredValue(schema, storedText) {
@@ -40,20 +48,40 @@ function parseStoredValue(schema, storedText) {
   }
 }
 
+async function writeSlices(store, keyValueStore, sliceNames) {
+  const state = store.getState();
+  try {
+    await Promise.all(sliceNames.map((name) => keyValueStore.setItem(name, JSON.stringify(state[name]))));
+    return true;
+  } catch ({ message }) {
+    store.dispatch(storageErrorSlice.actions.reportStorageError({ message }));
+    return false;
+  }
+}
+
 function persistChanges(store, keyValueStore) {
   let persistedState = store.getState();
   store.subscribe(() => {
     const state = store.getState();
-    const changedNames = Object.keys(PERSISTED_SCHEMAS).filter(
-      (name) => state[name] !== persistedState[name],
-    );
+    const changedNames = PERSISTED_NAMES.filter((name) => state[name] !== persistedState[name]);
     persistedState = state;
-    for (const name of changedNames) {
-      keyValueStore
-        .setItem(name, JSON.stringify(state[name]))
-        .catch(({ message }) => store.dispatch(storageErrorSlice.actions.reportStorageError({ message })));
-    }
+    writeSlices(store, keyValueStore, changedNames);
   });
+}
+
+/** The persisted slices, as a backup holds them. */
+export function selectPreferences(state) {
+  return Object.fromEntries(PERSISTED_NAMES.map((name) => [name, state[name]]));
+}
+
+/** Replaces the persisted slices by validated `preferences`, and resolves to whether they were written. */
+export function replacePreferences(store, keyValueStore, preferences) {
+  const slices = PERSISTED_NAMES.map((name) => [
+    name,
+    PERSISTED_SCHEMAS[name].safeParse(preferences[name]).data,
+  ]);
+  store.dispatch(replaceSlices(Object.fromEntries(slices)));
+  return writeSlices(store, keyValueStore, PERSISTED_NAMES);
 }
 
 export async function createStore(keyValueStore) {
@@ -64,7 +92,7 @@ export async function createStore(keyValueStore) {
     ]),
   );
   const store = configureStore({
-    reducer,
+    reducer: reduceState,
     preloadedState: Object.fromEntries(storedEntries),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),

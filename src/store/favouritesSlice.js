@@ -32,11 +32,10 @@ export const favouritesSlice = createSlice({
     },
     removeFavourite: (favourites, { payload }) =>
       favourites.filter((favourite) => !isSameItem(favourite, payload)),
-    replaceFavourites: (favourites, { payload }) => payload,
   },
 });
 
-export const { addFavourite, removeFavourite, replaceFavourites } = favouritesSlice.actions;
+export const { addFavourite, removeFavourite } = favouritesSlice.actions;
 
 export function selectIsFavourite(state, item) {
   return state.favourites.some((favourite) => isSameItem(favourite, item));

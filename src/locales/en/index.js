@@ -13,6 +13,7 @@ import exportTexts from './exports.json';
 import map from './map.json';
 import directory from './directory.json';
 import settings from './settings.json';
+import backup from './backup.json';
 
 export default {
   common,
@@ -30,4 +31,5 @@ export default {
   map,
   directory,
   settings,
+  backup,
 };

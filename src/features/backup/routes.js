@@ -1,0 +1,1 @@
+export const backupScreens = { Backup: () => require('./screens/BackupScreen').BackupScreen };
