@@ -1,6 +1,9 @@
 export const settingsTab = {
   getList: () => require('./screens/SettingsListScreen').SettingsListScreen,
-  getOverview: () => require('./screens/SettingsOverviewScreen').SettingsOverviewScreen,
+  getOverview: () => require('./screens/AboutScreen').AboutScreen,
 };
 
-export const settingsScreens = {};
+export const settingsScreens = {
+  About: settingsTab.getOverview,
+  Storage: () => require('./screens/StorageScreen').StorageScreen,
+};
