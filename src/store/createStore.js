@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, createAction, createSlice } from '@reduxjs/toolkit';
 import { comparedSeriesSlice } from './comparedSeriesSlice';
+import { directoryFiltersSlice } from './directoryFiltersSlice';
 import { documentsPaneSlice } from './documentsPaneSlice';
 import { draftsSchema, draftsSlice } from './draftsSlice';
 import { favouritesSchema, favouritesSlice } from './favouritesSlice';
@@ -30,6 +31,7 @@ const reduceSlices = combineSlices(
   draftsSlice,
   documentsPaneSlice,
   comparedSeriesSlice,
+  directoryFiltersSlice,
   storageErrorSlice,
 );
 
