@@ -1,0 +1,1 @@
+module.exports = () => import('pdfjs-dist/legacy/build/pdf.mjs');
