@@ -1,1 +1,6 @@
-export const comparisonScreens = {};
+export const comparisonScreens = {
+  /** `{projectId, documentId}`; both are optional. */
+  NewComparison: () => require('./screens/NewComparisonScreen').NewComparisonScreen,
+  /** `{comparisonId}`. */
+  Comparison: () => require('./screens/ComparisonScreen').ComparisonScreen,
+};

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { SourceLine } from '../../../components/SourceLine';
+import { changeStyles } from '../../../constants/redline';
+import { colors, radii, spacing, tones } from '../../../constants/theme';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { formatVersion } from '../../../utils/citations';
+import { COUNTED_TYPES } from '../comparisonFormatting';
+
+function CountTile({ type, clauseCount }) {
+  const { t } = useFormatter();
+  const tone =
+    clauseCount > 0 ? tones[changeStyles[type].tone] : { text: colors.textMuted, background: colors.footer };
+  return (
+    <View
+      accessible
+      aria-label={t(`comparisons.counts.${type}`, { clauseCount })}
+      style={[styles.tile, { backgroundColor: tone.background }]}
+    >
+      <AppText variant="title" isNumeric color={tone.text}>
+        {clauseCount}
+      </AppText>
+      <AppText variant="caption" weight="medium" color={tone.text}>
+        {t(`comparisons.types.${type}`)}
+      </AppText>
+    </View>
+  );
+}
+
+/** The counts of clauses, and the source of each version above the column that shows it. */
+export function ComparisonSummary({ summary, hasChanges }) {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.row}>
+        {COUNTED_TYPES.map((type) => (
+          <CountTile key={type} type={type} clauseCount={summary[`${type}Count`]} />
+        ))}
+      </View>
+      <View style={styles.row}>
+        {['left', 'right'].map((side) => (
+          <View key={side} style={styles.version}>
+            <AppText variant="label" color={colors.textMuted}>
+              {t(`comparisons.sides.${side}`)}
+            </AppText>
+            <AppText variant="caption" weight="semibold">
+              {formatVersion(formatter, summary[side])}
+            </AppText>
+            <SourceLine parts={[formatter.formatInstitution(summary[side].institution)]} />
+          </View>
+        ))}
+      </View>
+      {!hasChanges && <Banner tone="success" message={t('comparisons.noDifferencesMessage')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.lg, paddingTop: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.field },
+  version: { flex: 1, paddingLeft: 10, borderLeftWidth: 2, borderLeftColor: colors.borderStrong },
+});
