@@ -70,7 +70,8 @@ export function sliceHighlights(highlights, start, end) {
     }));
 }
 
-function findDensestOffset(text, highlights, windowLength) {
+/** Returns the start of the highlight that opens the window with the most distinct matched text, or 0. */
+export function findDensestOffset(text, highlights, windowLength) {
   let best = { offset: 0, score: 0 };
   highlights.forEach(({ start }, firstIndex) => {
     const matchedTexts = new Set();

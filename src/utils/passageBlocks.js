@@ -8,17 +8,19 @@
  * @property {string} [label] The number that a paragraph hangs from, such as "(a)".
  * @property {number} [indent] Nesting depth; of a heading, 0 is a part and 1 a provision.
  * @property {boolean} [isHeader] Whether a row is a table's header.
+ * @property {number} [termLength] Of a definition, the length of the defined term that opens its text.
  */
 
 /** Returns the `text` and `layout` of a passage. */
 export function packBlocks(blocks) {
   return {
     text: blocks.map(({ label, text }) => (label ? `${label} ${text}` : text)).join('\n'),
-    layout: blocks.map(({ type, label, indent, isHeader }) => ({
+    layout: blocks.map(({ type, label, indent, isHeader, termLength }) => ({
       ...(type !== 'paragraph' && { type }),
       ...(label && { labelLength: label.length }),
       ...(indent > 0 && { indent }),
       ...(isHeader && { isHeader }),
+      ...(termLength > 0 && { termLength }),
     })),
   };
 }
@@ -27,12 +29,13 @@ export function packBlocks(blocks) {
 export function unpackBlocks({ text, layout }) {
   let lineOffset = 0;
   return text.split('\n').map((line, index) => {
-    const { type = 'paragraph', labelLength = 0, indent = 0, isHeader = false } = layout[index];
+    const { type = 'paragraph', labelLength = 0, indent = 0, isHeader = false, termLength } = layout[index];
     const textOffset = labelLength > 0 ? labelLength + 1 : 0;
     const block = {
       type,
       indent,
       isHeader,
+      termLength,
       label: line.slice(0, labelLength),
       text: line.slice(textOffset),
       offset: lineOffset + textOffset,
