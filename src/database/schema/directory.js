@@ -15,6 +15,7 @@ CREATE TABLE companies (
   source_id TEXT NOT NULL,
   source_date TEXT NOT NULL
 );
+CREATE INDEX companies_by_name ON companies (sort_key, search_key, trades_json, classes_json, district);
 
 CREATE TABLE contacts (
   id TEXT PRIMARY KEY,

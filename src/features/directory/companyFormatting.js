@@ -21,11 +21,17 @@ export function formatTrade(formatter, trade, classes) {
   return joinDetails([tradeName, trade === 'minorWorks' && formatClasses(formatter, classes)]);
 }
 
-/** Source name, version and date of a row of COMPANY_DETAILS_SQL. */
+/** Source name, version and date of a company, as listCompanies returns it. */
 export function formatCompanySource(formatter, { institution, version, sourceDate, isListed }) {
   if (isListed) return formatter.formatSource({ institution, version, sourceDate, isRetrievalDate: true });
   return joinDetails([
     formatter.formatInstitution(institution),
     formatter.t('directory.lastListedOn', { date: formatter.formatDate(sourceDate) }),
   ]);
+}
+
+/** Groups a Hong Kong number as it is usually written, and leaves any other as stored. */
+export function formatPhone(phone) {
+  const match = /^(\+852)?(\d{4})(\d{4})$/.exec(phone);
+  return match ? match.slice(1).filter(Boolean).join(' ') : phone;
 }

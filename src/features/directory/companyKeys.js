@@ -1,14 +1,21 @@
 import { containsHan, normalizeText, toSearchKey } from '../../search/normalization';
 
 const WORD_PATTERN = /\p{Script=Han}+|(?:(?!\p{Script=Han})\p{L})+|\p{N}+/gu;
+const SPECIALIST_PREFIX_PATTERN = /\bsc ?\((d|f|sf|gi|v)\b/g;
 const FULL_WORDS = new Map([
   ['co', 'company'],
   ['ltd', 'limited'],
 ]);
 
-/** Splits text into normalised runs of letters, of digits or of Han characters. */
+/**
+ * Splits text into normalised runs of letters, of digits or of Han characters. The registration number
+ * "SC(SF) 7/99" has the words "scsf", "7" and "99".
+ */
 export function splitNameWords(text) {
-  const normalizedText = normalizeText(text).replace(/['’]/g, '').replaceAll('&', ' and ');
+  const normalizedText = normalizeText(text)
+    .replace(SPECIALIST_PREFIX_PATTERN, 'sc$1')
+    .replace(/['’]/g, '')
+    .replaceAll('&', ' and ');
   return normalizedText.match(WORD_PATTERN) ?? [];
 }
 
@@ -19,11 +26,6 @@ export function expandAbbreviation(word) {
 
 export function toFullWords(name) {
   return splitNameWords(name ?? '').map(expandAbbreviation);
-}
-
-/** "GBC 13/2024" has the words "gbc", "13" and "2024"; "SC(SF) 7/99" has "scsf", "7" and "99". */
-export function splitNumberWords(registrationNumber) {
-  return splitNameWords(registrationNumber.replace(/[()]/g, ''));
 }
 
 /**
@@ -37,13 +39,13 @@ export function createSearchKey({ nameEn, nameZh, registrations }) {
     englishWords.slice(0, 3).join(''),
     toSearchKey(nameZh ?? ''),
     ...splitNameWords(nameZh ?? '').filter((word) => !containsHan(word)),
-    ...registrations.flatMap((registration) => splitNumberWords(registration.number)),
+    ...registrations.flatMap((registration) => splitNameWords(registration.number)),
   ];
   return ` ${words.filter(Boolean).join(' ')} `;
 }
 
 /** Sorts by English name from A to Z, then the names that start with a digit or are Chinese only. */
-export function createSortKey({ nameEn, nameZh }) {
-  const name = toFullWords(nameEn ?? nameZh).join(' ');
+export function toSortKey(words) {
+  const name = words.join(' ');
   return /^[a-z]/.test(name) ? name : `~${name}`;
 }

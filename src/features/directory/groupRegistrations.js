@@ -1,6 +1,6 @@
 import { toSearchKey } from '../../search/normalization';
 import { groupBy } from '../../utils/collections';
-import { createSearchKey, createSortKey, splitNumberWords, toFullWords } from './companyKeys';
+import { createSearchKey, splitNameWords, toFullWords, toSortKey } from './companyKeys';
 import { MINOR_WORKS_CLASSES, TRADES } from './trades';
 
 const compareText = (left, right) => Number(left > right) - Number(left < right);
@@ -20,7 +20,7 @@ function getIdentity({ nameEn, nameZh }) {
 function createCompany(entries) {
   const [{ identity, number, nameEn }] = entries;
   const company = {
-    id: `bd-${identity.isLimited ? identity.key : splitNumberWords(number).join('-')}`,
+    id: `bd-${identity.isLimited ? identity.key : splitNameWords(number).join('-')}`,
     nameEn,
     nameZh: entries.find((entry) => entry.nameZh)?.nameZh ?? null,
     district: entries.find((entry) => entry.district)?.district ?? null,
@@ -28,7 +28,8 @@ function createCompany(entries) {
     classes: MINOR_WORKS_CLASSES.filter((name) => entries.some((entry) => entry.classes.includes(name))),
     registrations: entries.map(({ identity, nameEn, nameZh, district, ...registration }) => registration),
   };
-  return { ...company, sortKey: createSortKey(company), searchKey: createSearchKey(company) };
+  const sortKey = toSortKey(toFullWords(nameEn ?? company.nameZh));
+  return { ...company, sortKey, searchKey: createSearchKey(company) };
 }
 
 // Two registrations in one register under an unincorporated name belong to different firms.

@@ -3,4 +3,7 @@ export const directoryTab = {
   getOverview: () => require('./screens/DirectoryOverviewScreen').DirectoryOverviewScreen,
 };
 
-export const directoryScreens = {};
+export const directoryScreens = {
+  /** `{companyId}` */
+  Company: () => require('./screens/CompanyScreen').CompanyScreen,
+};
