@@ -1,0 +1,115 @@
+# The format is described in everyday.yaml.
+
+# Building control
+- building; block; 建築物; 樓宇; 大廈; 樓; 建築; 房屋
+- plan; drawing; 圖則; 圖紙; 圖; 則; 圖樣
+- submit plans; plan submission; 入則; 報建; 交圖; 呈交圖則 > approval; plans; 圖則
+- plan approval; 批則; 審圖 > approval; plans; 批准
+- consent; 同意書; 開工紙; 施工同意書; 同意; 施工許可
+- OP; occupation permit; 入伙紙; 佔用許可證; 入住許可
+- move in; occupy; occupation; 入伙; 入住; 佔用; 遷入
+- UBW; unauthorized building works; illegal structure; unauthorized structure; 僭建; 僭建物; 違建; 違例建築; 違章建築 > without approval; demolition; removal order; 清拆令
+- renovation; renovate; fit out; fitting out; refurbish; decoration; 裝修; 裝潢; 翻新 > alteration; 改動
+- alteration; alter; A&A; 改建; 改動; 加建; 加改建
+- change of use; change in use; convert; conversion; 更改用途; 改變用途; 改用途; 改作; 改做
+- MW; minor works; 小型工程; 小工程
+- MBIS; mandatory building inspection; 強制驗樓; 驗樓 > prescribed inspection; 訂明檢驗
+- MWIS; mandatory window inspection; 強制驗窗; 驗窗 > window; prescribed inspection
+- subdivided flat; subdivided unit; 劏房; 分間單位 > subdivision
+- village house; small house; 村屋; 丁屋; 小型屋宇 > New Territories; 新界
+- dilapidated; disrepair; spalling; 失修; 破舊; 剝落; 殘破 > defective; dangerous
+- dangerous building; 危樓; 危險建築物; 危房
+- closure order; close off; seal off; 封閉令; 封樓; 封閉; 查封
+- slope; hillside; 斜坡; 山坡; 邊坡; 山邊
+- retaining wall; 擋土牆; 護土牆 > earth-retaining structure; 擋土構築物
+- signboard; billboard; advertising sign; 招牌; 廣告牌
+- structure; structural; 結構; 構築物
+- load; loading; 荷載; 負荷; 承重; 載重; 負重
+- foundation; footing; 基礎; 地基
+- site investigation; ground investigation; borehole; 地盤勘測; 土地勘測; 探土; 勘探; 勘察
+- material; 物料; 材料; 建材
+- scale; 比例尺; 比例
+
+# Planning of buildings
+- domestic; residential; dwelling; home; 住用; 住宅; 居住; 民居 > habitation
+- non-domestic; commercial; 非住用; 商業; 商用; 商廈
+- flat; apartment; unit; 單位; 住宅單位; 寓所 > premises; domestic
+- office; 辦公室; 寫字樓; 辦公樓
+- shop; retail; mall; 店舖; 商舖; 商場; 舖頭
+- factory; industrial; warehouse; godown; 工廠; 工廈; 工業; 貨倉; 倉庫; 廠房
+- hotel; guesthouse; 旅館; 酒店; 賓館
+- restaurant; 食肆; 餐廳; 酒樓
+- cinema; theatre; 戲院; 電影院; 劇院 > place of public entertainment; 公眾娛樂場所
+- bedroom; living room; habitable room; 睡房; 臥室; 客廳; 居室; 起居室 > habitation; room; 居住; 房間
+- room; 房間; 房
+- kitchen; 廚房
+- toilet; WC; lavatory; watercloset; water closet; washroom; restroom; loo; 廁所; 洗手間; 水廁; 衞生間; 衛生間; 馬桶; 坐廁; 廁格 > latrine; sanitary; soil fitment
+- bathroom; shower; bath; 浴室; 沖涼房; 淋浴; 浴缸; 花灑
+- basin; sink; 洗手盆; 洗滌盆; 鋅盤; 面盆
+- urinal; 尿廁; 尿兜; 小便器
+- headroom; ceiling height; clear height; floor to ceiling; storey height; 樓底; 樓底高度; 淨高; 淨空; 通行高度; 層高; 淨空高度 > height; 高度
+- storey; floor; 樓層; 層; 樓面; 地板
+- basement; 地庫; 地下室; 地牢
+- roof; rooftop; 天台; 屋頂; 屋面
+- wall; 牆; 牆壁; 牆身
+- external wall; facade; 外牆; 立面
+- window; 窗; 窗戶; 窗口; 窗門
+- daylight; natural light; natural lighting; 採光; 天然照明; 天然光; 自然光 > lighting; window
+- ventilation; ventilate; fresh air; 通風; 抽風; 換氣; 排氣; 新鮮空氣
+- door; doorway; gate; 門; 門口; 閘; 閘門
+- stair; staircase; stairway; 樓梯; 梯級; 梯間; 級
+- handrail; 扶手
+- corridor; passage; passageway; 走廊; 通道; 過道
+- exit; escape; fire exit; means of escape; 逃生; 走火; 出口; 逃生途徑; 走火通道; 疏散; 走火梯
+- balcony; verandah; 露台; 陽台; 騎樓; 外廊
+- canopy; awning; 簷篷; 檐篷; 雨篷; 簷蓬; 雨棚
+- projection; overhang; stick out; protrude; 伸出; 伸出物; 突出; 凸出; 外伸; 伸建物
+- pavement; footpath; footway; sidewalk; 行人路; 行人道; 人行道; 行人徑
+- street; road; carriageway; 街道; 道路; 馬路; 街; 路; 車路
+- lane; alley; service lane; 後巷; 巷; 通道巷
+- car park; carpark; parking; garage; 停車場; 車位; 泊車; 停車; 車房; 車庫
+- plant room; machine room; 機房; 機電房
+- plot ratio; FAR; 地積比率; 地積比; 容積率
+- site coverage; 上蓋面積; 覆蓋率; 建築密度; 上蓋面積百分率
+- GFA; gross floor area; 總樓面面積; 建築面積; 總建築面積
+- open space; yard; 空地; 天井; 休憩用地
+- setback; set back; dedicate; surrender; 後移; 退入; 撥供; 退線; 交回
+- disabled; wheelchair; barrier free; accessible; accessibility; handicapped; 殘疾人士; 傷殘人士; 輪椅; 無障礙; 暢通易達; 傷健; 殘疾 > disability
+- blind; visually impaired; tactile; braille; 視障; 盲人; 失明; 觸覺; 點字; 引路徑; 盲道
+- ramp; 斜道; 斜路; 坡道; 斜台
+- level difference; difference in level; change in level; 高低差; 高差; 水平差距; 落差 > level
+- waterproof; damp; moisture; leak; seepage; 防水; 漏水; 滲水; 防潮; 滲漏
+- chimney; flue; 煙囪; 煙道
+- water heater; 熱水爐; 熱水器
+- air conditioner; aircon; air conditioning; AC; HVAC; 冷氣; 冷氣機; 空調
+- fire engine; fire truck; EVA; 消防車; 緊急車輛通道; 消防通道 > emergency vehicular access
+- fire; 火警; 消防; 火災; 防火; 火燭
+- sprinkler; 灑水系統; 花灑系統; 噴淋; 自動噴灑
+- hose reel; hydrant; 消防喉轆; 喉轆; 消防栓; 消火栓
+- fire resistance; fire rating; fire resisting; FRR; 耐火; 抗火
+- lift; elevator; 升降機; 電梯; 𨋢; 較
+- escalator; 自動梯; 扶手電梯; 扶梯; 行人電梯
+- trapped; stuck; 困𨋢; 被困; 困人
+
+# Drainage
+- drain; drainage; 排水渠; 渠; 排水; 去水; 渠管; 排水管; 去水渠
+- sewer; sewage; foul water; 污水渠; 污水; 下水道; 糞渠
+- pipe; pipework; 喉管; 喉; 管道; 水管; 管
+- rainwater; stormwater; surface water; downpipe; 雨水; 雨水管; 地面水; 雨水渠 > rain water
+- trap; U-trap; water seal; 隔氣; 隔氣彎管; 存水彎; 水封; 聚水器
+- vent pipe; 通風管; 透氣管; 通氣管; 氣喉 > ventilating pipe; anti-syphonage
+- flush; cistern; 沖廁; 沖水; 水箱
+- septic tank; 化糞池
+- connect; connection; 接駁; 連接; 駁; 接
+
+# Land and town planning
+- government land; unleased land; 政府土地; 官地; 未批租土地
+- squat; squatter; encroach; 霸佔; 非法佔用; 侵佔; 寮屋 > unlawful occupation
+- reinstate; reinstatement; restore; 恢復原狀; 還原; 修復; 復原
+- zoning; zone; land use; 用途地帶; 規劃用途; 土地用途; 分區
+- rezone; rezoning; 改劃; 改劃用途 > amendment of plan; 修訂圖則
+- planning permission; planning application; section 16; s16; 規劃許可; 規劃申請 > permission
+- OZP; outline zoning plan; 分區計劃大綱圖; 大綱圖 > draft plan; approved plan
+- farmland; agricultural land; 農地; 農田; 耕地
+- reclamation; 填海
+- utility; underground services; 公用設施; 地下設施; 管線; 地下管線

@@ -1,0 +1,136 @@
+# Each line is a group of words that Ask treats as one concept, separated by semicolons. Words after ">" are
+# also searched, but do not lead back to the group. English is matched by stem, and Chinese in either script.
+
+# Time
+- how often; frequency; interval; 幾耐一次; 多久一次; 每隔; 隔幾耐; 相隔; 頻率; 頻密; 幾密; 周期; 週期 > at least once; periodic; weekly; every; 幾耐; 定期
+- how long; 幾耐; 多久; 多長時間; 幾長時間 > period; days; months; years; 期限; 時限; 限期; 期間; 幾多日
+- deadline; time limit; by when; how soon; due date; 期限; 限期; 時限; 截止; 最遲; 幾耐內; 多久內 > within; not later than; period; days; 幾耐; 幾多日
+- day; 日; 天; 日數; 天數; 幾多日; 幾日; 多少天; 幾天 > 期限
+- working day; business day; 工作日; 工作天
+- week; weekly; 星期; 每週; 每周; 每星期; 禮拜; 一周 > 7 days
+- month; monthly; 個月; 每月; 月
+- year; yearly; annual; annually; yr; 年; 每年; 周年; 年度; 年期; 幾年; 多少年; 幾多年 > 12 months
+- hour; hr; 小時; 鐘頭; 幾點; 時段; 時間
+- night; nighttime; night time; overnight; evening; after hours; 夜間; 夜晚; 晚上; 晚間; 深夜; 通宵; 夜更; 開夜; 夜裏; 半夜 > restricted hours; 7 p.m.; 11 p.m.
+- holiday; Sunday; weekend; public holiday; general holiday; 假日; 假期; 公眾假期; 星期日; 周日; 週日; 禮拜日; 紅日; 節假日; 周末
+- before; prior; in advance; beforehand; 之前; 前; 事先; 預先; 事前; 提前
+- after; afterwards; 之後; 後; 事後; 以後
+- immediately; at once; right away; forthwith; 立即; 即時; 即刻; 馬上
+- late; overdue; delay; 遲; 遲交; 逾期; 延誤; 拖延; 遲咗; 過咗期
+- expire; expiry; lapse; run out; 到期; 過期; 屆滿; 失效; 期滿 > cease; valid; revoked; 有效期
+- valid; validity; good for; 有效; 有效期 > expire; expiry; in force; 屆滿
+- extend; extension; more time; 延長; 延期; 展期
+- renew; renewal; revalidate; 續期; 續牌; 續證; 換證; 更新; 續領
+- temporary; temporarily; interim; 臨時; 暫時; 短期
+- permanent; 永久; 長期
+- start; begin; commence; commencement; kick off; 開始; 展開; 開工; 動工; 開展; 起計
+- finish; complete; completion; 完成; 完工; 竣工; 落成; 做完; 完結; 起好
+- stop; cease; halt; discontinue; 停止; 終止; 中止; 停; 叫停
+- stop work; suspend work; down tools; work stoppage; 停工; 暫停工程; 暫時停工 > cease; suspension; suspend; 停止
+- suspend; suspension; 暫停; 暫時吊銷; 停牌
+- resume; restart; recommence; 復工; 恢復; 重新開工
+- urgent; emergency; 緊急; 危急; 急
+- age; how old; years old; aged; 年齡; 歲; 幾多歲; 幾歲; 多少歲; 年滿; 年紀; 歲數
+- underage; young person; teenager; under 18; 未成年; 青年; 童工; 後生仔 > 18 years; age
+- old building; building age; 舊樓; 樓齡; 老樓; 唐樓 > aged; years
+- existing; 現有; 原有; 現存; 既有
+- new; 新; 新建
+
+# Quantity and size
+- minimum; min; at least; not less than; smallest; lowest; 最少; 最低; 最小; 至少; 起碼; 下限; 不少於; 最窄
+- maximum; max; at most; not more than; upper limit; limit; 最多; 最高; 最大; 上限; 限額; 不超過; 封頂; 限制 > not exceed; 不得超過
+- exceed; more than; over; above; 超過; 超出; 多於; 以上; 高過; 大過; 多過
+- less than; below; 少於; 以下; 低於; 不足; 少過; 唔夠
+- how much; 幾錢; 幾多錢; 多少錢 > amount; fee; rate; sum; 金額; 費用; 收費
+- amount; sum; 金額; 款額; 數額; 銀碼
+- number of; quantity; 數目; 數量; 人數; 幾多個; 幾個; 多少個
+- height; high; tall; how high; how tall; 高度; 幾高; 多高; 高
+- width; wide; how wide; 闊度; 寬度; 幾闊; 多寬; 多闊; 闊; 寬; 淨闊
+- depth; deep; how deep; 深度; 幾深; 多深; 深
+- length; 長度; 幾長; 多長
+- thickness; thick; how thick; 厚度; 幾厚; 多厚; 厚
+- size; dimension; how big; how large; 尺寸; 大小; 幾大; 多大; 呎吋 > area; diameter; 面積
+- area; square metre; sqm; m2; sq ft; 面積; 平方米; 平方呎
+- distance; how far; how close; spacing; apart; 距離; 幾遠; 多遠; 間距; 相距
+- diameter; dia; bore; 直徑; 管徑; 口徑; 內徑; 幾粗
+- weight; heavy; weigh; 重量; 幾重; 多重; 重物
+- tonne; ton; 公噸; 噸; 每噸
+- metre; 米; 公尺
+- millimetre; mm; 毫米
+- percentage; percent; per cent; 百分比; 百分率; 比例; 幾成; 比率
+- gradient; steep; inclination; 斜度; 坡度; 幾斜; 斜水 > fall; slope
+- gap; clearance; 空隙; 間隙; 罅; 縫隙; 縫
+- small; little; 小型; 細; 小; 細小
+- large; big; major; 大型; 大規模
+- calculate; calculation; work out; compute; formula; 計算; 點計; 計; 怎麼算; 計法; 算法
+- count; counted in; include; take into account; 計入; 包括; 計埋; 納入; 算入; 計唔計
+- exclude; disregard; leave out; 不計; 唔計; 不包括; 扣除; 不計算
+- measure; measurement; 量度; 測量; 量
+- increase; raise; bonus; extra; additional; 增加; 提高; 額外; 加建; 加
+- reduce; lower; decrease; 減少; 降低; 減低; 減
+- class 1; class I; class one; 第I級別; 第一級別; 一級; 第一級; 第1級
+- class 2; class II; class two; 第II級別; 第二級別; 二級; 第二級; 第2級
+- class 3; class III; class three; 第III級別; 第三級別; 三級; 第三級; 第3級
+- class; category; type; 級別; 類別; 種類; 類型; 分類
+
+# Common actions
+- check; inspect; inspection; 檢查; 視察; 巡查; 查驗; 驗; 巡視; 查 > examine; examination; 檢驗
+- examine; examination; 檢驗; 驗收 > inspect; inspection; test; 檢查
+- test; 測試; 試驗; 檢測; 試
+- tell; notify; inform; notification; give notice; 通知; 告知; 知會; 通報; 申報; 報備 > notice; report
+- report; 報告; 呈報; 匯報; 上報; 報 > notice; notify
+- submit; submission; hand in; lodge; send; file; 呈交; 提交; 遞交; 交; 送交; 呈遞 > deliver; furnish
+- apply for; application; applicant; 申請; 申領; 辦理; 申辦; 攞
+- approve; approval; sign off; 批准; 批核; 審批; 核准; 獲批; 批
+- refuse; reject; turn down; disapprove; refusal; 拒絕; 駁回; 不批; 唔批; 否決; 唔肯; 不肯; 拒
+- cancel; revoke; withdraw; 取消; 撤銷; 撤回; 吊銷; 註銷
+- change; replace; swap; switch; substitute; 更換; 更改; 轉換; 改變; 變更; 換; 轉; 改; 換人 > alter; in place of; new
+- amend; amendment; revise; modify; vary; 修訂; 修改; 改動
+- appoint; appointment; engage; nominate; 委任; 委聘; 聘任; 指派; 提名; 任命; 委派
+- hire; employ; 僱用; 聘用; 聘請; 請; 請人; 招聘; 雇用 > engage; appoint
+- resign; quit; step down; 辭職; 辭任; 唔做; 離任 > cease; unwilling
+- stand in; deputy; act for; 代理; 代替; 頂替; 代行; 暫代 > in his stead; nominate; temporarily
+- absent; absence; abroad; out of town; on leave; 缺席; 離港; 外遊; 放假; 出差; 不在
+- sign; signature; endorse; 簽署; 簽名; 簽; 簽字; 加簽
+- keep; retain; retention; 保存; 備存; 保留; 存放; 存檔; 留; 保管 > kept
+- record; log; logbook; log book; 紀錄; 記錄; 日誌; 台賬; 記錄冊
+- display; post up; exhibit; put up; 展示; 張貼; 貼; 掛; 貼出 > affix; posted
+- mark; label; 標明; 標記; 標示; 註明; 標籤
+- show; produce; 出示; 交出
+- carry; 攜帶; 帶; 隨身
+- provide; supply; 提供; 供應; 設置; 配備; 設有; 設
+- install; installation; fit; 安裝; 裝設; 加裝; 裝
+- remove; removal; take down; take away; 拆除; 移走; 清拆; 移除; 拆走; 搬走; 拆 > demolish; dismantle
+- build; construct; erect; erection; 建造; 興建; 搭建; 起; 架設; 起樓; 搭; 豎設
+- repair; fix; rectify; remedy; make good; 修葺; 維修; 修理; 修補; 糾正; 整; 修復; 整改; 執修
+- maintain; maintenance; upkeep; servicing; 保養; 維護; 維修保養
+- clean; wash; cleaning; 清洗; 清潔; 洗; 沖洗
+- cover; covered; 覆蓋; 遮蓋; 冚; 蓋; 蓋好; 封蓋; 遮
+- store; storage; stack; 貯存; 儲存; 堆放; 擺放; 擺; 放置; 堆
+- enter; entry; go into; go inside; 進入; 入; 入去; 落去; 入屋; 內進
+- operate; operator; drive; driver; 操作; 操作員; 駕駛; 揸; 司機; 機手; 操控
+- supervise; supervision; oversee; 監督; 督導; 監管; 睇住; 監工
+- train; training; course; 訓練; 培訓; 課程; 受訓; 上堂
+- wear; 佩戴; 配戴; 戴; 穿著; 穿戴
+- protect; protection; safeguard; precaution; 保護; 防護; 保障; 預防措施; 安全措施
+- prevent; avoid; 防止; 預防; 避免
+- lose; lost; missing; 遺失; 唔見; 丟失; 唔見咗; 補領; 補辦
+- damage; broken; defect; defective; faulty; 損壞; 損毀; 破損; 欠妥; 壞; 爛; 故障; 缺陷
+- block; obstruct; obstruction; 阻塞; 阻礙; 妨礙; 阻; 堵塞; 阻擋; 阻住
+- ignore; fail to comply; non-compliance; disobey; 唔理; 不理; 不遵從; 不遵守; 唔跟; 無視; 不理會; 沒有遵從
+- comply; compliance; follow; 遵從; 遵守; 符合; 遵照
+- complain; complaint; 投訴; 舉報
+- decide; decision; determine; determination; ruling; 決定; 裁定; 判定; 裁斷
+- agree; agreement; 協議; 協定; 議定
+- sell; sale; buy; buyer; purchaser; 出售; 買賣; 賣; 買; 買家; 賣樓; 轉讓
+- publish; publication; advertise; gazette; 公布; 刊登; 刊憲; 公示; 憲報
+- copy; 副本; 複本; 影印本
+- in writing; written; 書面
+- oral; verbal; 口頭
+- electronic; email; online; 電子; 電郵; 網上
+- inside; internal; indoor; interior; 室內; 內部; 裏面; 入面
+- outside; external; outdoor; exterior; 室外; 戶外; 外面; 露天; 外部
+- next to; adjacent; adjoining; next door; neighbour; neighbouring; nearby; 毗鄰; 隔籬; 隔離; 鄰近; 相鄰; 旁邊; 附近; 鄰居; 隔壁; 毗連
+- without; 未經; 未有; 未獲; 沒有取得
+- safe; safety; 安全
+- danger; dangerous; unsafe; hazard; hazardous; 危險; 危害; 不安全

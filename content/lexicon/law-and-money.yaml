@@ -1,0 +1,133 @@
+# The format is described in everyday.yaml.
+
+# Duties, offences and permissions
+- fine; penalty; punishment; penalise; 罰款; 罰則; 刑罰; 罰; 罰幾多; 罰錢; 處罰; 懲罰; 判罰; 後果 > offence; conviction; 罪行
+- jail; prison; imprisonment; 監禁; 坐監; 坐牢; 入獄; 判監 > offence
+- offence; crime; illegal; unlawful; against the law; 罪行; 犯法; 違法; 犯罪; 違例; 非法; 犯唔犯法 > contravene
+- breach; contravene; contravention; violate; 違反; 觸犯; 違規
+- prosecute; prosecution; summons; 檢控; 起訴; 被告; 控告; 票控 > proceedings; offence
+- defence; excuse; 免責辯護; 辯護; 抗辯; 辯解
+- responsible; responsibility; duty; obligation; 責任; 負責; 職責; 義務 > liable; ensure
+- liable; liability; 法律責任; 承擔; 孭; 上身 > responsible; 責任
+- compulsory; mandatory; obligatory; 強制; 強制性; 硬性 > required
+- require; requirement; 要求; 規定; 條件; 標準
+- allow; permitted; permissible; 准許; 容許; 允許; 准
+- prohibit; ban; forbid; not allowed; 禁止; 不得; 不准; 唔准; 唔可以; 嚴禁
+- exempt; exemption; waive; waiver; exception; 豁免; 免除; 寬免; 例外; 毋須; 無需; 獲免 > does not apply; 不適用
+- apply to; scope; covered by; subject to; 適用; 適用範圍; 涵蓋; 規管; 受規管; 管唔管; 管制
+- meaning; definition; define; count as; what counts as; 定義; 釋義; 意思; 何謂; 點為之; 甚麼是; 什麼是; 乜嘢係; 咩叫; 咩係; 是指 > interpretation
+- licence; permit; 牌照; 許可證; 牌; 執照; 許可; 攞牌; 有牌; 持牌; 牌仔 > certificate; permission
+- certificate; cert; certify; ticket; 證書; 證明書; 證明; 核證; 證; 合格證; 沙紙
+- qualified; qualification; eligible; competent; 資格; 合資格; 資歷; 資質; 勝任; 夠資格
+- experience; 經驗; 年資
+- register; registration; 註冊; 登記; 名冊
+- unregistered; unlicensed; not registered; 未註冊; 無牌; 冇牌; 冇註冊; 無證; 沒有註冊; 未經註冊 > registered; 註冊
+- strike off; struck off; deregister; 除名; 釘牌; 除牌 > removed; disciplinary; 紀律
+- disciplinary; misconduct; negligence; 紀律; 紀律處分; 失當; 疏忽; 失職
+- appeal; challenge; overturn; 上訴; 不服; 唔服; 推翻; 申訴 > review; set aside; 覆核
+- review; reconsider; 覆核; 複核; 檢討; 覆檢; 複議
+- object; objection; oppose; 反對; 異議 > representation; 申述
+- comment; representation; 申述; 意見
+- order; 命令; 令; 指令
+- notice; 通知書; 告示; 通告
+- serve; service of; 送達; 發給; 發出; 寄 > issue
+- form; 表格; 表
+- power; authority to; 權力; 有權; 權限
+- right; entitle; entitlement; 權利; 享有
+- false; fake; forge; misleading; lie; 虛假; 偽造; 假; 造假; 失實; 誤導; 虛報
+- confidential; disclose; disclosure; secret; 保密; 披露; 機密; 洩露
+- conflict of interest; impartial; bias; independent; 利益衝突; 偏私; 獨立; 公正; 不公
+- court; judge; magistrate; 法院; 法庭; 法官; 裁判官
+- sue; lawsuit; litigation; legal action; 訴訟; 告; 打官司; 入稟; 民事 > proceedings; damages; action
+- lawyer; solicitor; barrister; counsel; 律師; 大律師 > legal; representative; 法律
+- legal costs; legal fees; 訟費; 律師費 > costs; expenses; 費用
+- evidence; witness; proof; 證據; 證人; 作供; 舉證
+- hearing; 聆訊; 開庭; 聽證
+- enforce; enforcement; 強制執行; 執行; 執法
+- binding; final; 約束力; 最終
+- dispute; disagreement; 爭議; 糾紛; 爭拗; 爭端
+- adjudication; adjudicate; adjudicator; 審裁; 審裁員
+- arbitration; arbitrator; arbitral; 仲裁; 仲裁員; 仲裁庭
+- arbitral award; 裁決; 仲裁裁決 > award
+- warrant; break in; force entry; 手令; 破門; 強行進入
+- seize; confiscate; forfeit; 檢取; 沒收; 充公; 扣押
+
+# Money and contracts
+- fee; charge; cost; price; 費用; 收費; 費; 價錢; 收幾多; 開支
+- pay; payment; paid; 付款; 支付; 繳付; 繳交; 找數; 俾錢; 畀錢; 交錢; 繳; 付; 付錢; 繳納
+- non-payment; unpaid; not paid; not paying; arrears; owe; outstanding; 欠款; 拖欠; 拖數; 唔找數; 走數; 未付; 欠; 收唔到錢; 不付款; 唔俾錢 > fails to pay; payment; 付款
+- progress payment; interim payment; 進度款; 中期付款; 糧款; 工程款; 期糧; 進度付款
+- payment claim; payment application; invoice; 付款申索; 糧單; 入糧單; 請款
+- payment response; payment certificate; 付款回應; 糧紙
+- pay when paid; pay if paid; back to back; 先收款後付款; 背靠背; 背對背; 收到錢先找 > conditional payment
+- respond; response; reply; answer; 回應; 回覆; 答覆; 覆
+- claim; 申索; 索償; 追討; 索賠; 追
+- recover; get back; reimburse; recoup; claim back; 討回; 收回; 追回; 攞返; 追返; 取回; 報銷
+- refund; repay; 退還; 退款; 發還; 退
+- deduct; set off; withhold; contra charge; 扣減; 抵銷; 扣起; 扣; 扣錢; 扣數
+- interest; 利息
+- surcharge; late fee; 附加費; 滯納金
+- deposit; 按金; 押金; 保證金
+- levy; 徵款; 徵費
+- account; 帳戶; 賬戶; 戶口; 開戶
+- compensation; compensate; payout; 補償; 賠償; 賠; 賠錢; 補償金; 賠幾多
+- insurance; insure; insurer; policy; 保險; 投保; 保單; 保險公司; 買保險; 保額
+- EC insurance; labour insurance; employees' compensation insurance; workers' comp; 勞保; 勞工保險; 僱員補償保險; 工傷保險 > insurance; 保險
+- wage; salary; earnings; income; 工資; 人工; 薪金; 薪酬; 收入; 月薪; 日薪; 出糧; 糧; 薪水
+- bankrupt; insolvent; insolvency; liquidation; wind up; go bust; 破產; 清盤; 執笠; 倒閉; 無力償債
+- contract; 合約; 合同
+- contract value; contract sum; contract price; 合約價值; 合約金額; 合約額; 工程造價; 工程價值; 造價 > value
+- terminate; termination; 終止合約; 解約; 解除
+- threshold; 門檻; 起點 > exceed; not less than; minimum
+- tender award; contract award; 批出合約; 中標; 判授 > awarded
+
+# People and bodies
+- main contractor; main con; principal contractor; head contractor; general contractor; 總承建商; 總承判商; 大判; 主承建商; 總包; 總承包商 > contractor; 承建商
+- subcontractor; subbie; sub con; subcon; 分判商; 次承判商; 二判; 三判; 判頭; 分包商; 分包; 分判 > subcontract; contractor
+- contractor; builder; 承建商; 承判商; 承辦商; 承包商; 施工單位; 建築商; 建築公司
+- client; developer; 發展商; 開發商; 甲方; 建設單位; 客戶 > owner; employer; 業主
+- owner; landlord; 業主; 擁有人; 物主; 屋主; 地主
+- owners' corporation; incorporated owners; OC; IO; 法團; 業主立案法團; 業委會 > corporation; owner; 業主
+- tenant; occupier; occupant; resident; 租客; 佔用人; 住戶; 租戶; 住客; 居民
+- employer; boss; 僱主; 老闆; 老細; 雇主; 東主; 用人單位 > proprietor
+- worker; workman; workmen; employee; labourer; staff; guys; crew; 工人; 僱員; 員工; 工友; 伙記; 夥計; 師傅; 職工; 雜工 > person employed
+- self-employed; freelancer; sole trader; 自僱; 個體戶
+- director; 董事 > body corporate; 法人團體
+- company; firm; 公司; 企業; 法人團體 > body corporate; corporation
+- family; dependant; widow; spouse; next of kin; 家屬; 家人; 遺屬; 配偶; 屋企人; 家庭成員
+- public; passer-by; pedestrian; 公眾; 行人; 途人; 市民; 路人
+- child; children; kid; 兒童; 小童; 小孩; 細路
+- female; women; ladies; 女性; 女; 女士; 女廁
+- male; men; gents; 男性; 男; 男士; 男廁
+- government; govt; 政府; 官方
+- BD; Buildings Department; Building Authority; BA; 屋宇署; 建築事務監督
+- Labour Department; LD; labour officer; 勞工處; 勞工署; 勞工督察 > Commissioner; occupational safety officer; 處長
+- EPD; Environmental Protection Department; 環保署; 環境保護署 > Director; Authority
+- EMSD; 機電署; 機電工程署 > Director
+- FSD; Fire Services Department; 消防處 > Director of Fire Services; enforcement authority
+- Lands Department; LandsD; 地政署; 地政總署 > Authority
+- Highways Department; HyD; 路政署 > Authority
+- TPB; Town Planning Board; 城規會; 城市規劃委員會 > Board
+- CIC; Construction Industry Council; 建造業議會 > Council
+- AP; authorized person; 認可人士; 則師
+- RSE; registered structural engineer; structural engineer; 註冊結構工程師; 結構工程師
+- RGE; registered geotechnical engineer; geotechnical engineer; 註冊岩土工程師; 岩土工程師
+- RPE; registered professional engineer; 註冊專業工程師 > competent examiner; 合資格檢驗員
+- doctor; medical practitioner; 醫生; 醫師; 中醫 > medical
+- public housing; Housing Authority; 公屋; 房委會; 公共房屋; 居屋; 房屋委員會
+
+# Injury at work
+- injury; injure; hurt; 受傷; 損傷; 整親; 傷; 整傷; 傷者
+- work injury; injury at work; injured at work; injury on duty; IOD; 工傷 > injury; accident; compensation; 受傷
+- accident; incident; 意外; 事故; 出事
+- near miss; dangerous occurrence; 危險事故; 險失事故
+- death; die; died; dead; fatal; killed; fatality; 死亡; 死; 身亡; 致命; 過身; 死人; 工亡; 去世
+- sick leave; sick pay; off work; 病假; 病假錢; 工傷假; 停工留薪 > temporary incapacity; periodical payments; 按期付款
+- disability; incapacity; disablement; 喪失工作能力; 傷殘; 殘廢; 致殘 > loss of earning capacity
+- medical expenses; medical bills; hospital bills; 醫療費; 醫藥費; 睇醫生 > medical treatment
+- medical assessment; medical board; 判傷; 傷殘鑑定; 驗傷 > assessment; medical examination
+- disease; illness; sick; 疾病; 患病; 生病; 病
+- funeral; burial; 殯殮費; 殮葬費; 喪葬
+- dismiss; sack; lay off; 解僱; 炒; 炒魷; 開除; 辭退 > terminate
+- commute; way to work; 返工途中; 放工途中; 上下班; 上班途中 > travelling; journey
+- drunk; alcohol; drug; 醉酒; 飲酒; 酒精; 吸毒; 藥物

@@ -1,0 +1,99 @@
+# The format is described in everyday.yaml.
+
+# Site work
+- site; construction site; building site; worksite; 地盤; 工地; 建築地盤; 施工現場; 建造工地
+- works; job; project; 工程; 施工; 項目
+- workplace; 工作地點; 工作場所; 工場
+- scaffold; scaffolder; 棚架; 棚; 竹棚; 搭棚; 腳手架; 排柵; 棚仔
+- dismantle; strike; 拆卸; 拆棚; 拆開
+- work at height; working at height; 高空工作; 高處工作; 高空作業; 高處作業; 離地工作 > fall; height; 墮下
+- fall from height; fall off; 墮下; 墮樓; 跌落; 墜落; 跌落嚟; 下墮; 防墮 > fall
+- falling object; falling material; 墮物; 高空墮物; 高空擲物; 跌嘢; 高空墜物; 掟 > falling; thrown
+- harness; safety belt; lifeline; fall arrest; 安全帶; 救生繩; 安全繩; 獨立救生繩
+- helmet; hard hat; 安全帽; 頭盔
+- goggles; eye protection; safety glasses; 護目鏡; 眼罩; 護眼
+- PPE; protective equipment; protective clothing; 個人防護裝備; 防護裝備; 防護用品; 勞保用品
+- railing; guardrail; guard rail; balustrade; parapet; barrier; 欄杆; 護欄; 圍欄; 欄河; 防護欄障; 護牆; 欄障; 女兒牆 > fence
+- toe board; kickboard; 踢腳板; 底護板; 擋腳板
+- platform; 平台; 工作台; 工作平台; 橋板
+- ladder; 梯子; 梯; 爬梯; 摺梯; 梯具
+- opening; hole; void; 孔洞; 洞口; 開口; 窿; 樓面開口
+- edge; 邊緣; 樓邊; 臨邊
+- dig; excavate; excavation; trench; 挖掘; 掘; 挖; 開挖; 挖坑; 掘坑; 坑; 壕坑; 基坑; 挖土
+- road opening; dig up road; road works; roadworks; 掘路; 掘路紙; 開路; 道路工程 > excavation permit; excavation; street; 挖掘准許證
+- shoring; timbering; prop; 支撐; 撐; 頂撐; 支護
+- collapse; cave in; topple; overturn; 倒塌; 坍塌; 冧; 塌; 翻側; 傾覆; 翻倒
+- crane; 起重機; 吊機; 吊車 > lifting appliance; 起重機械
+- tower crane; 天秤; 塔式起重機; 塔吊 > crane; lifting appliance; 起重機
+- mobile crane; crawler crane; lorry crane; crane lorry; 流動式起重機; 吊雞; 吊雞車; 汽車吊; 履帶吊 > crane; lifting appliance; 起重機
+- chain block; winch; pulley block; 絞車; 滑輪組; 葫蘆; 卷揚機 > lifting appliance
+- sling; shackle; hook; rigging; lifting gear; 吊索; 吊具; 起重裝置; 吊鈎; 塞古; 吊帶; 索具 > chain; rope
+- wire rope; 鋼絲繩; 威也; 鋼纜; 纜索 > rope
+- lifting; hoisting; 吊運; 起吊; 吊; 吊重; 起重; 吊裝
+- overload; 超載; 超重; 超負荷 > safe working load; 安全操作負荷
+- SWL; safe working load; rated capacity; 安全操作負荷; 額定起重量; 安全負荷
+- banksman; signaller; signalman; 訊號員; 信號員; 指揮員; 埋碼員 > signal
+- gondola; cradle; suspended working platform; 吊船; 吊籃
+- hoist; material hoist; 吊重機; 物料架; 物料升降機
+- excavator; digger; backhoe; bulldozer; loader; 挖土機; 挖掘機; 雞頭; 推土機; 挖泥機; 鏟車 > mechanical equipment; plant
+- machine; machinery; plant; equipment; 機械; 機器; 設備; 裝置; 機具
+- typhoon; T8; T3; T10; storm; No. 8 signal; bad weather; strong wind; gale; 颱風; 打風; 八號風球; 風球; 惡劣天氣; 強風; 大風; 八號波 > weather; wind; 天氣
+- rainstorm; black rain; heavy rain; 暴雨; 黑雨; 紅雨; 落大雨; 落雨 > weather; 天氣
+- confined space; 密閉空間; 有限空間; 受限空間; 密閉場地
+- manhole; 沙井; 檢查井; 人孔; 窨井 > confined space; 密閉空間
+- gas; fume; vapour; toxic; 氣體; 毒氣; 沼氣; 有毒; 煙氣
+- breathing apparatus; respirator; mask; 呼吸器具; 呼吸器; 口罩; 面罩
+- rescue; 拯救; 救援; 救人
+- standby; watchman; attendant; lookout; 看守; 睇水; 留守; 監護人 > stationed
+- permit to work; 工作許可證; 作業許可 > certificate
+- first aid; first aider; 急救; 急救員; 急救箱; 藥箱
+- drown; life jacket; lifebuoy; over water; 遇溺; 救生衣; 救生圈; 水上工作; 墮海
+- electricity; electric; electrical; power line; live cable; 電力; 電; 電纜; 電線; 觸電; 架空電纜
+- welding; hot work; 燒焊; 焊接; 電焊; 動火
+- flammable; inflammable; combustible; 易燃; 可燃
+- smoking; 吸煙; 食煙; 抽煙
+- lighting; light; illumination; 照明; 燈光; 光線; 燈
+- drinking water; 飲用水; 食水; 飲水
+- shelter; rest area; 休息; 避雨; 休息室; 遮蔽處
+- manual handling; 體力處理; 搬運; 搬重嘢; 搬
+- green card; safety card; 平安卡; 平安咭; 綠卡; 安全卡 > safety training; 安全訓練
+- worker registration card; worker card; 工人註冊證; 工人證; 註冊證; 工卡 > registration card
+- skilled worker; tradesman; 熟練技工; 大工; 技工
+- semi-skilled worker; 半熟練技工; 中工
+- trade; 工種; 行業
+- attendance; clock in; swipe card; 出勤; 拍卡; 打卡; 考勤; 出入紀錄 > daily record; card
+- safety audit; 安全審核; 安全審計; 安全稽核
+- safety committee; 安全委員會
+- risk assessment; 危險評估; 風險評估
+- hoarding; site fence; 圍板; 圍街板; 圍擋
+- catch fan; catch platform; 斜柵; 斜棚; 墜台; 防護棚 > fan
+- demolish; demolition; knock down; pull down; tear down; 拆卸; 拆樓; 清拆; 拆屋; 拆房
+- disconnect; cut off; 截斷; 切斷; 截; 斷電; 斷水
+- piling; pile; pile driving; 打樁; 樁; 樁柱
+- blasting; explosive; 爆破; 爆石; 炸藥
+
+# Environment
+- noise; noisy; loud; 噪音; 嘈; 噪聲; 嘈音; 聲浪; 吵; 擾民
+- CNP; noise permit; 建築噪音許可證; 噪音許可證; 噪音紙; 夜紙 > construction noise permit
+- breaker; jackhammer; 破碎機; 風炮; 炮機; 風鎬 > percussive; powered mechanical equipment
+- generator; compressor; 發電機; 風機; 空氣壓縮機; 空壓機 > powered mechanical equipment
+- dust; dusty; 塵埃; 塵; 泥塵; 揚塵; 粉塵; 沙塵; 灰塵; 大塵
+- spray water; water spray; watering; damp down; hose down; 灑水; 噴水; 淋水; 射水 > spray; wet
+- tarpaulin; tarp; sheeting; 帆布; 篷布; 苫布; 隔塵布 > impervious sheeting; cover
+- dump truck; tipper; truck; lorry; 泥頭車; 貨車; 泥車; 渣土車; 卡車 > vehicle; 車輛
+- vehicle; car; 車輛; 車; 汽車
+- wheel wash; wheel washing; 洗車; 洗轆; 洗車池; 車轆; 車輪 > vehicle washing; wheel
+- stockpile; 物料堆; 堆存; 泥堆; 沙堆; 堆料
+- cement; 水泥; 英泥
+- soil; earth; spoil; mud; 泥; 泥土; 土方
+- waste; debris; rubbish; garbage; refuse; 廢物; 廢料; 垃圾; 泥頭; 碎料
+- C&D waste; C&D material; construction waste; 建築廢物; 建築廢料; 建築垃圾; 拆建物料 > waste
+- dump; dumping; tip; dispose; disposal; 傾倒; 棄置; 處置; 倒; 倒泥; 卸置; 倒垃圾
+- landfill; 堆填區; 填埋場
+- public fill; fill bank; 公眾填料; 填料庫; 公眾填土區
+- chit; chit account; 載運入帳票; 入帳票; 飛仔 > billing account; 繳費帳戶
+- EIA; environmental impact assessment; 環評; 環境影響評估
+- EP; environmental permit; 環境許可證; 環保許可證
+- energy audit; 能源審核; 能源審計
+- energy efficiency; energy saving; 能源效益; 節能; 慳電; 能效
+- retrofit; retrofitting; 裝修工程; 改造; 翻新

@@ -1,0 +1,16 @@
+# Words that shape a question but say nothing of its subject. Ask ignores them. English is matched by stem.
+- a; an; the; this; that; these; those; some; any; each; other; such; same; own; one; both; either; another; else
+- I; I'm; I've; me; my; we; we're; we've; our; us; you; your; he; him; his; she; her; it; its; they; them; their; someone; somebody; anyone; anybody; something; anything
+- is; are; am; was; were; be; been; do; does; did; doing; done; have; has; had; get; got; getting; go; goes; going; gone; make; take; put; give; come; let
+- can; could; may; might; must; shall; should; will; would; need; want; have to; need to; able; supposed; cannot; can't; don't; doesn't; didn't; isn't; aren't; won't; hasn't; haven't
+- what; which; who; whom; whose; when; where; why; how; whether; how many; what happens; what if; what about; what kind of; what sort of; what type of
+- of; to; in; on; at; by; for; from; with; into; onto; about; as; up; out; off; per; than; via; under; upon; through; during
+- and; or; but; if; so; then; because; also; too; just; only; still; already; even; really; actually; very; not; no; yes; yet; there; here; now; ever
+- please; pls; tell me; know; say; ok; okay; thing; etc; regarding; according to; Hong Kong; HK; by law; under the law; legally; rules on; rules for; any rules
+- 的; 嘅; 之; 了; 咗; 過; 緊; 住; 呢; 嗎; 嘛; 呀; 啊; 吖; 㗎; 架啦; 啦; 喇; 囉; 喎; 吧; 啲; 個; 些; 嘢; 得; 到; 埋; 返; 番; 晒; 先; 先至; 至; 才; 就; 都; 也; 仲; 還; 又; 再; 很; 好; 咁; 噉
+- 我; 我哋; 我們; 你; 你哋; 佢; 佢哋; 他; 她; 他們; 它; 其; 這; 那; 這個; 那個; 呢個; 嗰; 嗰個; 一個; 一啲; 一些; 有人
+- 是; 係; 有; 冇; 無; 沒; 沒有; 唔; 不; 未; 要; 需; 須; 需要; 須要; 必須; 應; 應該; 該; 會; 可; 可以; 能; 能夠; 想; 做; 用; 使; 去; 來; 嚟; 俾; 畀; 比; 給; 被; 把; 將; 讓; 進行; 作出
+- 在; 喺; 於; 和; 與; 及; 同; 同埋; 跟; 或; 或者; 還是; 定; 定係; 如果; 若; 如; 但; 但係; 而; 對; 向; 由; 從; 為; 以; 時; 的話; 時候; 關於; 有關; 根據
+- 是否; 是不是; 係咪; 係唔係; 有冇; 有無; 有沒有; 要唔要; 要不要; 需不需要; 需唔需要; 需否; 須否; 使唔使; 駛唔駛; 洗唔洗; 使不使; 用不用; 可唔可以; 可不可以; 可否; 能否; 能不能; 得唔得; 行不行; 會唔會; 會不會; 會否; 受不受; 算唔算; 算不算; 一定要; 唔使
+- 甚麼; 什麼; 啥; 乜; 乜嘢; 咩; 咩嘢; 點; 點樣; 點算; 點做; 點解; 為何; 為甚麼; 為什麼; 怎; 怎樣; 怎麼; 怎麼樣; 怎麼辦; 如何; 何時; 幾時; 甚麼時候; 什麼時候
+- 誰; 誰人; 邊; 邊個; 邊位; 邊啲; 邊度; 邊間; 邊種; 邊類; 哪; 哪個; 哪些; 哪裏; 哪種; 哪類; 幾; 幾多; 多少; 請問; 想問; 知道; 香港; 情況; 情況下; 法例規定; 有何; 一次; 一下

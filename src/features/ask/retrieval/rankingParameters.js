@@ -1,0 +1,20 @@
+/** The parameters of the ranking, which docs/ask.md explains. Check a change with `npm run evaluate`. */
+export const RANKING = {
+  partWeight: 0.4,
+  wordingWeight: 0.2,
+  loneCharacterWeight: 0.5,
+  subjectFrequencyShare: 0.5,
+  subjectCandidateCount: 50,
+  passageCandidateCount: 50,
+  subjectFieldWeight: 2,
+  headingFieldWeight: 1,
+  bestPassageFieldWeight: 1,
+  otherPassageFieldWeight: 0.4,
+  topicFieldWeight: 0.5,
+  unindexedTextFactor: 2.5,
+  subjectLengthSensitivity: 0.4,
+  passageLengthSensitivity: 0.4,
+  bestKeywordWeight: 0.15,
+  topicWeight: 0.15,
+  minCoverage: 0.35,
+};
