@@ -377,7 +377,7 @@
 - en: living room
   zh: 客廳
   synonyms: [sitting room]
-  zhSynonyms: [廳]
+  zhSynonyms: [廳, 起居室]
   mainland: [起居室]
   definition: The main room of a home for relaxing and receiving guests.
   definitionZh: 住宅內供起居及會客的主要房間。

@@ -98,7 +98,7 @@
 - en: code of practice
   zh: 作業守則
   abbreviations: [CoP]
-  zhSynonyms: [工作守則, 實務守則]
+  zhSynonyms: [工作守則, 實務守則, 守則]
   mainland: [规范]
   definition: A published set of technical rules that, when followed, is normally accepted as meeting the law.
   definitionZh: 已公布的技術準則，依從者一般可視為符合法例要求。
@@ -120,6 +120,7 @@
 - en: disciplinary board
   zh: 紀律委員會
   synonyms: [disciplinary proceedings]
+  zhSynonyms: [紀律審裁委員會]
   definition: A board that inquires into misconduct by a registered professional or contractor and may reprimand, fine or remove them from the register.
   definitionZh: 研訊註冊專業人士或承建商失當行為的委員會，可作出譴責、罰款或除名。
   related: [authorized-person, prosecution]

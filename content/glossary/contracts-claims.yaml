@@ -45,7 +45,7 @@
 - en: subcontractor
   zh: 分包商
   synonyms: [sub-con, subbie]
-  zhSynonyms: [分判商, 次承判商, 分承建商, 分判承建商, 分包承建商]
+  zhSynonyms: [分判商, 次承判商, 分承建商, 分判承建商, 分包承建商, 次承建商]
   site: [判頭, 二判, 三判]
   mainland: [分包单位]
   chapter: 583
@@ -1463,6 +1463,7 @@
   related: [respondent, statement-of-claim]
 - en: respondent
   zh: 答辯人
+  zhSynonyms: [被申請人]
   mainland: [被申请人]
   chapter: 652
   definition: The party against whom an adjudication or arbitration is brought.

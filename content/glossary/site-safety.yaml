@@ -102,7 +102,7 @@
 - en: notifiable work
   zh: 須呈報的建築工程
   synonyms: [notification of construction work]
-  zhSynonyms: [呈報建築工程]
+  zhSynonyms: [呈報建築工程, 應呈報工程]
   definition: Construction work that the contractor must report to the Labour Department because of its duration and workforce.
   definitionZh: 因工期及工人數目而須由承建商向勞工處呈報的建築工程。
   related: [labour-department, construction-sites-safety-regulations]

@@ -742,7 +742,7 @@
 - en: developer
   zh: 發展商
   synonyms: [property developer]
-  zhSynonyms: [地產發展商, 地產商]
+  zhSynonyms: [地產發展商, 地產商, 發展者]
   mainland: [开发商, 建设单位]
   definition: A company that acquires land and finances building on it for sale or lease.
   definitionZh: 取得土地並出資興建物業以供出售或出租的公司。

@@ -2,14 +2,14 @@ import { insertRows } from '../../src/database/insertRows';
 import { addIncludedVersion } from './addIncludedVersion';
 import { createLocalizedText, readContentCsv } from './contentFiles';
 
-const SOURCE_ID = 'e-legislation';
+export const LEGISLATION_SOURCE_ID = 'e-legislation';
 const INSTITUTION = 'Department of Justice';
 const SITE_URL = 'https://www.elegislation.gov.hk';
 
 function createSource(versions) {
   const issueDates = versions.map((version) => version.issued).sort();
   return {
-    id: SOURCE_ID,
+    id: LEGISLATION_SOURCE_ID,
     name: createLocalizedText('Hong Kong e-Legislation', '電子版香港法例'),
     institution: INSTITUTION,
     kind: 'document',
@@ -29,7 +29,7 @@ function createDocument(row) {
     docType: 'ordinance_text',
     origin: 'included',
     officialUrl: `${SITE_URL}/hk/cap${row.chapter}`,
-    sourceId: SOURCE_ID,
+    sourceId: LEGISLATION_SOURCE_ID,
   };
 }
 

@@ -18,7 +18,8 @@ CREATE INDEX terms_by_discipline ON terms (discipline, id);
 CREATE TABLE statutory_definitions (
   term_id TEXT NOT NULL,
   position INTEGER NOT NULL,
-  passage_id TEXT NOT NULL,
+  passage_ids_json TEXT NOT NULL, -- The English text, then the Chinese, where each exists.
+  is_other_sense INTEGER NOT NULL,
   PRIMARY KEY (term_id, position)
 ) WITHOUT ROWID;
 

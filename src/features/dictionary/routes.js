@@ -3,4 +3,7 @@ export const dictionaryTab = {
   getOverview: () => require('./screens/DictionaryOverviewScreen').DictionaryOverviewScreen,
 };
 
-export const dictionaryScreens = {};
+export const dictionaryScreens = {
+  /** `{termId}`. */
+  Term: () => require('./screens/TermScreen').TermScreen,
+};

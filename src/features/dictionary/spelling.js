@@ -8,14 +8,24 @@ export const isSpellable = (word) => word.length >= MIN_WORD_LENGTH && /^[a-z]+$
 /** Returns the number of edits that a typed word may be from the intended one. */
 export const getMaxDistance = (word) => (word.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1);
 
+/** The consonant sounds of a word. Most misspellings change only vowels, double letters or letters of one sound. */
+export function toSoundKey(word) {
+  return word
+    .replaceAll('ph', 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/c(?!h)|q/g, 'k')
+    .replace(/(?!^)[aeiouy]/g, '')
+    .replace(/(.)\1/g, '$1');
+}
+
 /**
- * Two words share a key if their first letters are within one edit, or if they are long and end alike.
- * That covers two edits with about six keys a word; all double deletions would take about forty.
+ * Two words share a key if their first letters are within one edit, if they are long and end alike, or if
+ * they sound alike. That covers two edits with about seven keys a word, where all double deletions take forty.
  */
 export function listSpellingKeys(word) {
   const prefix = word.slice(0, PREFIX_LENGTH);
   const keys = [...prefix].map((letter, index) => prefix.slice(0, index) + prefix.slice(index + 1));
-  if (word.length < PREFIX_LENGTH) keys.push(word);
+  keys.push(word.length < PREFIX_LENGTH ? word : `~${toSoundKey(word)}`);
   if (word.length >= MIN_TWO_EDIT_LENGTH) keys.push(`${word[0]}-${word.slice(-SUFFIX_LENGTH)}`);
   return [...new Set(keys)];
 }

@@ -1,3 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ListPane } from '../../../components/ListPane';
+import { TermLookup } from '../components/TermLookup';
+
 export function DictionaryListScreen() {
-  return null;
+  const { t } = useTranslation();
+  return (
+    <ListPane title={t('common.tabs.Dictionary')}>
+      <TermLookup />
+    </ListPane>
+  );
 }

@@ -1,0 +1,14 @@
+import { formatChinese, formatDiscipline, listSourceParts } from './termFormatting';
+import { listTerms } from './termRepository';
+import { joinDetails } from '../../utils/formatting';
+
+export const listTermFavourites = listTerms;
+
+export function describeTermFavourite(formatter, term) {
+  return {
+    title: term.en,
+    subtitle: joinDetails([formatChinese(formatter, term), formatDiscipline(formatter, term.discipline)]),
+    sourceParts: listSourceParts(formatter, term),
+    route: { name: 'Term', params: { termId: term.id } },
+  };
+}
