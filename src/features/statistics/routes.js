@@ -3,4 +3,13 @@ export const statisticsTab = {
   getOverview: () => require('./screens/DataOverviewScreen').DataOverviewScreen,
 };
 
-export const statisticsScreens = {};
+export const statisticsScreens = {
+  /** `{seriesId}` */
+  Series: () => require('./screens/SeriesScreen').SeriesScreen,
+  /** `{opensPicker}`, which is optional. The series are those of store/comparedSeriesSlice. */
+  CompareSeries: () => require('./screens/CompareSeriesScreen').CompareSeriesScreen,
+  /** `{seriesId, period}` */
+  Records: () => require('./screens/RecordsScreen').RecordsScreen,
+  /** `{snapshotId}` */
+  Snapshot: () => require('./screens/SnapshotScreen').SnapshotScreen,
+};

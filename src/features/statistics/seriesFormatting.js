@@ -50,3 +50,24 @@ export function formatViewMeasure({ t, localize, formatDate }, series, view, bas
 export function formatPeriodRange({ formatDate }, { from, to }) {
   return `${formatDate(from)} – ${formatDate(to)}`;
 }
+
+/** The value at `index` of a Timeline column, with its currency and its status in words. */
+export function formatReadoutValue(formatter, column, index) {
+  const { series, view = 'values', values, statuses } = column;
+  if (values[index] === null) return formatter.t('statistics.noValue');
+  return joinDetails([
+    view === 'values'
+      ? formatSeriesValue(series, values[index])
+      : formatColumnValue(formatter, column, values[index]),
+    statuses[index] && formatter.t(`statistics.statuses.${statuses[index]}`),
+  ]);
+}
+
+/** One period of a Timeline for a screen reader. `columnNames` default to the series' names. */
+export function describePeriod(formatter, { periods, columns }, index, columnNames) {
+  const descriptions = columns.map((column, columnIndex) => {
+    const name = columnNames?.[columnIndex] ?? formatter.localize(column.series.name);
+    return `${name}: ${formatReadoutValue(formatter, column, index)}`;
+  });
+  return [formatter.formatDate(periods[index]), ...descriptions].join(', ');
+}

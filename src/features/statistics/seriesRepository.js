@@ -1,4 +1,4 @@
-const SPARKLINE_PERIOD_COUNT = 24;
+export const SPARKLINE_PERIOD_COUNT = 24;
 
 const SERIES_TABLES = 'series JOIN sources ON sources.id = series.source_id';
 const SERIES_COLUMNS = 'series.*, sources.institution, coalesce(series.url, sources.url) AS official_url';

@@ -1,0 +1,86 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListControls, ListSurface } from '../../../components/ListPane';
+import { QueryView } from '../../../components/QueryView';
+import { SearchField } from '../../../components/SearchField';
+import { ListSectionHeader } from '../../../components/Section';
+import { VirtualList } from '../../../components/VirtualList';
+import { MAX_QUERY_LENGTH } from '../../../constants/limits';
+import { filterSeries, parseSeriesQuery, toGroupedRows } from '../seriesSearch';
+import { NoFiguresState } from './NoFiguresState';
+
+const getItemType = (row) => (row.series ? 'series' : 'heading');
+
+function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, noMatchAction }) {
+  const { t } = useTranslation();
+  const terms = useMemo(() => parseSeriesQuery(queryText), [queryText]);
+  const rows = useMemo(
+    () => toGroupedRows(filterSeries(seriesList, terms), getHeading),
+    [seriesList, terms, getHeading],
+  );
+  if (seriesList.length === 0) return <NoFiguresState />;
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('statistics.noMatchTitle')}
+        message={t('statistics.noMatchMessage')}
+      >
+        {noMatchAction}
+      </EmptyState>
+    );
+  }
+  return (
+    <VirtualList
+      data={rows}
+      getItemType={getItemType}
+      renderItem={({ item: { series, heading } }) =>
+        series ? renderSeries(series, terms) : <ListSectionHeader title={heading} />
+      }
+    />
+  );
+}
+
+/**
+ * A search field over the series summaries of `query`, in groups named by `getHeading(series)`.
+ * `renderSeries(series, terms)` draws a row. With `onSearchAll`, a failed search offers to widen itself.
+ */
+export function SearchableSeriesList({ query, getHeading, renderSeries, autoFocus, onSearchAll }) {
+  const { t } = useTranslation();
+  const [typedText, setTypedText] = useState('');
+  const queryText = useDeferredValue(typedText);
+  const noMatchAction = (
+    <>
+      {onSearchAll && <Button variant="primary" label={t('statistics.searchAll')} onPress={onSearchAll} />}
+      <Button label={t('statistics.clearSearch')} onPress={() => setTypedText('')} />
+    </>
+  );
+  return (
+    <>
+      <ListControls>
+        <SearchField
+          placeholder={t('statistics.searchSeries')}
+          autoFocus={autoFocus}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
+      </ListControls>
+      <ListSurface>
+        {queryText.length > MAX_QUERY_LENGTH ? (
+          <EmptyState
+            icon="search-outline"
+            title={t('common.errors.queryTooLong', { limit: MAX_QUERY_LENGTH })}
+          />
+        ) : (
+          <QueryView query={query}>
+            {(seriesList) => (
+              <MatchingSeries {...{ seriesList, queryText, getHeading, renderSeries, noMatchAction }} />
+            )}
+          </QueryView>
+        )}
+      </ListSurface>
+    </>
+  );
+}

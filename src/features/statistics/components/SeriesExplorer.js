@@ -1,0 +1,126 @@
+import { useMemo } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Section } from '../../../components/Section';
+import { colors } from '../../../constants/theme';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useLayout } from '../../../hooks/useLayout';
+import { useExplorer } from '../hooks/useExplorer';
+import { describePeriod, formatColumnValue, formatViewMeasure } from '../seriesFormatting';
+import { ExplorerControls } from './ExplorerControls';
+import { MarkedValue, StatusLegend } from './MarkedValue';
+import { NoFiguresState } from './NoFiguresState';
+import { SeriesChart } from './SeriesChart';
+import { SeriesMarker } from './SeriesMarker';
+import { TableList } from './TableList';
+
+const PREVIEW_ROW_COUNT = 3;
+const CHART_HEIGHTS = { wide: 296, narrow: 240 };
+
+function PopulatedExplorer({ seriesList, summary, renderActions, hasFullTable, onOpenPeriod }) {
+  const formatter = useFormatter();
+  const { t, localize } = formatter;
+  const { detailWidth, detailPadding, isDetailWide } = useLayout();
+  const explorer = useExplorer(seriesList);
+  const table = explorer.tableTimeline;
+  const isSingle = seriesList.length === 1;
+  const showsChart = explorer.display !== 'table';
+  const isPreview = showsChart && !hasFullTable;
+  const rows = useMemo(() => {
+    const allRows = table.periods.map((period, index) => ({ id: period, index })).reverse();
+    return isPreview ? allRows.slice(0, PREVIEW_ROW_COUNT) : allRows;
+  }, [table, isPreview]);
+
+  const columnNames = table.columns.map(({ series, view }) =>
+    isSingle ? formatViewMeasure(formatter, series, view, explorer.basePeriod) : localize(series.shortName),
+  );
+  const hasRoomForNames = isDetailWide || table.columns.length <= 2;
+  const renderColumnTitle = (name, index) =>
+    isSingle ? (
+      name
+    ) : (
+      <>
+        <SeriesMarker index={index} />
+        {hasRoomForNames && ` ${name}`}
+      </>
+    );
+  const columns = [
+    { title: t('statistics.period'), flex: isDetailWide ? 1 : 1.3 },
+    ...columnNames.map((name, index) => ({ title: renderColumnTitle(name, index), isNumeric: true })),
+  ];
+
+  function getRowProps({ id: period, index }) {
+    const variant = isDetailWide ? 'body' : 'caption';
+    const valueCells = table.columns.map((column, columnIndex) => (
+      <MarkedValue
+        key={columnIndex}
+        variant={variant}
+        text={formatColumnValue(formatter, column, column.values[index])}
+        status={(!isSingle || columnIndex === 0) && column.statuses[index]}
+      />
+    ));
+    const periodCell = (
+      <AppText variant={variant} color={onOpenPeriod ? colors.accent : colors.text}>
+        {formatter.formatDate(period)}
+      </AppText>
+    );
+    return {
+      cells: [periodCell, ...valueCells],
+      accessible: true,
+      'aria-label': describePeriod(formatter, table, index, columnNames),
+      onPress: onOpenPeriod && (() => onOpenPeriod(period)),
+    };
+  }
+
+  const actions = renderActions?.(explorer);
+  const notes = [...new Set(seriesList.map((series) => localize(series.note)).filter(Boolean))];
+  const legend = <StatusLegend statuses={table.columns.flatMap((column) => column.statuses)} />;
+  return (
+    <TableList
+      columns={columns}
+      rows={rows}
+      getRowProps={getRowProps}
+      header={
+        <>
+          {summary}
+          <ExplorerControls explorer={explorer} />
+          {showsChart && (
+            <SeriesChart
+              timeline={explorer.chartTimeline}
+              type={explorer.display}
+              width={detailWidth - 2 * detailPadding}
+              height={CHART_HEIGHTS[isDetailWide ? 'wide' : 'narrow']}
+              onOpenPeriod={onOpenPeriod}
+            />
+          )}
+          {!isPreview && actions}
+          {!isPreview && legend}
+        </>
+      }
+      footer={
+        <>
+          {isPreview && legend}
+          {isPreview && actions}
+          {notes.length > 0 && (
+            <Section title={t('statistics.notes')}>
+              {notes.map((note) => (
+                <AppText key={note} variant="caption" color={colors.textSecondary} selectable>
+                  {note}
+                </AppText>
+              ))}
+            </Section>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+/**
+ * The controls, chart, table and notes of one series or a comparison, below `summary`. Under a chart
+ * the table has only its latest rows, unless `hasFullTable`. `renderActions(explorer)` follows a short
+ * table and precedes a long one. `onOpenPeriod(period)` makes periods tappable.
+ */
+export function SeriesExplorer(props) {
+  const hasObservations = props.seriesList.some(({ observations }) => observations.length > 0);
+  return hasObservations ? <PopulatedExplorer {...props} /> : <NoFiguresState />;
+}

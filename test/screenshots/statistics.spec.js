@@ -1,0 +1,93 @@
+import { test } from '../helpers/browserFixtures';
+
+// The development pack has either the official series or the samples; these words find one in both.
+const WAGE_QUERY = 'bar bender';
+const COUNT_QUERY = 'blocks';
+const SERIES_ROW_PATTERN = / · /;
+
+async function openSeries(app, page, queryText) {
+  await app.typeText(app.t('statistics.searchSeries'), queryText);
+  await page.waitForTimeout(300);
+  await page.getByRole('button', { name: SERIES_ROW_PATTERN }).first().click();
+}
+
+async function openCategory(app, category) {
+  await app.openTab('Data');
+  await app.pressControl(new RegExp(app.t(`statistics.categories.${category}`)));
+}
+
+async function scrubChart(app, page) {
+  const { x, y, width, height } = await app
+    .findControl(app.t('statistics.chartLabel'), 'slider')
+    .boundingBox();
+  await page.mouse.move(x + width * 0.4, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.6, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('statistics series', async ({ app, page }) => {
+  const { t } = app;
+  await app.openTab('Data');
+  await app.captureScreen('data-home');
+  await openCategory(app, 'wages_employment');
+  await app.captureScreen('data-list');
+  await app.typeText(t('statistics.searchSeries'), 'zzz');
+  await app.captureScreen('data-no-match');
+  await openSeries(app, page, WAGE_QUERY);
+  await scrubChart(app, page);
+  await app.captureScreen('series-line');
+  await app.pressControl(t('statistics.adjustment.title'));
+  await app.typeText(t('statistics.adjustment.amount'), '12,34x');
+  await app.captureScreen('series-adjust-error');
+  await app.typeText(t('statistics.adjustment.amount'), 'HK$1.25m');
+  await app.captureScreen('series-adjust');
+  await app.pressControl(new RegExp(`^${t('statistics.adjustment.from')}`));
+  await app.captureScreen('series-period-picker');
+  await app.pressControl(t('common.close'));
+  await app.pressControl(t('common.close'));
+  await app.pressControl(t('statistics.presets.custom'), 'radio');
+  await app.captureScreen('series-range');
+  await app.pressControl(t('statistics.range.apply'));
+  await app.pressControl(t('statistics.views.values'));
+  await app.captureScreen('series-views');
+  await app.pressControl(t('statistics.views.yearChange'), 'radio');
+  await app.pressControl(t('statistics.displays.bar'), 'radio');
+  await app.captureScreen('series-change');
+  await app.pressControl(t('statistics.displays.table'), 'radio');
+  await app.captureScreen('series-table');
+});
+
+test('statistics comparison', async ({ app, page }) => {
+  const { t } = app;
+  await openCategory(app, 'wages_employment');
+  await openSeries(app, page, WAGE_QUERY);
+  await app.pressControl(t('statistics.compare.add'));
+  for (let count = 1; count < 4; count += 1)
+    await page.getByRole('checkbox', { checked: false }).first().click();
+  await app.captureScreen('compare-picker');
+  await app.typeText(t('statistics.searchSeries'), 'tender');
+  await app.captureScreen('compare-picker-blocked');
+  await app.pressControl(t('statistics.compare.done'));
+  await scrubChart(app, page);
+  await app.captureScreen('compare');
+  await app.pressControl(t('statistics.views.values'));
+  await app.pressControl(t('statistics.views.rebased'), 'radio');
+  await app.pressControl(t('statistics.displays.table'), 'radio');
+  await app.captureScreen('compare-table');
+  await app.openTab('Data');
+  await app.typeText(t('statistics.searchSeries'), 'tender');
+  await app.pressControl(t('statistics.searchAll'));
+  await openSeries(app, page, 'tender');
+  await app.captureScreen('series-compare-blocked');
+});
+
+test('statistics records', async ({ app, page }) => {
+  const { t } = app;
+  await openCategory(app, 'starts_completions');
+  await openSeries(app, page, COUNT_QUERY);
+  await scrubChart(app, page);
+  await app.captureScreen('series-count');
+  await app.findControl(t('statistics.chartLabel'), 'slider').click();
+  await app.captureScreen('records');
+});
