@@ -24,7 +24,7 @@ export async function createFakeServices() {
     localModel: createFakeLocalModel(),
     locationProvider: createFakeLocationProvider(),
     networkMonitor: { isOnline: jest.fn(async () => true) },
-    pdfPrinter: createFakePdfPrinter(fileStore),
+    pdfPrinter: createFakePdfPrinter(),
     pdfTextExtractor: createFakePdfTextExtractor(fileStore),
     shareSheet: { shareFile: jest.fn(async () => {}) },
     sourceFetcher: createFakeSourceFetcher(),

@@ -2,6 +2,7 @@ import { formatPassageTitle, formatProvision, formatVersion } from '../../utils/
 import { joinDetails } from '../../utils/formatting';
 
 export const COUNTED_TYPES = ['added', 'removed', 'changed'];
+export const SIDES = ['left', 'right'];
 
 // Unchanged paragraphs this near to an amended one are shown with it.
 const CONTEXT_PARAGRAPH_COUNT = 1;
@@ -53,4 +54,16 @@ export function abridgeParagraphs(paragraphs) {
     if (isShown[index] || isOnlyOmission) return paragraph;
     return isShown[index - 1] ? { segments: [{ type: 'unchanged', text: '…' }] } : [];
   });
+}
+
+/** Moves the space before an addition or a deletion out of it, so that the space is not marked. */
+export function separateLeadingSpaces(segments) {
+  return segments.flatMap(({ type, text }) =>
+    type !== 'unchanged' && text.startsWith(' ')
+      ? [
+          { type: 'unchanged', text: ' ' },
+          { type, text: text.trimStart() },
+        ]
+      : { type, text },
+  );
 }

@@ -1,1 +1,4 @@
-export const exportScreens = {};
+export const exportScreens = {
+  /** `{projectId, itemId}`; with the optional `itemId`, only that item starts selected. */
+  ProjectExport: () => require('./screens/ProjectExportScreen').ProjectExportScreen,
+};

@@ -6,7 +6,7 @@ import { changeStyles } from '../../../constants/redline';
 import { colors, radii, spacing, tones } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatVersion } from '../../../utils/citations';
-import { COUNTED_TYPES } from '../comparisonFormatting';
+import { COUNTED_TYPES, SIDES } from '../comparisonFormatting';
 
 function CountTile({ type, clauseCount }) {
   const { t } = useFormatter();
@@ -40,7 +40,7 @@ export function ComparisonSummary({ summary, hasChanges }) {
         ))}
       </View>
       <View style={styles.row}>
-        {['left', 'right'].map((side) => (
+        {SIDES.map((side) => (
           <View key={side} style={styles.version}>
             <AppText variant="label" color={colors.textMuted}>
               {t(`comparisons.sides.${side}`)}

@@ -3,7 +3,12 @@ import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { redlineColors } from '../../../constants/redline';
 import { colors, spacing } from '../../../constants/theme';
-import { isAmendedParagraph, selectSideSegments } from '../comparisonFormatting';
+import {
+  isAmendedParagraph,
+  selectSideSegments,
+  separateLeadingSpaces,
+  SIDES,
+} from '../comparisonFormatting';
 
 const MAX_INDENT = 4;
 
@@ -24,16 +29,15 @@ function RedlineText({ paragraph: { segments, indent = 0, isHeading } }) {
       aria-label={isAmendedParagraph({ segments }) ? describeSegments(t, segments) : undefined}
       style={[styles.text, { marginLeft: Math.min(indent, MAX_INDENT) * spacing.md }]}
     >
-      {segments.flatMap(({ type, text }, index) => {
-        if (type === 'unchanged') return text;
-        const markedText = text.trimStart();
-        return [
-          markedText === text ? '' : ' ',
+      {separateLeadingSpaces(segments).map(({ type, text }, index) =>
+        type === 'unchanged' ? (
+          text
+        ) : (
           <Text key={index} style={styles[type]}>
-            {markedText}
-          </Text>,
-        ];
-      })}
+            {text}
+          </Text>
+        ),
+      )}
     </AppText>
   );
 }
@@ -50,7 +54,7 @@ export function RedlineParagraph({ paragraph, isSideBySide, isLast }) {
   }
   return (
     <View style={styles.columns}>
-      {['left', 'right'].map((side) => (
+      {SIDES.map((side) => (
         <View key={side} style={[cellStyle, styles.column, side === 'left' && styles.leftColumn]}>
           <RedlineText paragraph={{ ...paragraph, segments: selectSideSegments(paragraph.segments, side) }} />
         </View>

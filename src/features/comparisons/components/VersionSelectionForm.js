@@ -16,6 +16,7 @@ import { formatDocumentName, formatVersion } from '../../../utils/citations';
 import { uniqueBy } from '../../../utils/collections';
 import { joinDetails } from '../../../utils/formatting';
 import { findComparisonObstacle } from '../compareVersions';
+import { SIDES } from '../comparisonFormatting';
 import { chooseDefaultVersions } from '../defaultSelection';
 
 function createDocumentOption(formatter, version) {
@@ -99,7 +100,7 @@ export function VersionSelectionForm({ versions, selection, onChange, run }) {
         isDisabled={run.isRunning}
         onSelect={(newDocumentId) => onChange(chooseDefaultVersions(listVersionsOf(newDocumentId)))}
       />
-      {['left', 'right'].map((side) => (
+      {SIDES.map((side) => (
         <SelectionField
           key={side}
           title={t(`comparisons.sides.${side}`)}

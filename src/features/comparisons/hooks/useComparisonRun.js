@@ -24,7 +24,7 @@ export function useComparisonRun() {
       onProgress: (fraction) => setProgress(Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
     };
     setResult(await compareVersions(database, left.id, right.id, options));
-    trackUsage({ name: 'versionsCompared' });
+    trackUsage({ name: 'versions_compared' });
   });
 
   return {

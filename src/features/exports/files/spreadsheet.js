@@ -71,18 +71,20 @@ function calculateColumnWidths(rows) {
  * Returns an xlsx file as base64. A string is always stored as text, never as a formula or a number.
  * A sheet's name may be shortened, so a full title belongs in a cell.
  *
- * @param {{name: string, rows: (string | number | null)[][]}[]} sheets
+ * @param {{name: string, rows: (string | number | null)[][], headerRowIndex?: number}[]} sheets
  */
 export function createSpreadsheet(sheets) {
   const { utils, write } = require('xlsx');
   const workbook = utils.book_new();
   // Excel reserves this name for tracked changes.
   const usedNames = new Set(['history']);
-  for (const { name, rows } of sheets) {
-    const worksheet = utils.aoa_to_sheet(rows.flatMap(splitRow));
+  const splitSheets = sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.flatMap(splitRow) }));
+  for (const { name, rows } of splitSheets) {
+    const worksheet = utils.aoa_to_sheet(rows);
     worksheet['!cols'] = calculateColumnWidths(rows);
     utils.book_append_sheet(workbook, worksheet, createSheetName(name, usedNames));
   }
   // Numbers and the iOS preview read text only from the shared string table.
-  return write(workbook, { type: 'base64', bookType: 'xlsx', bookSST: true, compression: true });
+  const bytes = new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
+  return require('./spreadsheetStyles').applyCellStyles(bytes, splitSheets);
 }
