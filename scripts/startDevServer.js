@@ -9,11 +9,17 @@ const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 const VENDOR_FILES = [
   '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.mjs',
   '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.wasm',
+  'pdfjs-dist/legacy/build/pdf.min.mjs',
+  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  'pdfjs-dist/legacy/web/pdf_viewer.mjs',
+  'pdfjs-dist/legacy/web/pdf_viewer.css',
+  'pdfjs-dist/cmaps',
+  'pdfjs-dist/wasm',
 ];
 
 for (const vendorFile of VENDOR_FILES) {
   const targetPath = path.join(DEV_DIRECTORY, 'public/vendor', path.basename(vendorFile));
-  fs.cpSync(path.join(PROJECT_DIRECTORY, 'node_modules', vendorFile), targetPath);
+  fs.cpSync(path.join(PROJECT_DIRECTORY, 'node_modules', vendorFile), targetPath, { recursive: true });
 }
 
 const port = process.env.PORT ?? '8081';

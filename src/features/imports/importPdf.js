@@ -5,15 +5,22 @@ import { splitIntoPassages } from './splitting/splitIntoPassages';
 import { DOCUMENTS_DIRECTORY } from '../../constants/directories';
 import { createIndexTexts } from '../../database/versionWriter';
 import { AppError } from '../../utils/AppError';
-import { createTimeSlicer, isAbortError, throwIfAborted } from '../../utils/timeSlicing';
+import { createTimeSlicer, throwIfAborted } from '../../utils/timeSlicing';
+
+// pdf.js reports any other parsing failure as an UnknownErrorException.
+const EXTRACTION_ERROR_CODES = {
+  InvalidPDFException: 'imports.damagedFile',
+  UnknownErrorException: 'imports.damagedFile',
+  ExtractorStoppedError: 'imports.extractionStopped',
+};
 
 async function extractPages(pdfTextExtractor, uri, options) {
   try {
     return { pages: await pdfTextExtractor.extractPages(uri, options), needsPassword: false };
   } catch (error) {
-    if (isAbortError(error)) throw error;
     if (error.name === 'PasswordException') return { pages: [], needsPassword: true };
-    const code = error.name === 'ExtractorStoppedError' ? 'imports.extractionStopped' : 'imports.damagedFile';
+    const code = EXTRACTION_ERROR_CODES[error.name];
+    if (!code) throw error;
     throw new AppError(code, `Text extraction of "${uri}" failed: ${error.message}`, { cause: error });
   }
 }

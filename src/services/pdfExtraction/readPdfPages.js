@@ -176,7 +176,7 @@ export async function readPdfPages(pdfjs, source, onPage) {
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
       const page = await pdf.getPage(pageNumber);
       const { items } = await page.getTextContent({ disableNormalization: true });
-      onPage(createPage(items, page.getViewport({ scale: 1 })), pdf.numPages);
+      await onPage(createPage(items, page.getViewport({ scale: 1 })), pdf.numPages);
       page.cleanup();
     }
   } finally {
