@@ -1,3 +1,4 @@
+import { selectValidFigures } from '../../src/features/sources/selectValidFigures';
 import { uniqueBy } from '../../src/utils/collections';
 import { addSeriesSource } from './statistics/addSeriesSource';
 import { readDownloadedSource, readObservationsCsv, readPublisherFiles } from './statistics/readFigures';
@@ -5,24 +6,25 @@ import { readCatalogue } from './statistics/seriesCatalogue';
 
 // When content/series/observations.csv and the mirrored publisher files were collected.
 const COLLECTION_DATE = '2027-01-11';
+const NO_FIGURES = { observations: [], records: [] };
 
 export async function addStatistics(transaction, { officialFilesDirectory }) {
-  const committedObservations = readObservationsCsv('series/observations.csv');
-  const mirrored = officialFilesDirectory ? readPublisherFiles(officialFilesDirectory) : { observations: [], records: [] };
+  const committedFigures = { ...NO_FIGURES, observations: readObservationsCsv('series/observations.csv') };
+  const mirroredFigures = officialFilesDirectory ? readPublisherFiles(officialFilesDirectory) : NO_FIGURES;
 
   for (const source of readCatalogue()) {
     const downloaded = officialFilesDirectory && readDownloadedSource(officialFilesDirectory, source.id);
-    const { observations, records, retrievedOn = COLLECTION_DATE, institution = source.institution } = downloaded ?? mirrored;
-    const seriesIds = new Set(source.definitions.map((definition) => definition.id));
-    // The publisher's figure comes first, so it takes precedence over a committed one.
-    const mergedObservations = uniqueBy(
-      [...observations, ...committedObservations].filter(({ seriesId }) => seriesIds.has(seriesId)),
+    const official = selectValidFigures(downloaded ?? mirroredFigures, source.definitions);
+    const committed = selectValidFigures(committedFigures, source.definitions);
+    // The official figure comes first, so it takes precedence over a committed one.
+    const observations = uniqueBy(
+      [...official.observations, ...committed.observations],
       ({ seriesId, period }) => `${seriesId} ${period}`,
     );
-    await addSeriesSource(transaction, { ...source, institution }, {
-      observations: mergedObservations,
-      records: records.filter(({ seriesId }) => seriesIds.has(seriesId)),
-      retrievedOn,
-    });
+    await addSeriesSource(
+      transaction,
+      { ...source, institution: downloaded?.institution ?? source.institution },
+      { observations, records: official.records, retrievedOn: downloaded?.retrievedOn ?? COLLECTION_DATE },
+    );
   }
 }

@@ -49,12 +49,12 @@ export function readPublisherFiles(officialFilesDirectory) {
   };
 }
 
-/** Where the content download stores what a source's adapter returned. */
-export function getDownloadedSourcePath(officialFilesDirectory, sourceId) {
-  return path.join(officialFilesDirectory, 'statistics/downloaded', `${sourceId}.json`);
+/** Where, in the official files directory, the content download stores what a source's adapter returned. */
+export function getDownloadedSourcePath(sourceId) {
+  return `statistics/downloaded/${sourceId}.json`;
 }
 
 export function readDownloadedSource(officialFilesDirectory, sourceId) {
-  const filePath = getDownloadedSourcePath(officialFilesDirectory, sourceId);
+  const filePath = path.join(officialFilesDirectory, getDownloadedSourcePath(sourceId));
   return fs.existsSync(filePath) ? JSON.parse(readText(filePath)) : null;
 }

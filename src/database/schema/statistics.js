@@ -8,8 +8,8 @@
  * list of {label: LocalizedText, value: LocalizedText | number}. A number's unit is in its label. A field
  * without a value is left out, so the records of one series can differ in their fields.
  *
- * `last_updated`, `last_error` (an AppError's code and values), the two counts and `observation_revisions`
- * describe a source's last refresh on this device.
+ * `last_updated`, `last_error` (an AppError's code and values), and the two counts describe a source's last
+ * refresh on this device. `observation_revisions` has the values that its last change replaced.
  */
 export const STATISTICS_SCHEMA = `
 CREATE TABLE sources (

@@ -1,4 +1,6 @@
+import { toLocalDate } from '../../../utils/formatting';
 import {
+  listMonthPeriods,
   createFormatError,
   createSlug,
   formatMonthPeriod,
@@ -6,6 +8,11 @@ import {
   parseFigure,
   parseMonthName,
 } from './parsing';
+
+const BASE_URL = 'https://www.censtatd.gov.hk/en/data/stat_report/product/B1060005/att';
+
+// Earlier months are published as XML, with other specifications of the materials.
+const FIRST_PERIOD = '2023-01';
 
 // Series id suffix: [words that the material's name contains, start of its unit]. Both are compared as
 // slugs, because footnote marks, spacing and unit labels ("200-litre drum", "200 litre") vary by month.
@@ -50,13 +57,11 @@ export function parseMaterialPrices(text) {
   const headerIndex = rows.findIndex((cells) => cells.slice(3, 6).join() === 'Materials,Unit,HK$');
   if (headerIndex === -1) throw createFormatError('No header row with columns "Materials", "Unit", "HK$"');
   const period = findPeriod(rows.slice(0, headerIndex));
-  const items = rows
-    .slice(headerIndex + 1)
-    .map(([, , , name = '', unit = '', price]) => ({
-      name: `-${createSlug(name)}-`,
-      unit: createSlug(unit),
-      price,
-    }));
+  const items = rows.slice(headerIndex + 1).map(([, , , name = '', unit = '', price]) => ({
+    name: `-${createSlug(name)}-`,
+    unit: createSlug(unit),
+    price,
+  }));
 
   return Object.entries(MATERIALS).map(([materialId, [words, unit]]) => {
     const matches = items.filter((item) => item.name.includes(`-${words}-`) && item.unit.startsWith(unit));
@@ -72,4 +77,20 @@ export function parseMaterialPrices(text) {
       status: null,
     };
   });
+}
+
+/** There is one file per month. Reads from the month `since` up to the first that is not yet published. */
+export async function fetchMaterialPrices({ fetchText }, since) {
+  const observations = [];
+  for (const period of listMonthPeriods(since ?? FIRST_PERIOD, toLocalDate(new Date()))) {
+    const url = `${BASE_URL}/B1060005${period.replace('-', 'MM')}B0100.csv`;
+    // The first month is known to exist, so its absence means that the files have moved.
+    const text = await fetchText(url, { isOptional: observations.length > 0 });
+    if (text === null) break;
+    const prices = parseMaterialPrices(text);
+    if (prices[0].period !== period)
+      throw createFormatError(`File of ${period} has period ${prices[0].period}`);
+    observations.push(...prices);
+  }
+  return { observations };
 }

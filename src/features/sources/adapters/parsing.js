@@ -56,12 +56,17 @@ export function parseNumber(text) {
   return NUMBER_PATTERN.test(text) ? Number(text.replaceAll(',', '')) : null;
 }
 
-/** Returns a figure, or null for a mark that publishers use for a missing one. */
+/** Whether a cell holds a number, or a mark that publishers use for a missing one. */
+export function isFigure(text) {
+  return NUMBER_PATTERN.test(text) || MISSING_VALUE_PATTERN.test(text);
+}
+
+/** Returns a figure, or null for a missing one. */
 export function parseFigure(value) {
   const text = String(value).trim();
-  const figure = parseNumber(text);
-  if (figure !== null || MISSING_VALUE_PATTERN.test(text)) return figure;
-  throw createFormatError(`Invalid figure "${text}": expected a number or a missing-value mark`);
+  if (!isFigure(text))
+    throw createFormatError(`Invalid figure "${text}": expected a number or a missing-value mark`);
+  return parseNumber(text);
 }
 
 export function formatMonthPeriod(year, month) {

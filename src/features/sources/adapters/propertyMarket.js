@@ -1,3 +1,4 @@
+import { selectByKnownValues } from './knownValues';
 import { createFormatError, parseCsvTable, parseFigure } from './parsing';
 
 const BASE_URL = 'https://www.rvd.gov.hk/datagovhk';
@@ -18,6 +19,9 @@ export const PROPERTY_INDEX_FILES = {
   '1.4M.csv': 'domestic-price-index',
   '1.3M.csv': 'domestic-rental-index',
 };
+
+const COMPLETIONS_COLUMN = 'Total (Completions)';
+const KNOWN_COMPLETIONS = { 2010: 13405, 2015: 11296, 2020: 20888 };
 
 const getRemarksColumn = (columnName) => `${columnName} - Remarks`;
 
@@ -51,4 +55,15 @@ export async function fetchPropertyIndices({ fetchText }) {
     ),
   );
   return { observations: files.flat() };
+}
+
+export async function fetchDomesticCompletions({ fetchText }) {
+  const text = await fetchText(`${BASE_URL}/Private_Domestic-Completions.csv`);
+  // The mark # is on the figures of the current, unfinished year.
+  const observations = parseCsvTable(text, ['Year', COMPLETIONS_COLUMN])
+    .filter((row) => /^\d{4}$/.test(row.Year) && !Object.values(row).join().includes('#'))
+    .map((row) => ({ period: row.Year, value: parseFigure(row[COMPLETIONS_COLUMN]) }));
+  return {
+    observations: selectByKnownValues([observations], 'private-domestic-completions', KNOWN_COMPLETIONS),
+  };
 }

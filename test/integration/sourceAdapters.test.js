@@ -1,0 +1,366 @@
+import { readCatalogue } from '../../scripts/content/statistics/seriesCatalogue';
+import { hasAdapter } from '../../src/features/sources/adapters/adapters';
+import { LAND_LAYERS } from '../../src/features/sources/adapters/landTransactions';
+import { createSourceFetcher } from '../../src/services/sourceFetcher';
+import {
+  BUILDING_WORKS_FILE,
+  createCensusTable,
+  createLeasePage,
+  createMaterialPriceText,
+  createPropertyIndexFile,
+} from '../fixtures/publisherFiles';
+import { setUpPublisherServer } from '../helpers/publisherServer';
+
+const publisher = setUpPublisherServer();
+const BAD_FILE = { code: 'sources.badFile' };
+const refreshableSources = readCatalogue().filter(({ isRefreshable }) => isRefreshable);
+
+function fetchSource(sourceId, files, since = null) {
+  publisher.files = files;
+  return publisher.sourceFetcher.fetch(sourceId, since);
+}
+
+function getValues({ observations }, seriesId) {
+  const seriesObservations = observations.filter((observation) => observation.seriesId === seriesId);
+  return Object.fromEntries(seriesObservations.map(({ period, value }) => [period, value]));
+}
+
+describe('the catalogue', () => {
+  test('has an adapter for every refreshable source', () => {
+    expect(refreshableSources.filter(({ id }) => !hasAdapter(id))).toEqual([]);
+  });
+
+  test('has refreshable series in all six categories', () => {
+    const categories = refreshableSources.flatMap(({ definitions }) =>
+      definitions.map(({ category }) => category),
+    );
+
+    expect(new Set(categories).size).toBe(6);
+  });
+});
+
+describe('requests', () => {
+  const fetchWithOptions = (httpOptions, options) =>
+    createSourceFetcher({ resolveUrl: publisher.resolveUrl, ...httpOptions }).fetch(
+      'archsd-building-works',
+      null,
+      options,
+    );
+
+  test.each(refreshableSources.map(({ id }) => id))(
+    '%s rejects an HTML error page sent with HTTP 200',
+    async (id) => {
+      await expect(
+        fetchSource(id, { '/': '<html><body>Under maintenance</body></html>' }),
+      ).rejects.toMatchObject(BAD_FILE);
+    },
+  );
+
+  test('reports the status of an HTTP error', async () => {
+    const files = { '/': (request, response) => response.writeHead(503).end() };
+
+    await expect(fetchSource('censtatd-gdp', files)).rejects.toMatchObject({
+      code: 'sources.httpStatus',
+      values: { status: 503 },
+    });
+  });
+
+  test('times out when the body stalls', async () => {
+    publisher.files = { '/': (request, response) => response.write('Year,') };
+
+    await expect(fetchWithOptions({ timeoutMs: 100 })).rejects.toMatchObject({ code: 'sources.timeout' });
+  });
+
+  test('reports a dropped connection', async () => {
+    const files = { '/': (request) => request.destroy() };
+
+    await expect(fetchSource('censtatd-gdp', files)).rejects.toMatchObject({ code: 'sources.unreachable' });
+  });
+
+  test('stops when its signal is aborted', async () => {
+    const abortController = new AbortController();
+    publisher.files = { '/': () => abortController.abort() };
+
+    await expect(fetchWithOptions({}, { signal: abortController.signal })).rejects.toMatchObject({
+      name: 'AbortError',
+    });
+  });
+});
+
+describe('property indices', () => {
+  const fetchIndices = (text) => fetchSource('rvd-property-indices', { 'M.csv': text });
+  const FILE = createPropertyIndexFile([
+    ['01-2026', 300],
+    ['02-2026', '***'],
+    ['03-2026', 'N.A.'],
+    ['04-2026', 310.5, 'P'],
+  ]);
+
+  test('reads missing-value marks as gaps', async () => {
+    const values = getValues(await fetchIndices(FILE), 'domestic-price-index-abc');
+
+    expect(values).toEqual({ '2026-01': 300, '2026-02': null, '2026-03': null, '2026-04': 310.5 });
+  });
+
+  test('keeps the provisional mark', async () => {
+    expect((await fetchIndices(FILE)).observations.at(-1)).toMatchObject({
+      period: '2026-04',
+      status: 'provisional',
+    });
+  });
+
+  test.each([
+    ['a changed column', FILE.replace('"All Classes"', 'Overall')],
+    ['a truncated row', FILE.slice(0, -4)],
+    ['text in place of a figure', FILE.replace('300', 'about 300')],
+  ])('rejects %s', async (description, text) => {
+    await expect(fetchIndices(text)).rejects.toMatchObject(BAD_FILE);
+  });
+});
+
+describe('census tables', () => {
+  const NOMINAL = { freq: 'Q', sv: 'GVCW_NOM', svDesc: 'HK$ million' };
+  const ROWS = [
+    { ...NOMINAL, period: '202603', figure: 100, sd_value: '[φ3],r' },
+    { ...NOMINAL, period: '202606', figure: 110, sd_value: 'P' },
+    { ...NOMINAL, period: '202606', figure: 9, svDesc: 'Year-on-year % change' },
+    { ...NOMINAL, period: '2025', figure: 400, freq: 'Y' },
+    { ...NOMINAL, period: '202606', figure: 50, sv: 'GVCW_REAL' },
+  ];
+  const fetchOutput = (text) =>
+    fetchSource('censtatd-output', { 'id=615-66001&': text, 'get.php': createCensusTable([]) });
+
+  test('separates mixed series, and reads quarters and flags', async () => {
+    expect((await fetchOutput(createCensusTable(ROWS))).observations).toEqual([
+      { seriesId: 'construction-output-nominal', period: '2026-Q1', value: 100, status: 'revised' },
+      { seriesId: 'construction-output-nominal', period: '2026-Q2', value: 110, status: 'provisional' },
+      { seriesId: 'construction-output-real', period: '2026-Q2', value: 50, status: null },
+    ]);
+  });
+
+  test('returns nothing for empty tables', async () => {
+    expect(await fetchOutput(createCensusTable([]))).toEqual({ series: [], observations: [], records: [] });
+  });
+
+  test.each([
+    ['an error status', createCensusTable(ROWS, 1)],
+    ['a changed unit', createCensusTable(ROWS).replaceAll('HK$ million', 'HK$ billion')],
+    ['a renamed figure field', createCensusTable(ROWS).replaceAll('figure', 'value')],
+  ])('rejects %s', async (description, text) => {
+    await expect(fetchOutput(text)).rejects.toMatchObject(BAD_FILE);
+  });
+});
+
+describe('material prices', () => {
+  const createFile = (month, price) => Buffer.from(createMaterialPriceText(month, price), 'latin1');
+  const fetchPrices = (files) => fetchSource('censtatd-material-prices', files, '2025-12');
+
+  test('reads Big5 files from the last stored month up to the first unpublished one', async () => {
+    const sourceData = await fetchPrices({
+      '2025MM12': createFile('Dec-25', 70),
+      '2026MM01': createFile('Jan-26', 75),
+    });
+
+    expect(getValues(sourceData, 'material-price-diesel-industrial')).toEqual({
+      '2025-12': 70,
+      '2026-01': 75,
+    });
+    expect(publisher.requests).toHaveLength(3);
+  });
+
+  test('fails when the last stored month is no longer at its address', async () => {
+    await expect(fetchPrices({})).rejects.toMatchObject({ values: { status: 404 } });
+  });
+
+  test.each([
+    ['a changed unit', createMaterialPriceText('Dec-25', 70).replace('"Bitumen",tonne', '"Bitumen",kg')],
+    ['the file of another month', createFile('Nov-25', 70)],
+  ])('rejects %s', async (description, file) => {
+    await expect(fetchPrices({ '2025MM12': file })).rejects.toMatchObject(BAD_FILE);
+  });
+});
+
+describe('land transactions', () => {
+  const { layerId } = LAND_LAYERS.find(({ seriesId }) => seriesId === 'lease-modifications');
+  const fetchLeases = (pagesByOffset) =>
+    fetchSource('landsd-transactions', {
+      [layerId]: (request, response) =>
+        response.end(pagesByOffset[/resultOffset=(\d+)/.exec(request.url)[1]]),
+      FeatureServer: createLeasePage([]),
+    });
+
+  test('reads every page, and counts a month without records as zero', async () => {
+    const sourceData = await fetchLeases({
+      0: createLeasePage(
+        [
+          ['Lot 1', '12 MAY 2026'],
+          ['Lot 2', '7 March 2026'],
+        ],
+        { hasNextPage: true },
+      ),
+      2: createLeasePage([['Lot 1', '12 MAY 2026']]),
+    });
+
+    expect(getValues(sourceData, 'lease-modifications')).toEqual({
+      '2026-03': 1,
+      '2026-04': 0,
+      '2026-05': 2,
+    });
+    expect(new Set(sourceData.records.map(({ id }) => id)).size).toBe(3);
+  });
+
+  test('keeps amounts as numbers, and removes markup from text', async () => {
+    const { records } = await fetchLeases({ 0: createLeasePage([['Lot 1', '12 MAY 2026', '1,250,000']]) });
+
+    expect(records[0].fields.map(({ value }) => value)).toEqual([
+      { en: '12 MAY 2026' },
+      { en: '1 Test Road, Kowloon' },
+      1250000,
+    ]);
+  });
+
+  test.each([
+    ['an error object', '{"error":{"code":400}}'],
+    [
+      'a changed field',
+      createLeasePage([['Lot 1', '12 MAY 2026']], { aliases: { NSEARCH03_EN: 'Premium ($ Million)' } }),
+    ],
+    ['a changed date format', createLeasePage([['Lot 1', '2026-05-12']])],
+    ['an empty page that promises another', createLeasePage([], { hasNextPage: true })],
+  ])('rejects %s', async (description, page) => {
+    await expect(fetchLeases({ 0: page })).rejects.toMatchObject(BAD_FILE);
+  });
+});
+
+describe('files checked by known values', () => {
+  const createMonthlyRows = (fields, figuresByPeriod) =>
+    Object.entries(figuresByPeriod).map(([period, figure]) => ({
+      freq: 'M',
+      sv: 'V',
+      ...fields,
+      period,
+      figure,
+    }));
+  const createWageTable = (plumberWage) =>
+    createCensusTable([
+      ...createMonthlyRows({ JOB: 1, JOBDesc: 'Bar bender and fixer' }, { 201810: 2175.2 }),
+      ...createMonthlyRows({ JOB: 2, JOBDesc: 'Plumber' }, { 201810: plumberWage, 201811: 1500 }),
+      ...createMonthlyRows({ JOB: 2, JOBDesc: 'Plumber', sv: 'CHANGE' }, { 201811: 6 }),
+    ]);
+
+  function createDigestFile(header, rows) {
+    const months = ['2017,8', '2017,12', '2018,11', '2025,3', '2026,1'];
+    return [`\ufeffYear,Month,${header}`, ...rows.map((cells, index) => `${months[index]},${cells}`)].join(
+      '\r\n',
+    );
+  }
+
+  const DIGEST_FILES = {
+    Md12: createDigestFile('A,B', ['10,10', '7,14', '5,11', '9,10', '1,2']),
+    Md13: createDigestFile('A,Total,Units', ['1,19,"1,183"', '1,18,3180', '1,16,2617', '1,23,2577', '1,3,4']),
+    Md14: createDigestFile('Total', [29, 20, 25, 16, 5]),
+    Md15: createDigestFile('Units (first),Units (revision)', [
+      '1000,64',
+      '2000,40',
+      '1062,-',
+      '700,94',
+      '2,4',
+    ]),
+    Md16: createDigestFile('Units', [1646, 1293, 13, 1680, 7]),
+  };
+
+  test('reads a tender index with one row per year, without its future quarters', async () => {
+    const values = getValues(
+      await fetchSource('archsd-building-works', { 'tpi-bw': BUILDING_WORKS_FILE }),
+      'building-works-tender-price-index',
+    );
+
+    expect(Object.entries(values).slice(4)).toEqual([
+      ['2010-Q1', 1134],
+      ['2010-Q2', null],
+      ['2010-Q3', 1200],
+      ['2010-Q4', 1210],
+      ['2020-Q1', 1641],
+      ['2020-Q2', 1650],
+    ]);
+  });
+
+  test('reads a tender index with one row per quarter', async () => {
+    const file = 'Year,Quarter,Index\n2000,Q3,107\n2010,1st,130\n2020,1,200\n2020,2,205';
+    const sourceData = await fetchSource('archsd-building-services', { 'tpi-bs': file });
+
+    expect(sourceData.observations.at(-1)).toMatchObject({ period: '2020-Q2', value: 205 });
+  });
+
+  test('rejects the other tender index at the same address', async () => {
+    await expect(
+      fetchSource('archsd-building-services', { 'tpi-bs': BUILDING_WORKS_FILE }),
+    ).rejects.toMatchObject(BAD_FILE);
+  });
+
+  test('finds daily wages whatever the occupation dimension is named', async () => {
+    const sourceData = await fetchSource('censtatd-wages', { '220-20001A': createWageTable(1415.2) });
+
+    expect(getValues(sourceData, 'daily-wage-plumber')).toEqual({ '2018-10': 1415.2, '2018-11': 1500 });
+  });
+
+  test('rejects wages that differ from a known value', async () => {
+    await expect(fetchSource('censtatd-wages', { '220-20001A': createWageTable(999) })).rejects.toMatchObject(
+      BAD_FILE,
+    );
+  });
+
+  test('finds site workers by quarter, and names their publisher', async () => {
+    const knownPairs = [
+      [116051, 120179],
+      [46468, 58171],
+      [69583, 62008],
+      [90211, 89469],
+      [25840, 30710],
+    ];
+    const rows = knownPairs.flatMap(([first, second], index) =>
+      createMonthlyRows({ GROUP: index }, { 201806: first, 202312: second, 202503: index }),
+    );
+    const sourceData = await fetchSource('site-workers', { '215-1700': createCensusTable(rows) });
+
+    expect(getValues(sourceData, 'site-workers-private')['2025-Q1']).toBe(2);
+    expect(sourceData.institution).toBe('Census and Statistics Department');
+  });
+
+  test('finds median earnings among other industries', async () => {
+    const figures = { 201503: 15000, 201803: 19000, 201903: 19200, 201906: 19500, 202206: 20000, 202601: 7 };
+    const rows = [
+      ...createMonthlyRows({ IND: 'E' }, { ...figures, 201503: 1 }),
+      ...createMonthlyRows({ IND: 'F' }, figures),
+    ];
+    const sourceData = await fetchSource('censtatd-earnings', { '210-06316': createCensusTable(rows) });
+
+    expect(getValues(sourceData, 'construction-median-earnings')).toMatchObject({
+      '2015-03': 15000,
+      '2026-01': 7,
+    });
+  });
+
+  test('finds each monthly total in its column', async () => {
+    const { observations } = await fetchSource('bd-monthly-digest', DIGEST_FILES);
+
+    expect(observations.filter(({ period }) => period === '2026-01').map(({ value }) => value)).toEqual([
+      1, 2, 3, 4, 5, 6, 7,
+    ]);
+  });
+
+  test('rejects two different columns that both have the known values', async () => {
+    const Md14 = createDigestFile('A,B', ['29,29', '20,20', '25,25', '16,16', '5,6']);
+
+    await expect(fetchSource('bd-monthly-digest', { ...DIGEST_FILES, Md14 })).rejects.toMatchObject(BAD_FILE);
+  });
+
+  test('leaves out the unfinished year of domestic completions', async () => {
+    const file =
+      'TITLE\nYear,Total (Completions),Total (Completions) - Remarks\n2010,13405,\n2015,11296,\n2020,20888,\n2026,50,# Part';
+
+    expect((await fetchSource('rvd-completions', { Completions: file })).observations.at(-1).period).toBe(
+      '2020',
+    );
+  });
+});
