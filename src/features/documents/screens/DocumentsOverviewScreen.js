@@ -1,3 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { DetailScreen, DetailScrollView } from '../../../components/DetailScreen';
+import { ListRow } from '../../../components/ListRow';
+import { QueryView } from '../../../components/QueryView';
+import { Section } from '../../../components/Section';
+import { colors } from '../../../constants/theme';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { selectDocumentsTab } from '../../../store/documentsPaneSlice';
+import { formatNumber } from '../../../utils/formatting';
+import { RecentVersions } from '../components/RecentVersions';
+import { getDocumentCounts } from '../documentRepository';
+
+const COLLECTIONS = [
+  { name: 'included', icon: 'library-outline', tab: 'library' },
+  { name: 'imported', icon: 'document-attach-outline', tab: 'library' },
+  { name: 'links', icon: 'link-outline', tab: 'library' },
+  { name: 'papers', icon: 'newspaper-outline', tab: 'indexes' },
+];
+
 export function DocumentsOverviewScreen() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const countsQuery = useDatabaseQuery(getDocumentCounts);
+  return (
+    <DetailScreen title={t('documents.overview.title')} subtitle={t('documents.overview.subtitle')}>
+      <QueryView query={countsQuery}>
+        {(counts) => (
+          <DetailScrollView>
+            <RecentVersions />
+            <Section title={t('documents.overview.collections')}>
+              <Card>
+                {COLLECTIONS.map(({ name, icon, tab }) => (
+                  <ListRow
+                    key={name}
+                    hasChevron
+                    icon={icon}
+                    title={t(`documents.overview.names.${name}`)}
+                    subtitle={t(`documents.overview.descriptions.${name}`)}
+                    trailing={
+                      <AppText isNumeric variant="title">
+                        {formatNumber(counts[name])}
+                      </AppText>
+                    }
+                    isLast={name === COLLECTIONS.at(-1).name}
+                    onPress={() => dispatch(selectDocumentsTab(tab))}
+                  />
+                ))}
+              </Card>
+            </Section>
+            <AppText variant="caption" color={colors.textMuted}>
+              {t('documents.overview.verificationNote')}
+            </AppText>
+          </DetailScrollView>
+        )}
+      </QueryView>
+    </DetailScreen>
+  );
 }

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+
+export function NoMatchState({ hasFilters, onClearFilters, onClearText }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('documents.search.noMatch')}
+      message={t(hasFilters ? 'documents.search.noMatchFiltered' : 'documents.search.noMatchMessage')}
+    >
+      {hasFilters ? (
+        <Button icon="filter-outline" label={t('common.clearFilters')} onPress={onClearFilters} />
+      ) : (
+        <Button label={t('documents.search.clearSearch')} onPress={onClearText} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,13 @@
+/**
+ * Returns the entries of the contents: the headings, or the pages of a text that has no headings.
+ * Each has the `rowIndex` and `page` at which it starts.
+ */
+export function listContents(rows) {
+  const entries = rows.map((row, rowIndex) => ({ id: row.id, rowIndex, page: row.page, row }));
+  const headings = entries.filter(({ row }) => row.type === 'heading');
+  if (headings.length === 0) return entries.filter(({ page, rowIndex }) => page !== rows[rowIndex - 1]?.page);
+  return headings.map((entry) => {
+    const [{ label, text, indent }] = entry.row.blocks;
+    return { ...entry, title: `${label} ${text}`.trim(), isPart: indent === 0 };
+  });
+}
