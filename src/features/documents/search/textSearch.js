@@ -6,7 +6,8 @@ const MAX_TITLE_MATCH_COUNT = 50;
 const selectMatches = (expressionSql) =>
   `SELECT rowid FROM passage_index WHERE passage_index MATCH ${expressionSql}`;
 
-// bm25 is negative, so a larger factor ranks higher. A heading counts for more the more of it the query is.
+// bm25 is negative, so a larger factor ranks higher. A heading counts for more the more of it the query is,
+// and a provision for more the more of its passages match.
 // SQLite takes a group's other columns from the row that has the minimum, which is its best passage.
 const RANKED_PROVISIONS_SQL = `
   WITH hits AS MATERIALIZED (
@@ -18,7 +19,8 @@ const RANKED_PROVISIONS_SQL = `
   provisions AS (
     SELECT id, version_id, provision_id, is_heading_match, hits.index_id,
       min(score * (1 + 0.5 * is_phrase_match
-        + iif(is_heading_match, 0.5 + min(1, 1.0 * ?4 / length(heading)), 0))) AS score
+        + iif(is_heading_match, 0.5 + min(1, 1.0 * ?4 / length(heading)), 0)))
+        * (1 + 0.05 * min(count(*), 5)) AS score
     FROM hits CROSS JOIN passages USING (index_id)
     WHERE +version_id IN (${FILTERED_VERSIONS_SQL})
     GROUP BY version_id, coalesce(provision_id, id)
