@@ -11,6 +11,8 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useOfficialLink } from '../../../hooks/useOfficialLink';
 import { formatDocumentReference } from '../../../utils/citations';
+import { DeleteImportDialog } from '../../imports/components/DeleteImportDialog';
+import { EditImportDialog } from '../../imports/components/EditImportDialog';
 import { DocumentTitle } from '../../indexes/components/DocumentTitle';
 import { PaperDetails } from '../../indexes/components/PaperDetails';
 import { PinVersionDialog } from '../../projects/components/AddToProjectDialogs';
@@ -39,7 +41,7 @@ function LinkSection({ document }) {
 
 function VersionsSection({ document }) {
   const { t } = useFormatter();
-  const { openScreen } = usePaneNavigation();
+  const { openScreen, goBack } = usePaneNavigation();
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
   const { id: documentId, versions } = document;
@@ -78,6 +80,15 @@ function VersionsSection({ document }) {
         )}
       </ButtonRow>
       {dialog?.name === 'pin' && <PinVersionDialog versionId={dialog.version.id} onClose={closeDialog} />}
+      {dialog?.name === 'edit' && <EditImportDialog version={dialog.version} onClose={closeDialog} />}
+      {dialog?.name === 'delete' && (
+        <DeleteImportDialog
+          documentId={documentId}
+          versionId={dialog.version?.id}
+          onDeleted={dialog.version ? closeDialog : goBack}
+          onClose={closeDialog}
+        />
+      )}
     </Section>
   );
 }
