@@ -2851,3 +2851,74 @@
   definition: Checking a flat's finishes, fittings and services for defects at handover.
   definitionZh: 交收單位時檢查飾面、裝置及設備有否缺陷。
   related: [defects-list, hammer-tapping-test, handover]
+- en: moulding
+  zh: 裝飾線條
+  zhSynonyms: [線腳, 飾線]
+  definition: A shaped strip of timber, plaster or stone that trims an edge or covers a joint.
+  definitionZh: 用以修飾邊緣或遮蓋接縫的木、石膏或石製線條。
+  related: [cornice, skirting, architrave]
+- en: flooring
+  zh: 地板
+  synonyms: [floor covering]
+  zhSynonyms: [地面鋪料]
+  definition: The material laid on a floor as its wearing surface.
+  definitionZh: 鋪在樓面作為面層的物料。
+  related: [timber-flooring, vinyl-flooring, engineered-wood-flooring]
+- en: panel
+  zh: 嵌板
+  zhSynonyms: [面板, 板塊]
+  definition: A flat, usually factory-made piece that forms part of a wall, a ceiling or a door.
+  definitionZh: 構成牆、天花或門一部分的平板，通常在工廠製造。
+  related: [cladding, curtain-wall, partition]
+- en: entrance
+  zh: 入口
+  zhSynonyms: [出入口]
+  definition: The door or gateway by which people or vehicles enter a building or a site.
+  definitionZh: 人或車輛進入建築物或地盤的門口或閘口。
+  related: [lobby, door, metal-gate]
+- en: fence
+  zh: 圍欄
+  synonyms: [fencing]
+  zhSynonyms: [圍網, 柵欄]
+  definition: A light barrier of posts with mesh or rails that encloses an area.
+  definitionZh: 以柱配網或橫杆圍封某範圍的輕型屏障。
+  related: [hoarding, metal-gate, balustrade]
+- en: cabinet
+  zh: 櫃
+  synonyms: [cupboard]
+  zhSynonyms: [櫥櫃]
+  definition: A fitted storage unit with doors or drawers.
+  definitionZh: 附有門或抽屜的固定儲物設備。
+  related: [joinery, worktop]
+- en: handle
+  zh: 拉手
+  zhSynonyms: [把手, 手柄]
+  site: [抽手]
+  definition: The fitting that is held to open a door, a window or a drawer.
+  definitionZh: 開啟門、窗或抽屜時所握的配件。
+  related: [ironmongery, door]
+- en: fixing
+  zh: 固定件
+  synonyms: [fastener]
+  zhSynonyms: [緊固件]
+  definition: A screw, bolt, bracket or similar part that holds a component in place.
+  definitionZh: 把構件固定的螺絲、螺栓或角碼等配件。
+  related: [bolt, screw, anchor]
+- en: lining
+  zh: 內襯
+  zhSynonyms: [襯層]
+  definition: A layer that covers the inside of a wall, a duct, a pipe or a tunnel.
+  definitionZh: 覆蓋牆、風槽、喉管或隧道內壁的物料層。
+  related: [tunnel-lining, segmental-lining]
+- en: groove
+  zh: 凹槽
+  zhSynonyms: [坑槽]
+  definition: A long, narrow cut in a surface, made to take a seal, a tongue or a drip.
+  definitionZh: 在表面開出的狹長坑道，用以容納密封條、榫舌或作滴水之用。
+  related: [joint, sealant]
+- en: landscape
+  zh: 園境
+  zhSynonyms: [景觀, 園林]
+  definition: The planting, paving and landform of the outdoor parts of a site.
+  definitionZh: 地盤戶外部分的種植、鋪地及地形。
+  related: [soft-landscape, hard-landscape, landscape-and-visual-impact-assessment]

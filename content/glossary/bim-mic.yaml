@@ -908,3 +908,14 @@
   definition: A wearable frame that supports the body to reduce strain in lifting or overhead work.
   definitionZh: 穿戴於身上、在提舉或舉手工作時減輕身體負荷的支架。
   related: [manual-handling, construction-robot]
+- en: model
+  zh: 模型
+  definition: A digital representation of a building or a structure that holds its geometry and data.
+  definitionZh: 載有建築物或構築物幾何形狀及數據的數碼表述。
+  related: [building-information-modelling, federated-model]
+- en: coordination
+  zh: 協調
+  zhSynonyms: [統籌]
+  definition: Fitting the designs and work of different trades together so that they do not clash.
+  definitionZh: 整合各工種的設計及工作，避免互相衝突。
+  related: [modular-coordination, 3d-coordination]

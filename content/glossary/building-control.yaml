@@ -1670,3 +1670,68 @@
   definition: The blocking of wind and views by a row of tall, closely spaced buildings.
   definitionZh: 高樓緊密排列而阻擋通風及景觀的現象。
   related: [building-separation, air-ventilation-assessment]
+- en: construction
+  zh: 建造
+  zhSynonyms: [建築, 施工, 建設]
+  definition: The work of building, altering or repairing buildings and civil engineering structures.
+  definitionZh: 興建、改動或修葺建築物及土木工程構築物的工作。
+  related: [contractor, construction-worker, building-works]
+- en: design
+  zh: 設計
+  definition: Deciding the form, sizes and materials of works, and the drawings and calculations that record them.
+  definitionZh: 決定工程的形式、尺寸及物料，以及記錄這些決定的圖則和計算書。
+  related: [design-and-build, mix-design, design-load]
+- en: ordinance
+  zh: 條例
+  definition: A law of Hong Kong enacted by the Legislative Council and cited by its chapter number.
+  definitionZh: 由立法會制定、以章號引稱的香港法律。
+  related: [buildings-ordinance, fire-safety-buildings-ordinance, construction-workers-registration-ordinance]
+- en: regulation
+  zh: 規例
+  synonyms: [subsidiary legislation]
+  zhSynonyms: [附屬法例]
+  definition: Detailed rules made under an ordinance, cited by the ordinance's chapter and a letter.
+  definitionZh: 根據條例訂立的詳細規定，以該條例的章號加英文字母引稱。
+  related: [ordinance, code-of-practice]
+- en: permit
+  zh: 許可證
+  definition: An official document that allows a stated activity, usually on conditions and for a limited time.
+  definitionZh: 准許進行指定活動的官方文件，通常附有條件及期限。
+  related: [occupation-permit, excavation-permit, licence]
+- en: licence
+  zh: 牌照
+  synonyms: [license]
+  mainland: [执照]
+  definition: Official permission to carry on a trade or an activity, or to occupy land without a lease.
+  definitionZh: 經營某行業、進行某活動或在沒有租契下佔用土地的官方許可。
+  related: [permit, registration]
+- en: registration
+  zh: 註冊
+  zhSynonyms: [登記]
+  definition: Entry on a statutory register, without which a professional, contractor or worker may not do certain work.
+  definitionZh: 名列法定名冊；未經註冊的專業人士、承建商或工人不得進行某些工作。
+  related: [construction-workers-registration-card, construction-workers-registration-ordinance, slope-registration-number]
+- en: alteration
+  zh: 改動
+  zhSynonyms: [改建]
+  definition: A change to the layout or the structure of an existing building.
+  definitionZh: 對現有建築物的布局或結構作出的更改。
+  related: [alteration-and-addition-works, major-alteration]
+- en: premises
+  zh: 處所
+  definition: A building or part of one, with its land, regarded as a place that someone occupies.
+  definitionZh: 由某人佔用的建築物或其部分，連同所屬土地。
+  related: [building, owner]
+- en: roofed-over area
+  zh: 有蓋面積
+  chapter: 121
+  definition: The area under the roof of a village house, which decides whether it is exempt from building control.
+  definitionZh: 村屋屋頂所覆蓋的面積，用以決定該屋可否獲豁免建築管制。
+  related: [new-territories-exempted-house, site-coverage]
+- en: refuse storage and material recovery room
+  zh: 垃圾及物料回收室
+  synonyms: [refuse room]
+  chapter: 123H
+  definition: A room on a floor of a building where waste and recyclables are held before collection.
+  definitionZh: 設於樓層內、供暫存垃圾及可回收物料以待收集的房間。
+  related: [refuse-chute, recycling]

@@ -658,8 +658,8 @@
   related: [air-termination, down-conductor, surge-protective-device]
 - en: air termination
   zh: 接閃器
-  synonyms: [lightning rod, air terminal]
-  zhSynonyms: [避雷針, 避雷帶]
+  synonyms: [air terminal]
+  zhSynonyms: [避雷帶]
   definition: The rods or tapes on a roof that intercept lightning.
   definitionZh: 裝於屋頂以截接雷擊的金屬針或金屬帶。
   related: [lightning-protection-system, down-conductor]
@@ -2500,3 +2500,86 @@
   definition: A permanent roof-mounted machine with a suspended cradle for cleaning and repairing a facade.
   definitionZh: 永久裝於天台，懸吊工作台以清潔及維修外牆的機械。
   related: [suspended-working-platform, curtain-wall]
+- en: electricity
+  zh: 電力
+  synonyms: [electric power]
+  definition: Energy supplied through cables, in Hong Kong at 220 volts single-phase or 380 volts three-phase.
+  definitionZh: 經電纜供應的能源；香港的供電為單相220伏特或三相380伏特。
+  related: [power-supply, cable, voltage]
+- en: power supply
+  zh: 電力供應
+  synonyms: [electricity supply]
+  zhSynonyms: [供電, 電源]
+  definition: The feed of electricity to a building, a site or a machine.
+  definitionZh: 向建築物、地盤或機器供應的電力。
+  related: [transformer, switchboard, generator]
+- en: installation
+  zh: 裝置
+  zhSynonyms: [安裝]
+  definition: A fixed system of equipment in a building, or the work of fitting it.
+  definitionZh: 建築物內固定的設備系統，亦指其安裝工作。
+  related: [building-services, testing-and-commissioning]
+- en: lightning rod
+  zh: 避雷針
+  synonyms: [air terminal, finial]
+  definition: A pointed metal rod on a roof that takes a lightning strike and leads it to the down conductor.
+  definitionZh: 裝於屋頂的尖頭金屬桿，用以接收雷擊並把電流導向引下線。
+  related: [air-termination, down-conductor, earthing]
+- en: filter
+  zh: 過濾器
+  zhSynonyms: [隔濾器, 濾網]
+  definition: A device or a layer that removes particles from air, water or oil passing through it.
+  definitionZh: 隔除空氣、水或油中微粒的裝置或物料層。
+  related: [filter-layer, air-filter]
+- en: detector
+  zh: 探測器
+  zhSynonyms: [偵測器, 感應器]
+  definition: A device that senses smoke, heat, gas or movement and sends a signal.
+  definitionZh: 感應煙霧、熱力、氣體或移動並發出訊號的裝置。
+  related: [smoke-detector, gas-detector, heat-detector]
+- en: gas
+  zh: 氣體
+  zhSynonyms: [燃氣]
+  definition: Fuel supplied as town gas or liquefied petroleum gas; also any vapour that may be flammable or toxic.
+  definitionZh: 以煤氣或石油氣形式供應的燃料；亦泛指可能易燃或有毒的氣體。
+  related: [town-gas, liquefied-petroleum-gas]
+- en: hot water
+  zh: 熱水
+  synonyms: [hot water supply]
+  zhSynonyms: [熱水供應]
+  definition: Water heated for washing and cooking by a local heater or a central plant.
+  definitionZh: 由獨立熱水器或中央設備加熱，供洗滌及煮食的水。
+  related: [water-heater, boiler]
+- en: energy efficiency
+  zh: 能源效益
+  zhSynonyms: [能效]
+  definition: Providing the same lighting, cooling or transport with less energy.
+  definitionZh: 以較少能源提供同等的照明、冷氣或運輸服務。
+  related: [energy-audit, building-energy-code]
+- en: live part
+  zh: 帶電部分
+  chapter: 406E
+  definition: A conductor or other part that carries voltage in normal use.
+  definitionZh: 在正常使用時帶有電壓的導體或其他部分。
+  related: [electric-shock, earthing]
+- en: breaking capacity
+  zh: 斷流容量
+  zhSynonyms: [分斷能力]
+  chapter: 406E
+  definition: The highest fault current that a fuse or a circuit breaker can safely interrupt.
+  definitionZh: 熔斷器或斷路器能安全切斷的最大故障電流。
+  related: [circuit-breaker, fuse]
+- en: main earthing terminal
+  zh: 總接地終端
+  mainland: [总接地端子]
+  chapter: 406E
+  definition: The bar at which an installation's protective and bonding conductors join its earthing conductor.
+  definitionZh: 電力裝置的保護導體及接駁導體與接地導體相連的終端。
+  related: [earthing, earth-electrode]
+- en: underground electricity cable
+  zh: 地下電纜
+  synonyms: [underground cable, buried cable]
+  chapter: 406H
+  definition: A supply cable laid in the ground, which must be located before digging nearby.
+  definitionZh: 敷設於地下的供電電纜，在附近挖掘前必須先確定其位置。
+  related: [cable, excavation]

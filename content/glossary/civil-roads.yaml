@@ -1804,3 +1804,43 @@
   definition: The regular rise and fall of the sea, which governs working hours and design levels in marine works.
   definitionZh: 海面有規律的漲退，影響海事工程的施工時間及設計水位。
   related: [chart-datum, storm-surge]
+- en: street
+  zh: 街道
+  definition: A road or lane in a built-up area, including its footways.
+  definitionZh: 已建設區內的道路或巷里，包括其行人路。
+  related: [road, private-street, footway]
+- en: traffic
+  zh: 交通
+  definition: The vehicles and people that move along a road.
+  definitionZh: 在道路上往來的車輛及行人。
+  related: [temporary-traffic-arrangement, traffic-lane, traffic-sign]
+- en: pedestrian
+  zh: 行人
+  zhSynonyms: [途人]
+  definition: A person on foot, who must be given a safe route past works.
+  definitionZh: 步行的人；工程進行期間須為其提供安全通道。
+  related: [pedestrian-crossing, pedestrian-railing]
+- en: vehicle
+  zh: 車輛
+  definition: A lorry, van or other machine that carries people or goods by road.
+  definitionZh: 在道路上載人或運貨的貨車、客貨車等。
+  related: [lorry, traffic]
+- en: paving
+  zh: 鋪地
+  zhSynonyms: [鋪路, 路面鋪砌]
+  mainland: [铺装]
+  definition: A hard outdoor surface of blocks, slabs or asphalt, or the work of laying it.
+  definitionZh: 以磚塊、石板或瀝青鋪成的戶外硬地面，亦指其鋪設工作。
+  related: [paving-block, paving-block-layer]
+- en: access
+  zh: 通道
+  zhSynonyms: [進出途徑]
+  definition: The way by which people and plant reach a site or a place of work.
+  definitionZh: 人員及機械前往地盤或工作地點的途徑。
+  related: [access-road, ladder, working-platform]
+- en: barrier
+  zh: 屏障
+  zhSynonyms: [圍欄, 欄障]
+  definition: A fence, rail or block that keeps people or vehicles away from a hazard.
+  definitionZh: 阻止人或車輛接近危險的圍欄、欄杆或躉。
+  related: [barrier-free-access, noise-barrier, fire-barrier]

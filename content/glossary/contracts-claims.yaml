@@ -2085,3 +2085,125 @@
   definition: The body that investigates and prevents corruption, including bribery in tendering and site supervision.
   definitionZh: 調查及預防貪污的機構，工作範圍包括招標及工地監督中的賄賂。
   related: [probity-clause, conflict-of-interest]
+- en: payment
+  zh: 付款
+  zhSynonyms: [支付, 款項]
+  definition: Money that one party hands over to another for work, goods or services under a contract.
+  definitionZh: 合約一方就工程、貨品或服務向另一方支付的款項。
+  related: [interim-payment, payment-certificate]
+- en: notice
+  zh: 通知
+  zhSynonyms: [通知書]
+  definition: A formal written communication that a contract or an ordinance requires, often within a time limit.
+  definitionZh: 合約或法例規定須以書面發出的正式通訊，通常設有時限。
+  related: [suspension-notice, fire-hazard-abatement-notice, reinstatement-notice]
+- en: certificate
+  zh: 證明書
+  zhSynonyms: [證書]
+  definition: A signed document in which an authorised person states that a fact or a stage of work has been reached.
+  definitionZh: 由獲授權人士簽署，證明某項事實或工程階段已達致的文件。
+  related: [certificate-of-compliance, work-completion-certificate, mill-certificate]
+- en: project
+  zh: 工程項目
+  zhSynonyms: [項目]
+  definition: A set of works with its own client, scope, budget and programme.
+  definitionZh: 有特定委託人、範圍、預算及時間表的一組工程。
+  related: [project-manager, designated-project, project-information-model]
+- en: completion
+  zh: 完工
+  zhSynonyms: [竣工, 落成]
+  definition: The stage at which the works, or a section of them, are finished as the contract requires.
+  definitionZh: 工程或其中一部分已按合約要求完成的階段。
+  related: [work-completion-certificate, practical-completion, sectional-completion]
+- en: compensation
+  zh: 補償
+  zhSynonyms: [賠償]
+  definition: Money paid to make up for an injury, a loss, or land or rights that were taken.
+  definitionZh: 就受傷、損失或被收回的土地及權益而支付的款項。
+  related: [compensation-event, statutory-compensation, employees-compensation]
+- en: liability
+  zh: 法律責任
+  zhSynonyms: [責任]
+  definition: A legal duty to pay for, or to put right, a loss caused to another.
+  definitionZh: 就他人所受損失作出賠償或補救的法律義務。
+  related: [defects-liability-period, limitation-of-liability, third-party-liability-insurance]
+- en: risk
+  zh: 風險
+  definition: The chance that an event harms people, cost or time, combined with how serious the harm would be.
+  definitionZh: 某事件對人身、成本或工期造成損害的可能性及其嚴重程度。
+  related: [risk-assessment, tree-risk-assessment, time-risk-allowance]
+- en: instruction
+  zh: 指示
+  zhSynonyms: [指令]
+  definition: A direction that the contract administrator gives and the contractor must follow.
+  definitionZh: 合約管理人發出而承建商必須遵從的指令。
+  related: [architects-instruction, site-instruction, confirmation-of-verbal-instruction]
+- en: approval
+  zh: 批准
+  zhSynonyms: [審批, 核准]
+  definition: Formal acceptance of a plan, material or method by an authority or the contract administrator.
+  definitionZh: 主管當局或合約管理人對圖則、物料或施工方法的正式認可。
+  related: [approval-of-plans, funding-approval, approval-condition]
+- en: submission
+  zh: 呈交文件
+  synonyms: [submittal]
+  zhSynonyms: [呈交, 提交文件]
+  mainland: [报审]
+  definition: Drawings, samples or calculations sent for review before the work that they describe starts.
+  definitionZh: 有關工程展開前送交審閱的圖則、樣本或計算書。
+  related: [plan-submission, contractors-submission, adjudication-submission]
+- en: inspection
+  zh: 檢查
+  zhSynonyms: [巡查, 視察, 檢驗]
+  definition: A careful look at work, plant or a place to see whether it is safe and as specified.
+  definitionZh: 仔細查看工程、機械或場地，以確定其安全及符合規格。
+  related: [mandatory-building-inspection-scheme, prescribed-inspection, fire-services-inspection]
+- en: supervision
+  zh: 監督
+  zhSynonyms: [監管, 監工]
+  definition: Watching over work on site to see that it follows the approved plans and is done safely.
+  definitionZh: 在地盤監察施工，確保工程依照批准圖則安全進行。
+  related: [supervision-plan, qualified-supervision, digital-works-supervision-system]
+- en: maintenance
+  zh: 保養
+  zhSynonyms: [維修保養, 維修]
+  mainland: [维护]
+  definition: Routine servicing and small repairs that keep a building or an installation in working order.
+  definitionZh: 使建築物或裝置保持良好運作的例行檢修及小型修理。
+  related: [slope-maintenance, operation-and-maintenance-manual, preventive-maintenance]
+- en: repair
+  zh: 修葺
+  zhSynonyms: [修理, 維修]
+  definition: Work that restores a damaged or worn part to a sound condition.
+  definitionZh: 使損壞或耗損部分回復良好狀況的工程。
+  related: [repair-order, concrete-repair, repair-mortar]
+- en: third party
+  zh: 第三者
+  zhSynonyms: [第三方]
+  definition: Someone who is not a party to the contract, such as a neighbour or a passer-by.
+  definitionZh: 並非合約一方的人，例如鄰近業主或途人。
+  related: [insurance-policy, liability]
+- en: dispute resolution
+  zh: 爭議解決
+  zhSynonyms: [解決爭議, 排解糾紛]
+  definition: The ways of settling a disagreement, from negotiation and mediation to adjudication, arbitration and litigation.
+  definitionZh: 處理分歧的各種途徑，包括談判、調解、審裁、仲裁及訴訟。
+  related: [arbitration, mediation, adjudication]
+- en: appeal
+  zh: 上訴
+  definition: A request that a higher tribunal or a court reconsider a decision.
+  definitionZh: 要求上級審裁機構或法院重新考慮某項決定。
+  related: [appeal-tribunal, town-planning-appeal-board]
+- en: acceptance
+  zh: 驗收
+  zhSynonyms: [接納, 接受]
+  definition: Agreement that work or goods meet the contract; in tendering, the act that turns an offer into a contract.
+  definitionZh: 確認工程或貨品符合合約；在招標中則指接納標書而訂立合約。
+  related: [letter-of-acceptance, acceptance-criteria, site-acceptance-test]
+- en: deadline
+  zh: 限期
+  zhSynonyms: [截止日期, 期限]
+  site: [死線]
+  definition: The last date on which something may be done or delivered.
+  definitionZh: 完成或提交某事項的最後日期。
+  related: [time-bar, key-date, programme]

@@ -1947,3 +1947,69 @@
   definition: A deep flushed sink for emptying buckets or bedpans, drained to a soil pipe.
   definitionZh: 供傾倒水桶或便盆污物並設有沖水的深盆，接駁至便溺污水管。
   related: [soil-fitment, sink]
+- en: tank
+  zh: 水缸
+  zhSynonyms: [水箱, 貯槽]
+  definition: A container that stores water, fuel or sewage.
+  definitionZh: 貯存水、燃料或污水的容器。
+  related: [water-tank, septic-tank]
+- en: channel
+  zh: 明渠
+  zhSynonyms: [渠道, 排水槽]
+  definition: An open drain that carries surface water along the ground.
+  definitionZh: 沿地面輸送地面水的露天排水道。
+  related: [u-channel, strut-channel, stepped-channel]
+- en: fitting
+  zh: 配件
+  zhSynonyms: [喉件]
+  mainland: [管件]
+  definition: A bend, tee, coupling or similar part that joins pipes or changes their direction.
+  definitionZh: 接駁喉管或改變其方向的彎頭、三通或接頭等。
+  related: [pipe, valve]
+- en: inlet
+  zh: 進水口
+  zhSynonyms: [入水口]
+  definition: The opening by which water enters a drain, a tank or a pump.
+  definitionZh: 水流入渠道、水缸或水泵的開口。
+  related: [outlet, gully, catchpit]
+- en: outlet
+  zh: 出水口
+  zhSynonyms: [排水口]
+  definition: The opening by which water leaves a pipe, a tank or a roof.
+  definitionZh: 水由喉管、水缸或天台流出的開口。
+  related: [inlet, outfall]
+- en: flow
+  zh: 流量
+  zhSynonyms: [水流]
+  definition: The volume of water or air that passes a point in a given time.
+  definitionZh: 在一定時間內流經某點的水或空氣的體積。
+  related: [pressure, pipe, pump]
+- en: pressure
+  zh: 壓力
+  zhSynonyms: [壓強]
+  definition: Force on a unit of area, exerted by water, air, wind or soil.
+  definitionZh: 水、空氣、風或泥土作用於單位面積的力。
+  related: [water-pressure, earth-pressure]
+- en: discharge
+  zh: 排放
+  definition: The release of wastewater or stormwater into a drain, a river or the sea.
+  definitionZh: 把廢水或雨水排入渠道、河流或海中。
+  related: [discharge-licence, discharge-value]
+- en: water level
+  zh: 水位
+  definition: The height of the surface of water in the ground, a tank or a river.
+  definitionZh: 地下、水缸或河道中水面的高度。
+  related: [groundwater, piezometer, flooding]
+- en: sewage treatment
+  zh: 污水處理
+  synonyms: [wastewater treatment]
+  definition: Removing solids and pollutants from sewage before it is discharged or reused.
+  definitionZh: 在排放或再用前清除污水中的固體及污染物。
+  related: [sewage, sewage-treatment-works]
+- en: hose
+  zh: 軟喉
+  synonyms: [hosepipe]
+  zhSynonyms: [軟管, 膠喉]
+  definition: A flexible tube that carries water, air or grout.
+  definitionZh: 輸送水、空氣或灌漿的可彎曲喉管。
+  related: [hose-reel, pipe]

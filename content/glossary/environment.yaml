@@ -1119,3 +1119,37 @@
   definition: The pipes, water points, sprinklers or drip lines that water planted areas.
   definitionZh: 為種植區供水的喉管、取水點、灑水器或滴灌管。
   related: [soft-landscape, rainwater-harvesting]
+- en: waste
+  zh: 廢物
+  zhSynonyms: [廢料, 垃圾]
+  definition: Material that is discarded and must be reused, recycled or disposed of lawfully.
+  definitionZh: 被棄置而須依法再用、循環再造或處置的物料。
+  related: [construction-waste, landfill, recycling]
+- en: pollution
+  zh: 污染
+  definition: Harm to air, water or land from dust, noise, chemicals or waste.
+  definitionZh: 塵埃、噪音、化學品或廢物對空氣、水或土地造成的損害。
+  related: [light-pollution, air-pollution-control-ordinance, water-pollution-control-ordinance]
+- en: emission
+  zh: 排放物
+  zhSynonyms: [排放]
+  definition: Gas, smoke or dust released into the air.
+  definitionZh: 釋放到空氣中的氣體、煙或塵埃。
+  related: [noise-emission-label, carbon-emission]
+- en: air quality
+  zh: 空氣質素
+  mainland: [空气质量]
+  definition: How clean the air is, judged by the concentration of pollutants.
+  definitionZh: 以污染物濃度衡量的空氣清潔程度。
+  related: [air-quality-objectives, indoor-air-quality]
+- en: tree
+  zh: 樹木
+  definition: A woody plant that, on a development site, must be surveyed and then kept, transplanted or replaced.
+  definitionZh: 木本植物；發展地盤內的樹木須經調查，然後保留、移植或補種。
+  related: [tree-survey, tree-felling, tree-risk-assessment]
+- en: environmental protection
+  zh: 環境保護
+  zhSynonyms: [環保]
+  definition: Measures that prevent or reduce the harm that works do to their surroundings.
+  definitionZh: 防止或減少工程損害周圍環境的措施。
+  related: [environmental-protection-department, pollution]

@@ -1376,3 +1376,28 @@
   definition: A fire resisting screen that drops on an alarm to close an opening, such as that of a theatre stage.
   definitionZh: 火警時降下以封閉開口的耐火屏幕，例如用於劇院舞台口。
   related: [fire-shutter, smoke-curtain]
+- en: smoke
+  zh: 煙霧
+  zhSynonyms: [濃煙]
+  definition: The hot gases and particles from a fire, which cause most fire deaths.
+  definitionZh: 火警產生的熱氣體及微粒，是火警致命的主因。
+  related: [smoke-detector, smoke-extraction-system, dark-smoke]
+- en: alarm
+  zh: 警報
+  zhSynonyms: [警報器, 警鐘]
+  definition: A bell, sounder or light that warns people of fire or another danger.
+  definitionZh: 就火警或其他危險向人示警的鐘、響號或燈號。
+  related: [fire-alarm-system, detector]
+- en: fire protection
+  zh: 防火
+  zhSynonyms: [消防保護]
+  definition: Construction and equipment that limit the spread of fire and the harm it does.
+  definitionZh: 限制火勢蔓延及其損害的建造方式及設備。
+  related: [fire-resistance-rating, fire-service-installation, sprinkler-system]
+- en: smoke extraction
+  zh: 排煙
+  synonyms: [smoke control]
+  zhSynonyms: [抽煙]
+  definition: Drawing smoke out of a building in a fire, to keep escape routes usable.
+  definitionZh: 火警時把煙霧排出建築物，使逃生路線保持可用。
+  related: [smoke, ventilation]

@@ -1883,3 +1883,32 @@
   definition: Three rising limits for monitoring readings, each calling for a set response, up to suspending the works.
   definitionZh: 為監測讀數訂立的三個遞升限值，每級均有既定應變措施，最高可致停工。
   related: [geotechnical-instrumentation, settlement-marker]
+- en: ground
+  zh: 地層
+  zhSynonyms: [地面]
+  definition: The soil and rock beneath a site.
+  definitionZh: 地盤之下的泥土及岩石。
+  related: [soil, rock, ground-investigation]
+- en: monitoring
+  zh: 監測
+  zhSynonyms: [監察]
+  definition: Taking regular readings of movement, water level, vibration or pollution to detect harm early.
+  definitionZh: 定期量度位移、水位、震動或污染，以及早發現問題。
+  related: [impact-monitoring, deformation-monitoring, baseline-monitoring]
+- en: slurry
+  zh: 泥漿
+  zhSynonyms: [漿液]
+  definition: A fluid mix of water with clay or cement, used to support excavations or to carry spoil.
+  definitionZh: 水與黏土或水泥的流質混合物，用以支撐挖掘面或運走泥石。
+  related: [slurry-tbm, bentonite-slurry]
+- en: decomposed granite
+  zh: 風化花崗岩
+  synonyms: [weathered granite]
+  definition: Granite that weathering has weakened towards a sandy soil, found over much of urban Hong Kong.
+  definitionZh: 經風化而變弱、趨向砂質泥土的花崗岩，遍布香港市區。
+  related: [completely-decomposed-granite, granite]
+- en: pore water
+  zh: 孔隙水
+  definition: Water that fills the spaces between soil particles.
+  definitionZh: 充填於泥土顆粒之間空隙的水。
+  related: [pore-water-pressure, groundwater]

@@ -1576,3 +1576,40 @@
   definition: Homes built by private developers and sold or let at market prices.
   definitionZh: 由私人發展商興建，並按市價出售或出租的住宅。
   related: [public-rental-housing, first-hand-residential-property]
+- en: land
+  zh: 土地
+  definition: Ground with the rights that go with it; almost all land in Hong Kong is held from the Government on lease.
+  definitionZh: 地面及其附帶的權益；香港絕大部分土地均由政府以租契形式批出。
+  related: [lot, land-premium, government-land]
+- en: property
+  zh: 物業
+  synonyms: [real estate]
+  zhSynonyms: [房地產, 地產]
+  definition: Land and buildings that can be owned, let or sold.
+  definitionZh: 可擁有、出租或出售的土地及樓宇。
+  related: [property-valuation, property-manager, property-management-services-authority]
+- en: housing
+  zh: 房屋
+  zhSynonyms: [住屋]
+  mainland: [住房]
+  definition: Homes of all kinds, whether public rental, subsidised or private.
+  definitionZh: 各類居所，包括公共租住、資助及私人房屋。
+  related: [public-rental-housing, housing-authority, transitional-housing]
+- en: boundary
+  zh: 界線
+  zhSynonyms: [邊界]
+  definition: The line that separates one lot or site from the next.
+  definitionZh: 分隔相鄰地段或地盤的線。
+  related: [land-boundary-survey, land-boundary-plan, boundary-mark]
+- en: infrastructure
+  zh: 基礎設施
+  zhSynonyms: [基建]
+  definition: The roads, railways, drains, water mains and utilities on which development depends.
+  definitionZh: 發展所依賴的道路、鐵路、渠道、水管及公用設施。
+  related: [public-works, reclamation, road]
+- en: conservation
+  zh: 保育
+  mainland: [保护]
+  definition: Protecting historic buildings or natural habitats from loss and harmful change.
+  definitionZh: 保護歷史建築或自然生境，免其消失或受到破壞。
+  related: [conservation-area, agriculture-fisheries-and-conservation-department]

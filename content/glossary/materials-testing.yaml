@@ -1752,3 +1752,146 @@
   definition: The ability to follow a material through records from its source to its position in the works.
   definitionZh: 可憑紀錄追查物料由來源至工程中所用位置的能力。
   related: [heat-number, batch]
+- en: material
+  zh: 物料
+  synonyms: [building material, construction material]
+  zhSynonyms: [材料, 建築材料, 建材]
+  site: [料]
+  definition: Anything that is built into the works, such as concrete, steel, timber or tiles.
+  definitionZh: 用於建造工程的任何物品，例如混凝土、鋼材、木材或瓷磚。
+  related: [concrete, steel, timber]
+- en: test
+  zh: 測試
+  synonyms: [testing]
+  zhSynonyms: [試驗, 檢測]
+  definition: A set procedure that measures whether a material, a component or a system performs as specified.
+  definitionZh: 按既定程序量度物料、構件或系統是否符合規格。
+  related: [cube-test, proof-load-test]
+- en: quality
+  zh: 質量
+  zhSynonyms: [品質, 質素]
+  definition: How far materials and workmanship meet the specification.
+  definitionZh: 物料及手工符合規格的程度。
+  related: [quality-control, rock-quality-designation, quality-assurance]
+- en: strength
+  zh: 強度
+  definition: The greatest stress that a material can carry before it fails.
+  definitionZh: 物料在破壞前所能承受的最大應力。
+  related: [compressive-strength, tensile-strength]
+- en: metal
+  zh: 金屬
+  definition: A material such as steel, aluminium or copper, strong in tension and liable to corrode.
+  definitionZh: 鋼、鋁、銅等物料，抗拉能力高，但可能銹蝕。
+  related: [steel, aluminium, corrosion]
+- en: plastic
+  zh: 塑膠
+  synonyms: [plastics]
+  mainland: [塑料]
+  definition: A light synthetic polymer, moulded into pipes, sheets and fittings.
+  definitionZh: 可模製成喉管、板材及配件的輕質合成聚合物。
+  related: [polyethylene, resin]
+- en: glass
+  zh: 玻璃
+  definition: A hard, brittle, transparent sheet material used in windows, walls and balustrades.
+  definitionZh: 堅硬易碎的透明板材，用於窗戶、牆身及欄河。
+  related: [tempered-glass, laminated-glass, float-glass]
+- en: stone
+  zh: 石材
+  zhSynonyms: [天然石, 石料]
+  definition: Natural rock cut or dressed for walls, paving or cladding.
+  definitionZh: 經切割或修琢，用於砌牆、鋪地或外牆飾面的天然岩石。
+  related: [granite, marble]
+- en: bamboo
+  zh: 竹
+  synonyms: [bamboo pole]
+  zhSynonyms: [竹枝, 竹竿]
+  definition: A hollow, light and springy cane, the traditional material of Hong Kong scaffolds.
+  definitionZh: 中空、輕而有彈性的竹材，是香港棚架的傳統物料。
+  related: [bamboo-scaffolding, bamboo-theatre, bamboo-scaffolder]
+- en: resin
+  zh: 樹脂
+  definition: A liquid polymer that sets hard, used in adhesives, coatings and repair mortars.
+  definitionZh: 可固化的液態聚合物，用於黏合劑、塗層及修補砂漿。
+  related: [epoxy-resin]
+- en: rubber
+  zh: 橡膠
+  definition: An elastic material used for seals, bearings and vibration mounts.
+  definitionZh: 具彈性的物料，用於密封件、支座及避震墊。
+  related: [gasket, sealant]
+- en: adhesive
+  zh: 黏合劑
+  synonyms: [glue]
+  zhSynonyms: [黏着劑, 膠水]
+  mainland: [胶粘剂]
+  definition: A substance that bonds two surfaces together as it sets.
+  definitionZh: 凝固後把兩個表面黏合的物料。
+  related: [tile-adhesive, contact-adhesive]
+- en: coating
+  zh: 塗層
+  zhSynonyms: [塗料]
+  definition: A thin layer applied to a surface to protect or decorate it.
+  definitionZh: 塗在表面作保護或裝飾用的薄層。
+  related: [powder-coating, fluorocarbon-coating]
+- en: membrane
+  zh: 薄膜
+  mainland: [卷材]
+  definition: A thin, continuous sheet or coat that keeps out water or vapour.
+  definitionZh: 阻隔水或水汽的連續薄片或塗膜。
+  related: [waterproofing-membrane, liquid-applied-membrane, membrane-bioreactor]
+- en: fibre
+  zh: 纖維
+  definition: Fine strands of glass, steel or polymer that reinforce a material or insulate.
+  definitionZh: 玻璃、鋼或聚合物的幼絲，用以增強物料或隔熱。
+  related: [optical-fibre, fibre-reinforced-concrete, carbon-fibre-reinforced-polymer]
+- en: polyethylene
+  zh: 聚乙烯
+  synonyms: [polythene]
+  definition: A tough, flexible plastic used for pipes and protective sheeting.
+  definitionZh: 堅韌而可彎曲的塑膠，用於製造喉管及保護膠膜。
+  related: [polyethylene-pipe, high-density-polyethylene]
+- en: polystyrene
+  zh: 聚苯乙烯
+  site: [發泡膠]
+  definition: A plastic that is foamed into light boards for insulation and for forming voids.
+  definitionZh: 可發泡製成輕質板材的塑膠，用於隔熱及預留孔洞。
+  related: [extruded-polystyrene, expanded-polystyrene]
+- en: wire
+  zh: 金屬線
+  synonyms: [steel wire]
+  zhSynonyms: [鋼線, 鋼絲]
+  site: [鐵線]
+  definition: Metal drawn into a thin strand, for tying, fencing or making rope and mesh.
+  definitionZh: 拉成幼條的金屬，用於綁紮、圍欄或製造纜索及網。
+  related: [wire-rope, tying-wire, cable]
+- en: chloride
+  zh: 氯化物
+  zhSynonyms: [氯離子]
+  definition: A salt, mainly from seawater, that makes reinforcement rust when it reaches the bars.
+  definitionZh: 主要來自海水的鹽分，滲至鋼筋時會引致銹蝕。
+  related: [chloride-attack, chloride-content-test, polyvinyl-chloride]
+- en: sulphate
+  zh: 硫酸鹽
+  definition: A salt in some soils and waters that reacts with cement and makes concrete swell and crack.
+  definitionZh: 存在於某些泥土及水中的鹽分，會與水泥反應，使混凝土膨脹開裂。
+  related: [sulphate-resisting-cement, sulphate-attack]
+- en: moisture
+  zh: 濕氣
+  zhSynonyms: [水分, 水氣]
+  definition: Water held in a material or in the air.
+  definitionZh: 物料或空氣中所含的水分。
+  related: [optimum-moisture-content, moisture-content, moisture-meter]
+- en: temperature
+  zh: 溫度
+  definition: How hot a material or the air is, which governs curing, expansion and heat stress.
+  definitionZh: 物料或空氣的冷熱程度，影響養護、脹縮及中暑風險。
+  related: [curing, coefficient-of-thermal-expansion, heat-stroke]
+- en: thickness
+  zh: 厚度
+  definition: The distance through a layer or a member from one face to the other.
+  definitionZh: 一層物料或構件兩個表面之間的距離。
+  related: [tolerance, dimension, diameter]
+- en: diameter
+  zh: 直徑
+  definition: The width of a bar, pipe or pile through its centre.
+  definitionZh: 鋼筋、喉管或樁通過圓心的闊度。
+  related: [reinforcement, pipe, thickness]

@@ -2059,3 +2059,62 @@
   definition: A set of steel blades of known thickness for measuring narrow gaps.
   definitionZh: 由多片已知厚度的鋼片組成，用以量度窄縫的量具。
   related: [vernier-caliper, straightedge]
+- en: loadshifting machine
+  zh: 負荷物移動機
+  synonyms: [loadshifting machinery]
+  chapter: 59AG
+  definition: A powered mobile machine that moves loads, such as an excavator, a loader or a fork-lift truck, whose operator needs a certificate.
+  definitionZh: 挖土機、搬土機或叉式起重車等移動負荷物的機動機械，操作員須持有證書。
+  related: [excavator, bulldozer, operator]
+- en: equipment
+  zh: 設備
+  zhSynonyms: [器材, 裝備]
+  definition: The machines, tools and apparatus needed for a job.
+  definitionZh: 進行工作所需的機器、工具及器具。
+  related: [tool, crane, excavator]
+- en: tool
+  zh: 工具
+  site: [架生]
+  definition: A hand-held implement or small machine for cutting, fixing or finishing.
+  definitionZh: 用於切割、固定或修飾的手持器具或小型機器。
+  related: [hand-tool, power-tool, hammer]
+- en: blowpipe
+  zh: 吹管
+  synonyms: [welding torch]
+  site: [風煤槍]
+  mainland: [焊炬]
+  chapter: 59AI
+  definition: The hand-held burner that mixes oxygen and fuel gas for welding or flame cutting.
+  definitionZh: 把氧氣與燃氣混合，用於焊接或火焰切割的手持燃燒器。
+  related: [welding, flashback-arrestor]
+- en: clamp
+  zh: 夾具
+  synonyms: [cramp]
+  zhSynonyms: [夾鉗]
+  definition: A device that grips parts together or holds them in position.
+  definitionZh: 把部件夾緊或固定位置的器具。
+  related: [g-clamp, clamp-meter, column-clamp]
+- en: chain
+  zh: 鏈條
+  zhSynonyms: [鐵鏈]
+  definition: A series of steel links used to lift, pull or secure a load.
+  definitionZh: 由鋼環連成，用以吊起、拉動或繫穩負荷物。
+  related: [chain-sling, chain-block, electric-chain-hoist]
+- en: gauge
+  zh: 量規
+  zhSynonyms: [儀錶]
+  definition: An instrument that measures pressure, thickness or movement.
+  definitionZh: 量度壓力、厚度或位移的儀器。
+  related: [pressure-gauge, track-gauge, strain-gauge]
+- en: hopper
+  zh: 料斗
+  zhSynonyms: [漏斗]
+  definition: A funnel-shaped container that feeds concrete or aggregate from its base.
+  definitionZh: 由底部卸出混凝土或骨料的漏斗形容器。
+  related: [concrete-pump, tremie, batching-plant]
+- en: fuel
+  zh: 燃料
+  zhSynonyms: [燃油]
+  definition: Diesel, petrol or gas burned to run plant.
+  definitionZh: 供機械運作的柴油、汽油或氣體。
+  related: [generator, dangerous-goods]

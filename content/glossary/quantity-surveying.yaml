@@ -1574,3 +1574,35 @@
   definition: The loss in value of plant or a building through age and use, charged as a cost over its life.
   definitionZh: 機械或建築物因年期及使用而減少的價值，在其使用期內分攤為成本。
   related: [plant-cost, depreciated-replacement-cost]
+- en: cost
+  zh: 成本
+  zhSynonyms: [費用, 造價]
+  definition: The money spent on the labour, materials, plant and overheads of a piece of work.
+  definitionZh: 一項工程在人工、物料、機械及間接開支上所花的金額。
+  related: [defined-cost, cost-control, prolongation-cost]
+- en: price
+  zh: 價格
+  zhSynonyms: [價錢]
+  definition: The amount that a contractor or supplier charges, which is its cost plus profit.
+  definitionZh: 承建商或供應商收取的金額，即成本加利潤。
+  related: [price-fluctuation, reserve-price, price-fluctuation-factor]
+- en: fee
+  zh: 費用
+  zhSynonyms: [酬金, 收費]
+  definition: A charge for a professional service or an application; under NEC, the percentage added to Defined Cost.
+  definitionZh: 專業服務或申請的收費；在新工程合約下則指在界定成本上附加的百分比。
+  related: [management-fee, fee-percentage, professional-fee]
+- en: wage
+  zh: 工資
+  synonyms: [wages]
+  zhSynonyms: [薪金]
+  site: [糧, 人工]
+  definition: Pay for a worker's labour, on site usually reckoned by the day.
+  definitionZh: 工人的勞動報酬，在地盤一般按日計算。
+  related: [labour, construction-worker]
+- en: floor area
+  zh: 樓面面積
+  mainland: [楼面面积]
+  definition: The area of a storey or a room, measured by rules that differ with the purpose.
+  definitionZh: 樓層或房間的面積，量度方法視乎用途而定。
+  related: [gross-floor-area, usable-floor-area, construction-floor-area]

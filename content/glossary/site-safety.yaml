@@ -1775,3 +1775,77 @@
   definition: Painful inflammation of the eye's surface some hours after exposure to ultraviolet light from a welding arc.
   definitionZh: 眼睛受電焊弧光的紫外線照射後數小時出現的表面炎症及痛楚。
   related: [welding-shield, hot-work]
+- en: safety
+  zh: 安全
+  definition: Freedom from unacceptable risk of injury, achieved by removing hazards or controlling them.
+  definitionZh: 藉消除或控制危害，使人免受不可接受的受傷風險。
+  related: [safety-officer, risk-assessment, hazard]
+- en: injury
+  zh: 受傷
+  zhSynonyms: [損傷, 傷害]
+  definition: Physical harm to a person, such as a cut, a fracture or a burn.
+  definitionZh: 割傷、骨折或燒傷等身體損害。
+  related: [industrial-accident, first-aid]
+- en: emergency
+  zh: 緊急事故
+  zhSynonyms: [緊急情況]
+  definition: A sudden event, such as a fire or a collapse, that needs immediate action.
+  definitionZh: 火警、倒塌等須即時處理的突發事件。
+  related: [emergency-generator, emergency-plan, emergency-lighting]
+- en: rescue
+  zh: 救援
+  zhSynonyms: [拯救]
+  definition: Bringing a trapped or injured person to safety.
+  definitionZh: 把被困或受傷的人帶到安全地方。
+  related: [automatic-rescue-device, rescue-tripod, firefighting-and-rescue-stairway]
+- en: compressed air
+  zh: 壓縮空氣
+  chapter: 59M
+  definition: Air above atmospheric pressure, used to drive tools or to hold water out of a tunnel face.
+  definitionZh: 高於大氣壓力的空氣，用以驅動工具或阻止地下水流入隧道開挖面。
+  related: [air-compressor, man-lock]
+- en: man-lock
+  zh: 員工氣壓調節室
+  mainland: [人闸]
+  chapter: 59M
+  definition: A chamber in which workers are brought up to, or down from, the pressure of a compressed-air working.
+  definitionZh: 讓工人進出壓縮空氣工作區時加壓或減壓的艙室。
+  related: [compressed-air, medical-lock]
+- en: medical lock
+  zh: 高壓醫療室
+  chapter: 59M
+  definition: A pressure chamber kept on site to treat workers with decompression illness.
+  definitionZh: 設於地盤、用以治療減壓病工人的加壓艙。
+  related: [compressed-air, man-lock]
+- en: first action level
+  zh: 初級措施聲級
+  chapter: 59T
+  definition: The daily noise exposure at which an employer must assess noise and provide ear protectors on request.
+  definitionZh: 僱主須評估噪音並應要求提供聽覺保護器的每日噪音暴露量。
+  related: [second-action-level]
+- en: second action level
+  zh: 二級措施聲級
+  chapter: 59T
+  definition: The higher daily noise exposure at which ear protection zones and noise reduction become compulsory.
+  definitionZh: 須劃定聽覺保護區並減低噪音的較高每日噪音暴露量。
+  related: [first-action-level]
+- en: asbestos cement
+  zh: 石棉水泥
+  chapter: 59AD
+  definition: Cement board reinforced with asbestos fibres, once common in corrugated roofs and canopies.
+  definitionZh: 以石棉纖維增強的水泥板，昔日常用於波紋屋頂及簷篷。
+  related: [asbestos, demolition]
+- en: certificate of competency
+  zh: 合資格證明書
+  chapter: 59R
+  definition: A certificate that a worker has been trained to use a cartridge-operated fixing tool.
+  definitionZh: 證明工人已受訓使用槍彈推動打釘工具的證明書。
+  related: [training, competent-person]
+- en: fume
+  zh: 煙氣
+  synonyms: [fumes]
+  zhSynonyms: [煙霧]
+  mainland: [烟尘]
+  definition: Fine particles or vapour given off by welding, engines or solvents, harmful when breathed in.
+  definitionZh: 焊接、引擎或溶劑所產生的微粒或蒸氣，吸入後有害健康。
+  related: [welding, respirator, ventilation]

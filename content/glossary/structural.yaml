@@ -1911,3 +1911,77 @@
   definition: Strengthening a column or beam by encasing it in new concrete or steel.
   definitionZh: 以新混凝土或鋼材包裹柱或樑的加固方法。
   related: [structural-strengthening, column]
+- en: force
+  zh: 力
+  definition: A push or a pull on a structure, measured in kilonewtons.
+  definitionZh: 作用於結構的推力或拉力，以千牛頓為單位。
+  related: [load, shear-force, stress]
+- en: joint
+  zh: 接縫
+  zhSynonyms: [接口, 接頭]
+  site: [駁口]
+  mainland: [节点]
+  definition: The place where two members, pours or pipes meet.
+  definitionZh: 兩個構件、兩次澆灌或兩段喉管相接之處。
+  related: [construction-joint, movement-joint]
+- en: connection
+  zh: 連接
+  zhSynonyms: [接駁, 節點]
+  definition: The bolts, welds or bars that join structural members and pass force between them.
+  definitionZh: 把結構構件接合並傳遞力的螺栓、焊縫或鋼筋。
+  related: [expedient-connection, inter-module-connection, drainage-connection]
+- en: anchor
+  zh: 錨
+  zhSynonyms: [錨固件]
+  definition: A device that fixes something into concrete, rock or soil so that it resists being pulled out.
+  definitionZh: 把物件固定於混凝土、岩石或泥土中以抵抗拔出的裝置。
+  related: [anchor-bolt, chemical-anchor, expansion-anchor]
+- en: support
+  zh: 支承
+  zhSynonyms: [支座, 承托]
+  definition: A wall, column or bearing that holds a member up and takes its reaction.
+  definitionZh: 承托構件並承受其反力的牆、柱或支座。
+  related: [bearing, span, beam]
+- en: bending
+  zh: 彎曲
+  synonyms: [flexure]
+  zhSynonyms: [撓曲]
+  definition: The curving of a member under load, which stretches one face and compresses the other.
+  definitionZh: 構件受荷載而變彎，一面受拉，另一面受壓。
+  related: [bending-moment, bar-bending-schedule, bending-moment-diagram]
+- en: vibration
+  zh: 震動
+  zhSynonyms: [振動]
+  definition: Rapid to-and-fro movement of the ground or a structure, caused by piling, blasting, plant or traffic.
+  definitionZh: 打樁、爆破、機械或交通引致地面或結構快速往復移動。
+  related: [vibration-isolator, vibration-monitoring, hand-arm-vibration]
+- en: collapse
+  zh: 倒塌
+  zhSynonyms: [坍塌]
+  site: [冧]
+  definition: The sudden falling down of a structure, a scaffold or the side of an excavation.
+  definitionZh: 構築物、棚架或挖掘面突然塌下。
+  related: [trench-collapse, progressive-collapse, scaffold-collapse]
+- en: failure
+  zh: 破壞
+  zhSynonyms: [失效]
+  definition: The state in which a member, a material or a slope can no longer carry its load.
+  definitionZh: 構件、物料或斜坡不能再承受荷載的狀態。
+  related: [collapse, factor-of-safety, crack]
+- en: limit state
+  zh: 極限狀態
+  definition: A condition beyond which a structure is no longer safe or no longer fit for use.
+  definitionZh: 結構一旦超越便不再安全或不再適合使用的狀態。
+  related: [serviceability-limit-state, limit-state-design, ultimate-limit-state]
+- en: opening
+  zh: 孔洞
+  zhSynonyms: [開口, 洞口]
+  definition: A gap formed in a wall or a slab for a door, a window or services.
+  definitionZh: 在牆或樓板預留給門、窗或喉管的空位。
+  related: [lintel, slab, wall]
+- en: friction
+  zh: 摩擦力
+  zhSynonyms: [摩擦]
+  definition: The resistance to sliding between two surfaces in contact.
+  definitionZh: 兩個接觸面之間抵抗滑動的力。
+  related: [friction-stay, shaft-friction, friction-pile]

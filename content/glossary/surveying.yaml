@@ -961,3 +961,37 @@
   definition: The two angles that locate a point north or south of the equator and east or west of the prime meridian.
   definitionZh: 表示某點在赤道南北及本初子午線東西位置的兩個角度。
   related: [wgs-84, coordinates]
+- en: survey
+  zh: 測量
+  synonyms: [surveying]
+  zhSynonyms: [勘測]
+  definition: Measuring the position, level or condition of land or buildings, or the record of it.
+  definitionZh: 量度土地或建築物的位置、高程或狀況，亦指所得的紀錄。
+  related: [land-surveyor, setting-out, total-station]
+- en: height
+  zh: 高度
+  definition: The vertical distance from the base of something to its top.
+  definitionZh: 物件由底至頂的垂直距離。
+  related: [storey-height, headroom, depth]
+- en: depth
+  zh: 深度
+  definition: The distance down from a surface, or from the top to the bottom of a beam.
+  definitionZh: 由表面向下的距離，或樑頂至樑底的距離。
+  related: [height, excavation, thickness]
+- en: area
+  zh: 面積
+  definition: The size of a surface, in square metres or square feet.
+  definitionZh: 表面的大小，以平方米或平方呎計。
+  related: [gross-floor-area, site-area, volume]
+- en: volume
+  zh: 體積
+  zhSynonyms: [容積]
+  definition: The space that something fills, in cubic metres.
+  definitionZh: 物件所佔的空間，以立方米計。
+  related: [area, quantity]
+- en: floor level
+  zh: 樓面水平
+  zhSynonyms: [樓面標高]
+  definition: The height of a floor above datum, given for the structure or for the finish.
+  definitionZh: 樓面相對於基準面的高度，分為結構面及完成面。
+  related: [finished-floor-level, reduced-level]

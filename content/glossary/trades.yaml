@@ -1479,7 +1479,7 @@
   related: [apprentice, hong-kong-institute-of-construction]
 - en: manpower
   zh: 人手
-  synonyms: [labour, workforce, labor]
+  synonyms: [workforce, labor]
   zhSynonyms: [人力, 勞動力]
   definition: The number of workers available for or employed on a job.
   definitionZh: 可供調配或受僱於某項工程的工人數目。
@@ -1524,3 +1524,50 @@
   definition: The Development Bureau's scheme under which main contractors apply for quotas to import workers in trades with a shortage.
   definitionZh: 發展局的計劃，總承建商可就人手短缺的工種申請配額輸入勞工。
   related: [imported-labour, labour-shortage]
+- en: labour
+  zh: 勞工
+  synonyms: [labor]
+  zhSynonyms: [人工, 勞動力]
+  mainland: [劳务]
+  definition: The workers on a job, or the part of a price that pays for their time.
+  definitionZh: 參與工程的工人，或價格中支付工人工時的部分。
+  related: [labour-department, labour-shortage, labour-only-subcontractor]
+- en: operator
+  zh: 操作員
+  zhSynonyms: [操作人員]
+  site: [機手]
+  definition: A worker trained, and often certified, to drive or control a particular machine.
+  definitionZh: 受過訓練、通常須持證操作某類機械的工人。
+  related: [plant-operator, crane-operator, excavator-operator]
+- en: mechanic
+  zh: 技工
+  zhSynonyms: [機械技工]
+  definition: A skilled worker who installs, services and repairs machines or building services equipment.
+  definitionZh: 負責安裝、保養及修理機械或屋宇裝備的熟練工人。
+  related: [air-conditioning-mechanic, plant-mechanic, lift-mechanic]
+- en: inspector
+  zh: 督察
+  zhSynonyms: [檢驗人員]
+  definition: A person who checks work on site for the client or an authority.
+  definitionZh: 代表委託人或主管當局在地盤查驗工程的人員。
+  related: [inspector-of-works, registered-inspector, building-services-inspector]
+- en: employee
+  zh: 僱員
+  zhSynonyms: [員工]
+  mainland: [雇员]
+  definition: A person who works for an employer under a contract of employment.
+  definitionZh: 根據僱傭合約為僱主工作的人。
+  related: [construction-worker, labour]
+- en: training
+  zh: 訓練
+  zhSynonyms: [培訓]
+  definition: Instruction and practice that give a worker the skills or the safety knowledge for a job.
+  definitionZh: 使工人掌握工作技能或安全知識的教導及實習。
+  related: [scheme-a-training, river-training, mandatory-basic-safety-training]
+- en: specialist contractor
+  zh: 專門承建商
+  zhSynonyms: [專業承建商]
+  mainland: [专业承包商]
+  definition: A contractor that carries out one category of specialised work, such as foundations or demolition.
+  definitionZh: 承辦地基、拆卸等某一類專門工程的承建商。
+  related: [contractor, subcontractor]
