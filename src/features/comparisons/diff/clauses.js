@@ -1,8 +1,9 @@
+import { CONTENTS_PROVISION_ID } from '../../../constants/provisions';
 import { toComparisonKey, tokenizeClause } from './tokens';
 
 /**
  * @typedef {object} Clause The unit of alignment: the consecutive passages that have one reference, or
- *   one unnumbered passage.
+ *   one unnumbered paragraph with its list.
  * @property {object} passage The first passage, which locates the clause.
  * @property {string | null} referenceKey
  * @property {string} text
@@ -47,6 +48,25 @@ export function getBodyTokens(clause) {
   return getClauseTokens(clause).filter((token) => token.offset >= clause.labelLength);
 }
 
+// A table of contents repeats the headings, and its page numbers change with every new typesetting.
+function isComparable({ text, provisionId }) {
+  return text.trim() !== '' && provisionId !== CONTENTS_PROVISION_ID;
+}
+
+// Where an unnumbered passage ends depends on its length, so its paragraphs are compared one by one.
+function splitUnnumberedPassage(passage) {
+  if (getReferenceKey(passage) !== null) return [passage];
+  const parts = [];
+  passage.text.split('\n').forEach((line, index) => {
+    const { indent = 0, type = 'paragraph' } = passage.layout[index];
+    const startsPart = index === 0 || (indent === 0 && type === 'paragraph' && line.trim() !== '');
+    if (startsPart) parts.push({ ...passage, text: line, layout: [] });
+    else parts.at(-1).text += `\n${line}`;
+    parts.at(-1).layout.push(passage.layout[index]);
+  });
+  return parts;
+}
+
 function groupPassages(passages) {
   const groups = [];
   for (const passage of passages) {
@@ -65,7 +85,7 @@ function groupPassages(passages) {
 /** @returns {Promise<Clause[]>} */
 export async function buildClauses(passages, yieldIfDue) {
   const clauses = [];
-  for (const group of groupPassages(passages.filter((passage) => passage.text.trim() !== ''))) {
+  for (const group of groupPassages(passages.flatMap(splitUnnumberedPassage).filter(isComparable))) {
     const [passage] = group.passages;
     clauses.push(
       createClause({

@@ -23,25 +23,27 @@ export function createUniformParagraphs({ text, layout }, type) {
 /** The paragraphs of spans of tokens. Lines break as in the right version, and around removed lines. */
 export function createRedlineParagraphs(spans) {
   const paragraphs = [];
-  // Whether the last paragraph holds only the removed opening of a line that the right version continues.
-  let isLineOpen = false;
+  // Set while the last paragraph is only the removed opening of a line: the token that continues that line.
+  let continuingToken = null;
 
   function appendToken(token, type) {
-    const startsParagraph = paragraphs.length === 0 || (token.lineLayout && !isLineOpen);
+    const startsParagraph = paragraphs.length === 0 || (token.lineLayout && !continuingToken);
     if (startsParagraph) paragraphs.push(createParagraph(token.lineLayout ?? {}, []));
     const { segments } = paragraphs.at(-1);
-    const text = toDisplayText(startsParagraph ? token.text.trimStart() : token.text);
+    const needsSpace = type === 'unchanged' && continuingToken && /^\s/.test(continuingToken.text);
+    const lineStart = needsSpace ? ' ' : '';
+    const text = toDisplayText(token.lineLayout ? lineStart + token.text.trimStart() : token.text);
     if (segments.at(-1)?.type === type) segments.at(-1).text += text;
     else segments.push({ type, text });
-    isLineOpen = false;
+    continuingToken = null;
   }
 
   spans.forEach(({ left, right, isMatched }, index) => {
     if (!isMatched && left.length > 0) {
       left.forEach((token) => appendToken(token, 'removed'));
       const nextLeftToken = spans[index + 1]?.left[0];
-      isLineOpen =
-        paragraphs.at(-1).segments.length === 1 && Boolean(nextLeftToken) && !nextLeftToken.lineLayout;
+      const isOpening = paragraphs.at(-1).segments.length === 1 && !nextLeftToken?.lineLayout;
+      continuingToken = isOpening ? nextLeftToken : null;
     }
     right.forEach((token) => appendToken(token, isMatched ? 'unchanged' : 'added'));
   });
