@@ -8,6 +8,7 @@
  * @property {string} [label] The number that a paragraph hangs from, such as "(a)".
  * @property {number} [indent] Nesting depth; of a heading, 0 is a part and 1 a provision.
  * @property {boolean} [isHeader] Whether a row is a table's header.
+ * @property {boolean} [isPageHeader] Whether it is a PDF's running header, kept once for search.
  * @property {number} [termLength] Of a definition, the length of the defined term that opens its text.
  */
 

@@ -111,7 +111,10 @@ export async function removeRunningLines(pages, yieldIfDue) {
     const runningLines = new Set([...headers, ...footersByPage[pageIndex]]);
     const isCatchword = (line) =>
       getLineLeft(line) > page.width / 2 && CATCHWORD_PATTERN.test(getLineText(line));
-    const lines = page.lines.filter((line) => !runningLines.has(line) && !isCatchword(line));
+    const isKeptHeader = (line) => pageIndex === 0 && headersByPage[0].includes(line);
+    const lines = page.lines
+      .filter((line) => !runningLines.has(line) && !isCatchword(line))
+      .map((line) => (isKeptHeader(line) ? { ...line, isPageHeader: true } : line));
     // A page with nothing else has no body for a header to run above.
     const remainingLines =
       lines.length > 0

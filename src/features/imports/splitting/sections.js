@@ -11,7 +11,8 @@ function createBlock(element, fields) {
     page,
     remainingLength: element.text.length - offset,
   }));
-  return { type: 'paragraph', text: element.text, page: element.page, pageBreaks, ...fields };
+  const isPageHeader = element.firstLine.isPageHeader && element.lastLine.isPageHeader;
+  return { type: 'paragraph', text: element.text, page: element.page, pageBreaks, isPageHeader, ...fields };
 }
 
 function createLabelledBlock(element, label, indent) {
