@@ -63,7 +63,8 @@ async function compareClausePair({ left, right, isMoved }, yieldIfDue) {
 function isSameProvision(firstClause, secondClause) {
   const referenceKey = getReferenceKey(firstClause);
   if (referenceKey !== getReferenceKey(secondClause)) return false;
-  if (referenceKey === null) return firstClause.type === secondClause.type && firstClause.passageId === secondClause.passageId;
+  if (referenceKey === null)
+    return firstClause.type === secondClause.type && firstClause.passageId === secondClause.passageId;
   // A removed clause has its old number, which a renumbered neighbour may since have taken.
   const parts = [firstClause, secondClause];
   return !(parts.some((part) => part.type === 'removed') && parts.some((part) => part.previous));
