@@ -1,4 +1,3 @@
-import { groupBy } from '../../utils/collections';
 import { listSeriesDetails, listSeriesSummariesByIds } from './seriesRepository';
 
 /** The tile shows `headlineId`, which has its own short caption. The overview adds `otherKeyIds`. */
@@ -32,19 +31,17 @@ const CATEGORIES = [
     id: 'tender_index',
     icon: 'pricetags-outline',
     headlineId: 'building-works-tender-price-index',
-    otherKeyIds: ['building-services-tender-price-index'],
+    otherKeyIds: [],
   },
 ];
 
 // A pack built without the official files lacks some headline series; the category's first stands in.
 async function resolveCategories(database) {
   const rows = await database.getAll(
-    `SELECT category, json_group_array(id) AS ids_json FROM (SELECT category, id FROM series ORDER BY category, position)
-    GROUP BY category`,
+    'SELECT category, json_group_array(id ORDER BY position) AS ids_json FROM series GROUP BY category',
   );
-  const rowsByCategory = groupBy(rows, (row) => row.category);
   return CATEGORIES.map((category) => {
-    const seriesIds = rowsByCategory.get(category.id)?.[0].ids ?? [];
+    const seriesIds = rows.find((row) => row.category === category.id)?.ids ?? [];
     const isFallback = !seriesIds.includes(category.headlineId);
     return { ...category, isFallback, headlineId: isFallback ? seriesIds[0] : category.headlineId };
   });

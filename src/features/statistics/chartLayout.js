@@ -7,8 +7,8 @@ const YEAR_STEPS = [1, 2, 5, 10, 20, 50];
 const SUBPERIOD_STEPS = { monthly: [1, 2, 3, 6], quarterly: [1, 2], annual: [] };
 const MIN_YEAR_LABEL_SPACING = 54;
 const MIN_PERIOD_LABEL_SPACING = 88;
-const DIGIT_WIDTH = 7;
-const AXIS_LABEL_GAP = 8;
+const DIGIT_WIDTH = 7.5;
+const AXIS_LABEL_GAP = 12;
 const PADDING = { top: 10, right: 6, bottom: 28 };
 
 /** Round values, with their labels, that span `values`. Whole numbers get no fractional tick. */
@@ -55,7 +55,7 @@ export function createChartLayout({ periods, columns }, { width, height, include
     value,
     label: label + labelSuffix,
   }));
-  const left = Math.max(...valueTicks.map(({ label }) => label.length)) * DIGIT_WIDTH + AXIS_LABEL_GAP + 4;
+  const left = Math.max(...valueTicks.map(({ label }) => label.length)) * DIGIT_WIDTH + AXIS_LABEL_GAP;
   const periodWidth = (width - left - PADDING.right) / periods.length;
   const plotHeight = height - PADDING.top - PADDING.bottom;
   const [minValue, maxValue] = [valueTicks[0].value, valueTicks.at(-1).value];

@@ -1,31 +1,43 @@
 export const SPARKLINE_PERIOD_COUNT = 24;
 
+// SQLite writes an integer as JSON several times faster than a fraction, and a sparkline has no axis.
+const TREND_SCALE = 100;
+
 const SERIES_TABLES = 'series JOIN sources ON sources.id = series.source_id';
 const SERIES_COLUMNS = 'series.*, sources.institution, coalesce(series.url, sources.url) AS official_url';
 const HAS_LISTED_ID = 'series.id IN (SELECT value FROM json_each(?))';
+
+const SUMMARY_FIELDS = {
+  id: 'series.id',
+  name: 'json(series.name_json)',
+  shortName: 'json(short_name_json)',
+  groupName: 'json(group_name_json)',
+  unit: 'unit',
+  unitName: 'json(unit_name_json)',
+  fractionDigitCount: 'fraction_digit_count',
+  frequency: 'frequency',
+  sourceDate: 'series.source_date',
+  isRetrievalDate: 'series.is_retrieval_date',
+  lastPeriod: 'latest.period',
+  lastValue: 'latest.value',
+  trend: `(
+    SELECT json_group_array(CAST(value * ${TREND_SCALE} AS INTEGER)) FROM (
+      SELECT value FROM observations WHERE series_id = series.id AND period <= latest.period
+      ORDER BY period DESC LIMIT ${SPARKLINE_PERIOD_COUNT}
+    )
+  )`,
+};
+const SOURCED_SUMMARY_FIELDS = { ...SUMMARY_FIELDS, version: 'series.version', institution: 'institution' };
 
 function sortByIds(rows, ids) {
   return ids.map((id) => rows.find((row) => row.id === id)).filter(Boolean);
 }
 
-// One JSON value, because reading a column through the driver costs more than parsing it.
-async function selectSummaries(database, condition, parameters) {
-  const { summaries } = await database.getFirst(
-    `SELECT '[' || coalesce(group_concat(summary), '') || ']' AS summaries_json FROM (
-      SELECT json_object(
-        'id', series.id, 'category', category, 'groupName', json(group_name_json),
-        'name', json(series.name_json), 'shortName', json(short_name_json), 'unit', unit,
-        'unitName', json(unit_name_json), 'unitKind', unit_kind, 'fractionDigitCount', fraction_digit_count,
-        'frequency', frequency, 'version', series.version, 'institution', institution,
-        'sourceDate', series.source_date, 'isRetrievalDate', series.is_retrieval_date,
-        'lastPeriod', latest.period, 'lastValue', latest.value,
-        'recentValues', (
-          SELECT json_group_array(value) FROM (
-            SELECT value FROM observations WHERE series_id = series.id AND period <= latest.period
-            ORDER BY period DESC LIMIT ${SPARKLINE_PERIOD_COUNT}
-          )
-        )
-      ) AS summary
+// The text that crosses from SQLite is most of a list's cost, so it is one value without property names.
+async function selectSummaries(database, fields, condition, parameters) {
+  const { rows } = await database.getFirst(
+    `SELECT '[' || coalesce(group_concat(row), '') || ']' AS rows_json FROM (
+      SELECT json_array(${Object.values(fields)}) AS row
       FROM ${SERIES_TABLES}
       LEFT JOIN observations AS latest ON latest.series_id = series.id AND latest.period = (
         SELECT max(period) FROM observations WHERE series_id = series.id AND value IS NOT NULL
@@ -34,21 +46,29 @@ async function selectSummaries(database, condition, parameters) {
     )`,
     parameters,
   );
-  for (const summary of summaries) summary.recentValues.reverse();
-  return summaries;
+  const fieldNames = Object.keys(fields);
+  return rows.map((row) => {
+    const summary = {};
+    fieldNames.forEach((name, index) => (summary[name] = row[index]));
+    summary.trend.reverse();
+    return summary;
+  });
 }
 
 /**
  * What a list shows of each series of a category, or of all with null: its description, `lastPeriod`,
- * `lastValue` and `recentValues`, oldest first.
+ * `lastValue` and `trend`, the shape of its latest values for a sparkline, oldest first.
  */
 export function listSeriesSummaries(database, category) {
-  return selectSummaries(database, '?1 IS NULL OR category = ?1', [category]);
+  return selectSummaries(database, SUMMARY_FIELDS, '?1 IS NULL OR category = ?1', [category]);
 }
 
-/** In the order of `seriesIds`, without the series that no longer exist. */
+/** Summaries with `version` and `institution`, in the order of `seriesIds`, without the series that no longer exist. */
 export async function listSeriesSummariesByIds(database, seriesIds) {
-  return sortByIds(await selectSummaries(database, HAS_LISTED_ID, [JSON.stringify(seriesIds)]), seriesIds);
+  const summaries = await selectSummaries(database, SOURCED_SUMMARY_FIELDS, HAS_LISTED_ID, [
+    JSON.stringify(seriesIds),
+  ]);
+  return sortByIds(summaries, seriesIds);
 }
 
 /** Series with all their `observations`, in the order of `seriesIds`. */

@@ -24,7 +24,7 @@ export function CategoryTile({ category: { id, icon, headline, isFallback }, wid
         </View>
         {headline && (
           <Sparkline
-            values={headline.recentValues}
+            values={headline.trend}
             width={width - ICON_SIZE - 3 * PADDING - spacing.sm}
             height={30}
             color={line}

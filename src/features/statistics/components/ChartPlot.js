@@ -53,7 +53,8 @@ const AXIS_PROPS = {
   crossAxis: false,
   axisComponent: <Hidden />,
   tickComponent: <Hidden />,
-  style: { ticks: { size: 0 }, tickLabels: { padding: 8 } },
+  // Victory leaves out a grid that has no stroke.
+  style: { grid: { stroke: colors.border }, ticks: { size: 0, padding: 0 }, tickLabels: { padding: 8 } },
 };
 
 function toPoints({ values, statuses }) {

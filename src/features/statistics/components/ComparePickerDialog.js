@@ -49,11 +49,11 @@ export function ComparePickerDialog({ onClose }) {
   const { comparedIds, toggleSeries } = useComparedSeries();
   const query = useDatabaseQuery(listSeriesSummaries, [null]);
   const comparedSeries = query.data?.filter(({ id }) => comparedIds.includes(id)) ?? [];
-  const [referenceSeries] = comparedSeries;
+  const { unit, frequency } = comparedSeries[0] ?? {};
 
   const isMismatched = useCallback(
-    (series) => Boolean(referenceSeries && findMismatch(series, referenceSeries)),
-    [referenceSeries],
+    (series) => Boolean(unit && findMismatch(series, { unit, frequency })),
+    [unit, frequency],
   );
   const getHeading = useCallback(
     (series) => (isMismatched(series) ? t('statistics.compare.incompatible') : localize(series.groupName)),

@@ -17,7 +17,12 @@ export function RecordCard({ record, ordinal, onOpenSource }) {
     <Card>
       <View style={styles.titleRow}>
         <Badge tone="info" label={String(ordinal)} />
-        <AppText weight="semibold" selectable style={styles.title}>
+        <AppText
+          variant={isDetailWide ? 'body' : 'caption'}
+          weight="semibold"
+          selectable
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -20,6 +20,11 @@ function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, noMat
     () => toGroupedRows(filterSeries(seriesList, terms), getHeading),
     [seriesList, terms, getHeading],
   );
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [terms, getHeading]);
+
   if (seriesList.length === 0) return <NoFiguresState />;
   if (rows.length === 0) {
     return (
@@ -34,6 +39,7 @@ function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, noMat
   }
   return (
     <VirtualList
+      ref={listRef}
       data={rows}
       getItemType={getItemType}
       renderItem={({ item: { series, heading } }) =>

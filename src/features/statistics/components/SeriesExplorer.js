@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Section } from '../../../components/Section';
-import { colors } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { useExplorer } from '../hooks/useExplorer';
@@ -44,7 +45,7 @@ function PopulatedExplorer({ seriesList, summary, renderActions, hasFullTable, o
       </>
     );
   const columns = [
-    { title: t('statistics.period'), flex: isDetailWide ? 1 : 1.3 },
+    { title: t('statistics.period'), flex: table.columns.length > 3 && !isDetailWide ? 1.3 : 1 },
     ...columnNames.map((name, index) => ({ title: renderColumnTitle(name, index), isNumeric: true })),
   ];
 
@@ -101,7 +102,7 @@ function PopulatedExplorer({ seriesList, summary, renderActions, hasFullTable, o
           {isPreview && legend}
           {isPreview && actions}
           {notes.length > 0 && (
-            <Section title={t('statistics.notes')}>
+            <Section title={t('statistics.notes')} style={styles.notes}>
               {notes.map((note) => (
                 <AppText key={note} variant="caption" color={colors.textSecondary} selectable>
                   {note}
@@ -124,3 +125,7 @@ export function SeriesExplorer(props) {
   const hasObservations = props.seriesList.some(({ observations }) => observations.length > 0);
   return hasObservations ? <PopulatedExplorer {...props} /> : <NoFiguresState />;
 }
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.xs, marginTop: spacing.sm },
+});

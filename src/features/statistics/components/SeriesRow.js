@@ -27,7 +27,7 @@ export function SeriesRow({ series, terms }) {
       onPress={() => openScreen('Series', { seriesId: series.id })}
       trailing={
         <View style={isStacked ? styles.stackedFigures : styles.figures}>
-          <Sparkline values={series.recentValues} width={52} height={isStacked ? 20 : 26} />
+          <Sparkline values={series.trend} width={52} height={isStacked ? 20 : 26} />
           <View style={styles.latest}>
             <AppText weight="semibold" isNumeric>
               {formatSeriesNumber(series, series.lastValue)}

@@ -6,7 +6,7 @@ import { DetailScreen } from '../../../components/DetailScreen';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
-import { SourceLine } from '../../../components/SourceLine';
+import { SourceFooter, SourceLine } from '../../../components/SourceLine';
 import { MAX_COMPARED_SERIES_COUNT } from '../../../constants/limits';
 import { colors, spacing } from '../../../constants/theme';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
@@ -21,7 +21,7 @@ import { formatSeriesUnit } from '../seriesFormatting';
 import { listSeriesDetails } from '../seriesRepository';
 import { createSeriesWorkbook } from '../workbooks';
 
-function Legend({ seriesList, onRemove }) {
+function Legend({ seriesList, showsSources, onRemove }) {
   const { t, localize, formatSource } = useFormatter();
   const { isDetailWide } = useLayout();
   return (
@@ -33,12 +33,14 @@ function Legend({ seriesList, onRemove }) {
             <AppText variant="caption" weight="semibold">
               {localize(series.name)}
             </AppText>
-            <SourceLine
-              variant="small"
-              weight="regular"
-              color={colors.textMuted}
-              parts={[formatSource(series)]}
-            />
+            {showsSources && (
+              <SourceLine
+                variant="small"
+                weight="regular"
+                color={colors.textMuted}
+                parts={[formatSource(series)]}
+              />
+            )}
           </View>
           <IconButton
             icon="close"
@@ -59,6 +61,7 @@ export function CompareSeriesScreen({ route }) {
   const query = useDatabaseQuery(listSeriesDetails, [comparedIds], { keepsPreviousData: true });
   const [isPickerOpen, setIsPickerOpen] = useState(Boolean(route.params?.opensPicker));
   const firstSeries = query.data?.[0];
+  const hasOneSource = new Set(query.data?.map(formatter.formatSource)).size === 1;
   const chooseButton = (
     <Button
       variant="primary"
@@ -85,7 +88,7 @@ export function CompareSeriesScreen({ route }) {
         key={firstSeries.frequency}
         hasFullTable
         seriesList={seriesList}
-        summary={<Legend seriesList={seriesList} onRemove={toggleSeries} />}
+        summary={<Legend seriesList={seriesList} showsSources={!hasOneSource} onRemove={toggleSeries} />}
         renderActions={(explorer) => (
           <ButtonRow>
             {chooseButton}
@@ -101,6 +104,11 @@ export function CompareSeriesScreen({ route }) {
       title={t('statistics.compare.title')}
       subtitle={firstSeries && formatSeriesUnit(formatter, firstSeries)}
       hasDivider={false}
+      footer={
+        hasOneSource && (
+          <SourceFooter parts={[formatter.formatSource(firstSeries)]} officialUrl={firstSeries.officialUrl} />
+        )
+      }
     >
       <QueryView query={query}>{renderComparison}</QueryView>
       {isPickerOpen && <ComparePickerDialog onClose={() => setIsPickerOpen(false)} />}
@@ -109,8 +117,8 @@ export function CompareSeriesScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap' },
   entry: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   halfEntry: { width: '50%' },
-  entryTexts: { flex: 1 },
+  entryTexts: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Button, ButtonRow } from '../../../components/Button';
 import { DetailQueryView, DetailScreen } from '../../../components/DetailScreen';
 import { FavouriteStar } from '../../../components/FavouriteStar';
+import { IconButton } from '../../../components/IconButton';
 import { SourceFooter } from '../../../components/SourceLine';
 import { spacing } from '../../../constants/theme';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
@@ -101,12 +102,7 @@ function SeriesDetail({ series }) {
           onPress={() => setOpenDialog('snapshot')}
           style={buttonStyle}
         />
-        <Button
-          icon="create-outline"
-          label={t('statistics.addNote')}
-          onPress={() => setOpenDialog('note')}
-          style={buttonStyle}
-        />
+
         <ExportButton createWorkbook={() => createSeriesWorkbook(formatter, explorer)} style={buttonStyle} />
       </ButtonRow>
     </>
@@ -120,6 +116,11 @@ function SeriesDetail({ series }) {
       actions={
         <>
           {isDetailWide && compareButton}
+          <IconButton
+            icon="create-outline"
+            label={t('statistics.addNote')}
+            onPress={() => setOpenDialog('note')}
+          />
           <FavouriteStar itemType="series" itemId={series.id} />
         </>
       }
