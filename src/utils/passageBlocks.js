@@ -16,11 +16,12 @@
 export function packBlocks(blocks) {
   return {
     text: blocks.map(({ label, text }) => (label ? `${label} ${text}` : text)).join('\n'),
-    layout: blocks.map(({ type, label, indent, isHeader, termLength }) => ({
+    layout: blocks.map(({ type, label, indent, isHeader, isPageHeader, termLength }) => ({
       ...(type !== 'paragraph' && { type }),
       ...(label && { labelLength: label.length }),
       ...(indent > 0 && { indent }),
       ...(isHeader && { isHeader }),
+      ...(isPageHeader && { isPageHeader }),
       ...(termLength > 0 && { termLength }),
     })),
   };

@@ -48,9 +48,11 @@ export function getBodyTokens(clause) {
   return getClauseTokens(clause).filter((token) => token.offset >= clause.labelLength);
 }
 
-// A table of contents repeats the headings, and its page numbers change with every new typesetting.
-function isComparable({ text, provisionId }) {
-  return text.trim() !== '' && provisionId !== CONTENTS_PROVISION_ID;
+// The page numbers of a table of contents, and the date in a running header, change with every issue.
+function isComparable({ text, layout, provisionId }) {
+  return (
+    text.trim() !== '' && provisionId !== CONTENTS_PROVISION_ID && !layout.every((line) => line.isPageHeader)
+  );
 }
 
 // Where an unnumbered passage ends depends on its length, so its paragraphs are compared one by one.
@@ -59,7 +61,8 @@ function splitUnnumberedPassage(passage) {
   const parts = [];
   passage.text.split('\n').forEach((line, index) => {
     const { indent = 0, type = 'paragraph' } = passage.layout[index];
-    const startsPart = index === 0 || (indent === 0 && type === 'paragraph' && line.trim() !== '');
+    const isParagraph = indent === 0 && type === 'paragraph' && line.trim() !== '';
+    const startsPart = index === 0 || isParagraph || passage.layout[index - 1].isPageHeader;
     if (startsPart) parts.push({ ...passage, text: line, layout: [] });
     else parts.at(-1).text += `\n${line}`;
     parts.at(-1).layout.push(passage.layout[index]);

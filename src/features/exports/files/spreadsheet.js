@@ -2,7 +2,13 @@ const MAX_SHEET_NAME_LENGTH = 31;
 const MAX_CELL_LENGTH = 32767;
 const MIN_COLUMN_WIDTH = 10;
 const MAX_COLUMN_WIDTH = 70;
-const COLUMN_PADDING = 2;
+const COLUMN_PADDING = 3;
+const WRAPPED_LINE_WIDTH = 64;
+// In points.
+const LINE_HEIGHT = 15;
+const ROW_PADDING = 4;
+const SINGLE_CELL_ROW_HEIGHT = 20;
+const MAX_ROW_HEIGHT = 409;
 const WIDE_CHARACTER_PATTERN = /[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFF60]/g;
 
 /** Returns at most `maxLength` UTF-16 units of `text`, without splitting a surrogate pair. */
@@ -50,10 +56,11 @@ function splitRow(row) {
   return Array.from({ length: rowCount }, (_, index) => cellParts.map((parts) => parts[index] ?? null));
 }
 
-function measureCellWidth(cell) {
-  const text = String(cell ?? '').slice(0, MAX_COLUMN_WIDTH);
+function measureTextWidth(text) {
   return text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
 }
+
+const listCellLines = (cell) => String(cell ?? '').split('\n');
 
 function calculateColumnWidths(rows) {
   const widths = [];
@@ -61,10 +68,22 @@ function calculateColumnWidths(rows) {
     // A one-cell row is a title or a source line, which overflows into its empty neighbours.
     if (row.length === 1) continue;
     row.forEach((cell, index) => {
-      widths[index] = Math.max(widths[index] ?? MIN_COLUMN_WIDTH, measureCellWidth(cell) + COLUMN_PADDING);
+      const lineWidths = listCellLines(cell).map((line) => measureTextWidth(line) + COLUMN_PADDING);
+      widths[index] = Math.max(widths[index] ?? MIN_COLUMN_WIDTH, ...lineWidths);
     });
   }
   return widths.map((width) => ({ wch: Math.min(width, MAX_COLUMN_WIDTH) }));
+}
+
+// Excel fits a row to its wrapped text by itself, but LibreOffice and the iOS preview do not.
+function calculateRowHeight(row) {
+  if (row.length === 1) return { hpt: SINGLE_CELL_ROW_HEIGHT };
+  const countLines = (cell) =>
+    listCellLines(cell).reduce(
+      (count, line) => count + Math.ceil((measureTextWidth(line) + 1) / WRAPPED_LINE_WIDTH),
+      0,
+    );
+  return { hpt: Math.min(Math.max(1, ...row.map(countLines)) * LINE_HEIGHT + ROW_PADDING, MAX_ROW_HEIGHT) };
 }
 
 /**
@@ -82,6 +101,7 @@ export function createSpreadsheet(sheets) {
   for (const { name, rows } of splitSheets) {
     const worksheet = utils.aoa_to_sheet(rows);
     worksheet['!cols'] = calculateColumnWidths(rows);
+    worksheet['!rows'] = rows.map(calculateRowHeight);
     utils.book_append_sheet(workbook, worksheet, createSheetName(name, usedNames));
   }
   // Numbers and the iOS preview read text only from the shared string table.

@@ -73,12 +73,11 @@ export function createChart(chart, title) {
   return [createTable([VALUE_AXIS_WIDTH, PLOT_WIDTH], rows), createPeriodAxis(chart.periodTicks)];
 }
 
-function createFiguresRow(texts, isHeader) {
+function createFiguresRow(texts, periodColumnIndexes, isHeader) {
   const cells = texts.map((text, index) => {
-    const run = new TextRun({ text, bold: isHeader || index === 0 });
+    const run = new TextRun({ text, bold: isHeader || periodColumnIndexes.includes(index) });
     const paragraph = new Paragraph({
       style: 'Figures',
-      alignment: index === 0 ? 'left' : undefined,
       keepNext: isHeader,
       children: [run],
     });
@@ -90,11 +89,14 @@ function createFiguresRow(texts, isHeader) {
   return new TableRow({ tableHeader: isHeader || undefined, cantSplit: true, children: cells });
 }
 
-export function createFiguresTable({ header, rows, legend }) {
+export function createFiguresTable({ header, rows, periodColumnIndexes, legend }) {
   const border = createBorder(colors.border, 4);
   const table = createTable(
     header.map(() => Math.floor(TEXT_WIDTH / header.length)),
-    [createFiguresRow(header, true), ...rows.map((row) => createFiguresRow(row, false))],
+    [
+      createFiguresRow(header, periodColumnIndexes, true),
+      ...rows.map((row) => createFiguresRow(row, periodColumnIndexes, false)),
+    ],
     { bottom: border, insideHorizontal: border },
   );
   return [table, new Paragraph({ text: legend, style: 'Secondary', spacing: { before: 60 } })];

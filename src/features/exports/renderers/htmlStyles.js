@@ -31,7 +31,7 @@ h3 { margin-top: 14pt; font-size: 11pt; }
 .notes .text { padding: 6pt 10pt; border-left-color: ${colors.accent}; background: ${colors.footer}; }
 .text p { min-height: 6pt; white-space: pre-wrap; orphans: 2; widows: 2; }
 .text p + p { margin-top: 3pt; }
-.bold { font-weight: 700; }
+.bold { font-weight: 700; break-after: avoid; }
 h4 { margin: 9pt 0 4pt; font-size: 9pt; }
 .badge { margin-right: 6pt; padding: 1pt 5pt; border-radius: 2pt; font-size: 8pt; }
 ins { color: ${redlineColors.added.text}; background: ${redlineColors.added.background}; text-decoration: underline; }
@@ -41,6 +41,7 @@ del { color: ${redlineColors.removed.text}; background: ${redlineColors.removed.
 .figures.dense { font-size: 7pt; }
 .figures th, .figures td { padding: 2pt; border-bottom: 0.5pt solid ${colors.border}; text-align: right; }
 .figures th { background: ${colors.tableHeader}; }
-.figures tr > :first-child { font-weight: 700; text-align: left; }
+.figures .period { font-weight: 700; }
+.figures caption { text-align: right; }
 footer { margin-top: 22pt; padding-top: 7pt; border-top: 0.75pt solid ${colors.borderStrong}; color: ${colors.textSecondary}; font-size: 8.5pt; break-inside: avoid; break-before: avoid; }
 `;

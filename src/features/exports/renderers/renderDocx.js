@@ -74,7 +74,7 @@ function createItem({ number, title, details, paragraphs = [], changes = [], cha
   ];
 }
 
-function createOpening({ brand, title, projectName, dateText, sections }) {
+function createOpening({ brand, title, projectName, dateText, disclaimer, sections }) {
   const brandStyle = { bold: true, size: 24 };
   const contentsText = joinDetails(sections.map((section) => `${section.title} ${section.items.length}`));
   return [
@@ -89,17 +89,9 @@ function createOpening({ brand, title, projectName, dateText, sections }) {
       border: { bottom: createBorder(colors.rail, 16, 8) },
     }),
     new Paragraph({ heading: HeadingLevel.TITLE, children: [createRun(projectName)] }),
-    new Paragraph({ text: contentsText, style: 'Secondary' }),
+    new Paragraph({ text: contentsText }),
+    new Paragraph({ text: disclaimer, style: 'Secondary', spacing: { before: 120 } }),
   ];
-}
-
-function createDisclaimer(text) {
-  return new Paragraph({
-    text,
-    style: 'Secondary',
-    spacing: { before: 440 },
-    border: { top: createBorder(colors.borderStrong, 6, 6) },
-  });
 }
 
 function createFooter(projectName) {
@@ -130,7 +122,7 @@ export async function renderDocx(report, signal) {
       {
         properties: { page: PAGE },
         footers: { default: createFooter(report.projectName) },
-        children: [...blocks.flat(), createDisclaimer(report.disclaimer)],
+        children: blocks.flat(),
       },
     ],
   });

@@ -40,11 +40,15 @@ function renderRedline(changes, labels) {
   return `<p class="legend">${legend}</p>${renderEach(changes, renderChange)}`;
 }
 
-function renderTable({ header, rows, legend }) {
-  const renderRow = (tag, cells) => `<tr>${renderEach(cells, (cell) => renderElement(tag, cell))}</tr>`;
+function renderTable({ header, rows, legend, periodColumnIndexes }) {
+  const renderCell = (tag, text, index) =>
+    `<${tag}${periodColumnIndexes.includes(index) ? ' class="period"' : ''}>${escapeHtml(text)}</${tag}>`;
+  const renderRow = (tag, cells) =>
+    `<tr>${renderEach(cells, (text, index) => renderCell(tag, text, index))}</tr>`;
   return `<table class="figures${header.length > MAX_REGULAR_COLUMN_COUNT ? ' dense' : ''}">
+    <caption class="legend">${escapeHtml(legend)}</caption>
     <thead>${renderRow('th', header)}</thead><tbody>${renderEach(rows, (row) => renderRow('td', row))}</tbody>
-  </table><p class="legend">${escapeHtml(legend)}</p>`;
+  </table>`;
 }
 
 // WebKit ignores "break-after: avoid", so headings are kept with what follows by one unbreakable block.

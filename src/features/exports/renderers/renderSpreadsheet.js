@@ -8,11 +8,12 @@ function joinSideText(paragraphs, side) {
   return lines.filter(Boolean).join('\n');
 }
 
+// The disclaimer has a second cell, so that it wraps.
 function createSummarySheet({ title, projectName, dateText, disclaimer, labels, sections }) {
   const countRows = sections.map((section) => [section.title, section.items.length]);
   return {
     name: labels.summary,
-    rows: [[projectName], [title], [dateText], [], ...countRows, [], [disclaimer]],
+    rows: [[projectName], [title], [dateText], [], ...countRows, [], [disclaimer, null]],
   };
 }
 

@@ -7,7 +7,7 @@ const MIN_ANNUAL_ROW_COUNT = 5;
 const MAX_ANNUAL_COLUMN_COUNT = 4;
 const STATUS_MARKS = { provisional: '*', revised: '†' };
 
-/** @typedef {{header: string[], rows: string[][], legend: string}} ReportTable */
+/** @typedef {{header: string[], rows: string[][], periodColumnIndexes: number[], legend: string}} ReportTable */
 
 // A row for each year, so that a long series takes one page and not ten.
 function arrangeByYear({ t }, frequency, cells) {
@@ -17,7 +17,7 @@ function arrangeByYear({ t }, frequency, cells) {
     for (const { period, text } of yearCells) texts[toPeriodIndex(period, frequency) % texts.length] = text;
     return [year, ...texts];
   });
-  return { header: [t('exports.table.year'), ...columnTitles], rows };
+  return { header: [t('exports.table.year'), ...columnTitles], rows, periodColumnIndexes: [0] };
 }
 
 function arrangeInColumns({ t }, cells) {
@@ -32,7 +32,11 @@ function arrangeInColumns({ t }, cells) {
       return [period, text];
     }),
   );
-  return { header: columnIndexes.flatMap(() => [t('exports.table.year'), t('exports.labels.value')]), rows };
+  return {
+    header: columnIndexes.flatMap(() => [t('exports.table.year'), t('exports.labels.value')]),
+    rows,
+    periodColumnIndexes: columnIndexes.map((index) => index * 2),
+  };
 }
 
 /** @returns {ReportTable} */
