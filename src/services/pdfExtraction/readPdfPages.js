@@ -15,6 +15,7 @@ const LETTER_SPACED_WORD_GAP = 0.4;
 const CELL_GAP = 1.5;
 const MAX_BASELINE_SHIFT = 0.55;
 const MIN_SUPERSCRIPT_SHIFT = 0.15;
+const MAX_OVERPRINT_OFFSET = 0.15;
 
 const CJK = String.raw`[\p{Script=Han}\u3001-\u30ff\uff01-\uff60]`;
 const CJK_PATTERN = new RegExp(CJK, 'u');
@@ -44,7 +45,7 @@ function isLetterSpaced(text) {
 }
 
 // Measures along the text's own direction, so that rotated text reads like any other.
-function createFragment(item, viewport) {
+function createFragment(item, previousItem, viewport) {
   const [a, b, c, d, x, y] = item.transform;
   const [originX, originY] = viewport.convertToViewportPoint(x, y);
   const [endX, endY] = viewport.convertToViewportPoint(x + a, y + b);
@@ -57,6 +58,7 @@ function createFragment(item, viewport) {
   return {
     text: hasLetterSpacing ? text.replace(/(?<![a-z]) | (?![A-Z])/g, '') : text,
     hasLetterSpacing,
+    followsSpace: /^\s/.test(item.str) || /\s$/.test(previousItem?.str ?? ''),
     left,
     right: left + item.width,
     baseline: offsetY * cosine - offsetX * sine + viewport.height / 2,
@@ -113,14 +115,23 @@ function getSeparator(previous, fragment, hasCjk) {
   const gap = (fragment.left - previous.right) / Math.max(previous.fontSize, fragment.fontSize);
   const isTracked =
     hasCjk && [previous, fragment].some((side) => side.hasLetterSpacing || side.text.length === 1);
-  return gap > (isTracked ? LETTER_SPACED_WORD_GAP : WORD_GAP) ? ' ' : '';
+  if (isTracked) return gap > LETTER_SPACED_WORD_GAP ? ' ' : '';
+  return gap > WORD_GAP || fragment.followsSpace ? ' ' : '';
 }
 
-// Some producers simulate bold by drawing text twice.
-function isOverprint(previous, fragment) {
-  return (
-    previous?.text === fragment.text && fragment.left - previous.left < (previous.right - previous.left) * 0.2
-  );
+// Some producers draw text twice, to simulate bold or an outline.
+function removeOverprints(fragments) {
+  const fragmentsByText = new Map();
+  return fragments.filter((fragment) => {
+    const { text, left, baseline, fontSize } = fragment;
+    const earlierFragments = fragmentsByText.get(text) ?? [];
+    const isOverprint = earlierFragments.some(
+      (other) => Math.hypot(other.left - left, other.baseline - baseline) < fontSize * MAX_OVERPRINT_OFFSET,
+    );
+    earlierFragments.push(fragment);
+    fragmentsByText.set(text, earlierFragments);
+    return !isOverprint;
+  });
 }
 
 function createLine(fragments) {
@@ -129,7 +140,6 @@ function createLine(fragments) {
   const cells = [];
   let previous;
   for (const fragment of fragments.sort((first, second) => first.left - second.left)) {
-    if (isOverprint(previous, fragment)) continue;
     if (!previous || fragment.left - cells.at(-1).right > dominant.fontSize * CELL_GAP) {
       cells.push({ text: '', left: roundCoordinate(fragment.left), right: -Infinity });
     }
@@ -150,13 +160,12 @@ function createLine(fragments) {
 /** Turns the text items and the viewport of a pdf.js page into a Page. */
 export function createPage(items, viewport) {
   const fragments = items
-    .filter((item) => item.str.trim())
-    .map((item) => createFragment(item, viewport))
+    .flatMap((item, index) => (item.str.trim() ? createFragment(item, items[index - 1], viewport) : []))
     .filter((fragment) => fragment.text);
   return {
     width: viewport.width,
     height: viewport.height,
-    lines: groupByBaseline(fragments).map(createLine),
+    lines: groupByBaseline(removeOverprints(fragments)).map(createLine),
   };
 }
 

@@ -2,7 +2,7 @@ const CHINESE_DIGITS = '一二三四五六七八九';
 const CHINESE_NUMBER = `[${CHINESE_DIGITS}十百零]+`;
 const LABEL_END = String.raw`(?:\s+|$|(?=\p{Script=Han}))`;
 const CLAUSE_NUMBER = String.raw`[A-Z]{0,2}\d{1,3}[A-Z]{0,3}(?:\.\d{1,3}[A-Z]?){0,5}`;
-const CLAUSE_KEYWORD = '(?:Clause|CLAUSE|Article|ARTICLE|Subsection|Regulation|Rule)';
+const CLAUSE_KEYWORD = '(?:Clauses?|CLAUSE|Article|ARTICLE|Subsection|Regulation|Rule)';
 
 const KEYWORD_CLAUSE_PATTERN = new RegExp(
   String.raw`^${CLAUSE_KEYWORD} (${CLAUSE_NUMBER})(?:\s*[.:–—-])?(?:$|\s+(?=[A-Z]))`,
@@ -21,11 +21,11 @@ const ITEM_PATTERN = new RegExp(
   'u',
 );
 // Symbol fonts put their bullets in the private use area.
-const BULLET_PATTERN = /^(?:[•●○■□▪◆◇►➢✓‧·\uf000-\uf8ff]\s*|[-–]\s+)/;
+const BULLET_PATTERN = /^(?:[•●○■□▪◆◇►➢✓‧·\uf000-\uf8ff]\s*|[-–+]\s+)/;
 
 const DIVISION_NUMBER = String.raw`(?:[IVX]+[A-Z]?|\d+[A-Z]?|[A-Z]\d*)`;
 const PART_PATTERN = new RegExp(
-  String.raw`^(?:(?:Part|PART|Chapter|CHAPTER|Section|SECTION|Division) ${DIVISION_NUMBER}(?:$|\s*[.:–—-](?!\d)|\s+(?=[A-Z]))|第 ?(?:${DIVISION_NUMBER}|${CHINESE_NUMBER}) ?(?:部分?|分部|[章節节])(?![的第及所]))`,
+  String.raw`^(?:(?:Part|PART|Chapter|CHAPTER|Section|SECTION|Division) ${DIVISION_NUMBER}(?:$|\s*[.:–—](?!\d)|\s*-\s|\s+(?=[A-Z]))|第 ?(?:${DIVISION_NUMBER}|${CHINESE_NUMBER}) ?(?:部分?|分部|[章節节])(?![的第及所]))`,
 );
 const ANNEX_PATTERN = new RegExp(
   String.raw`^(?:(?:Appendix|APPENDIX|Annex|ANNEX|Schedule|SCHEDULE|Enclosure|Attachment)(?: ${DIVISION_NUMBER}(?=$|\s*[.:–—\-([]|\s+(?:[A-Z]|to ))|$)|(?:[A-Z][a-z]+(?:st|nd|rd|th) Schedule|[A-Z]+(?:ST|ND|RD|TH) SCHEDULE)(?=$| \[)|附[表件錄录] ?(?:${DIVISION_NUMBER}|${CHINESE_NUMBER}|$))`,
@@ -89,29 +89,4 @@ export function parseDivision(text) {
   const annexMatch = ANNEX_PATTERN.exec(text);
   const match = annexMatch ?? PART_PATTERN.exec(text);
   return match && { name: match[0].trim(), isAnnex: Boolean(annexMatch) };
-}
-
-const MAX_NUMBER_STEP = 3;
-
-function parseNumberParts(number) {
-  return {
-    prefix: /^[A-Z]*/.exec(number)[0],
-    parts: number.split('.').map((part) => Number(/\d+/.exec(part)[0])),
-  };
-}
-
-/** Whether clause `number` can come next after `previousNumber`, as 38F after 38E or 3.1 after 2.7.4. */
-export function isNextNumber(previousNumber, number) {
-  const previous = parseNumberParts(previousNumber.replace(/^\w+[-–]/, ''));
-  const { prefix, parts } = parseNumberParts(number);
-  if (prefix !== previous.prefix) return false;
-  const index = parts.findIndex((part, partIndex) => part !== previous.parts[partIndex]);
-  if (index === -1) return parts.length === previous.parts.length && number > previousNumber;
-  const step = parts[index] - (previous.parts[index] ?? 0);
-  return step > 0 && step <= MAX_NUMBER_STEP && parts.slice(index + 1).every((part) => part <= 1);
-}
-
-/** Whether `number` can start a sequence, as 1, 1.1 or B1.1. */
-export function isFirstNumber(number) {
-  return parseNumberParts(number).parts.every((part) => part === 1);
 }

@@ -1,3 +1,4 @@
+import { findFootnoteLines } from './footnotes';
 import { isLabelOnly, parseLabel } from './labels';
 import { getLineLeft, getLineRight, getLineText, overlapsHorizontally } from './lines';
 
@@ -9,8 +10,7 @@ const MAX_MARGIN_WIDTH = 0.22;
 
 const CONTENTS_TITLE_PATTERN = /^(?:(?:table of )?contents?|目[錄录次])(?: ?\(.*\))?(?: page)?$/i;
 const LEADER_PATTERN = /\s*(?:[.·…_] ?){4,}\s*(?=[\w-]{1,6}$)/;
-const PAGE_REFERENCE_PATTERN = /^(?:[A-Z]{0,2}\d{0,3}-)?(?:\d{1,3}|[ivx]{1,5})$/;
-const FOOTNOTE_MARK_PATTERN = /^(?:[⁰¹²³⁴-⁹]+|\d{1,2}(?= |$)|[*#†]|(?:Note|[註注]) ?\d*)/;
+const PAGE_REFERENCE_PATTERN = /^(?:[A-Z\d]{1,4}-)?(?:\d{1,3}|[ivx]{1,5})$/;
 
 const getWidth = ({ left, right }) => right - left;
 
@@ -96,17 +96,6 @@ function attachMarginalHeadings(lines, pageWidth) {
     .filter((line) => line.cells.length > 0);
 }
 
-// Footnotes are the small lines below all body text, from the first one that starts with a mark.
-function findFootnoteLines(lines, pageHeight, style) {
-  const isSmall = (line) => line.fontSize < style.fontSize - 0.4;
-  const bodyLines = lines.filter((line) => !isSmall(line));
-  if (bodyLines.length === 0) return [];
-  const bodyBottom = bodyLines.reduce((bottom, line) => Math.max(bottom, line.baseline), pageHeight / 2);
-  const smallLines = lines.filter((line) => line.baseline > bodyBottom);
-  const firstIndex = smallLines.findIndex((line) => FOOTNOTE_MARK_PATTERN.test(getLineText(line)));
-  return firstIndex === -1 || smallLines[firstIndex].cells.length > 2 ? [] : smallLines.slice(firstIndex);
-}
-
 function splitAtLeader(line) {
   const lastCell = line.cells.at(-1);
   const [title, pageReference] = lastCell.text.split(LEADER_PATTERN);
@@ -120,9 +109,7 @@ function splitAtLeader(line) {
 }
 
 function isContentsPage(lines, followsContents) {
-  const entries = lines.filter(
-    ({ cells }) => cells.length > 1 && PAGE_REFERENCE_PATTERN.test(cells.at(-1).text),
-  );
+  const entries = lines.filter(({ cells }) => PAGE_REFERENCE_PATTERN.test(cells.at(-1).text));
   const hasTitle = lines.slice(0, 8).some((line) => CONTENTS_TITLE_PATTERN.test(getLineText(line)));
   const proseLineCount = lines.filter((line) => /[a-z]{4}[.;]$|[。；]$/.test(line.cells.at(-1).text)).length;
   if (proseLineCount > Math.max(1, lines.length * 0.15)) return false;
@@ -142,8 +129,4 @@ export function analyzePageLayout(page, style, followsContents) {
     footnoteLines,
     isContents: isContentsPage(lines, followsContents),
   };
-}
-
-export function getFootnoteMark(text) {
-  return FOOTNOTE_MARK_PATTERN.exec(text)?.[0];
 }

@@ -1,24 +1,27 @@
-import { isFirstNumber, isNextNumber, parseDivision, parseLabel } from './labels';
-import { endsSentence, getLineLeft, startsInLowerCase } from './lines';
-import { getParagraphText, isRow } from './paragraphs';
+import { markClauses } from './clauseSequence';
+import { parseDivision, parseLabel } from './labels';
+import { endsSentence, isRow, startsInLowerCase } from './lines';
 
 /**
  * @typedef {object} Element A Paragraph with its role in the document.
- * @property {'contents' | 'division' | 'clause' | 'heading' | 'row' | 'text'} role
+ * @property {'contents' | 'division' | 'clause' | 'heading' | 'caption' | 'row' | 'text'} role
  * @property {string} text The whole text, with its label.
  * @property {boolean} isTitle Whether the text after the label reads as a title, not as a sentence.
  */
 
 const MAX_TITLE_LENGTH = 160;
-const MAX_PLAIN_TITLE_WIDTH = 28;
-const LOOKAHEAD_CLAUSE_COUNT = 3;
+const MAX_PLAIN_TITLE_WIDTH = 30;
+const MAX_BRIEF_TITLE_WIDTH = 8;
+const CAPTION_PATTERN = /^(?:Table|Figure|Diagram|[表圖图]) ?[A-Z]?\d/;
+
+const isLarge = ({ fontSize }, style) => fontSize > style.fontSize * 1.12;
 
 function isTitle(paragraph, text, style) {
-  const title = text.slice(paragraph.label?.length ?? 0);
+  const title = text.slice(paragraph.label?.length ?? 0).replace(/,? etc\.$/, '');
   if (title.length > MAX_TITLE_LENGTH || paragraph.lineCount > 3) return false;
-  if (!/\p{L}{2}/u.test(title) || startsInLowerCase(title) || /^[(（]|[,，、]$|[，。]/.test(title))
+  if (!/\p{L}{2}/u.test(title) || startsInLowerCase(title) || /^[(（]|[,、]$|[，。]/.test(title))
     return false;
-  if (paragraph.isEmphasized || paragraph.fontSize > style.fontSize * 1.12) return !/[;:；：—]$/.test(title);
+  if (paragraph.isEmphasized || isLarge(paragraph, style)) return !/[;:；：—－]$/.test(title);
   const { left, right } = paragraph.cells[0];
   const isShort = paragraph.lineCount === 1 && right - left < paragraph.fontSize * MAX_PLAIN_TITLE_WIDTH;
   return isShort && !endsSentence(title) && !/ (?:and|or|-)$/.test(title);
@@ -36,8 +39,8 @@ function splitParallelText(paragraph) {
 }
 
 function createElement(paragraph, style) {
-  const text = getParagraphText(paragraph);
-  const element = { ...paragraph, text, role: 'text', isTitle: false };
+  const text = paragraph.cells.map((cell) => cell.text).join('\t');
+  const element = { ...paragraph, text, role: 'text', isTitle: false, isLarge: isLarge(paragraph, style) };
   if (paragraph.isContents) return { ...element, role: 'contents' };
   const division = parseDivision(paragraph.cells[0].text);
   const isDivisionTitle = text.length <= MAX_TITLE_LENGTH && !/[，。；;,]$|[a-z]\.$|[，。]/.test(text);
@@ -52,71 +55,59 @@ function createElement(paragraph, style) {
   return { ...element, isTitle: isTitle(paragraph, text, style) };
 }
 
-function isClauseCandidate({ role, label, text, isTitle: hasTitle }) {
-  if (role !== 'text' || label?.type !== 'clause') return false;
-  if (label.isDoubtful) return hasTitle;
-  return label.hasKeyword || /\p{L}/u.test(text.slice(label.length)) || label.text.endsWith('.');
-}
-
-// A list inside a clause counts from 1 again: it is indented further, or the clauses are decimal.
-function isListItem(element, clause, listNumber, nextNumbers) {
-  const { number, hasKeyword } = element.label;
-  if (!clause || hasKeyword || Number(number) !== listNumber + 1) return false;
-  if (nextNumbers[0]?.startsWith(`${number}.`)) return false;
-  const isIndented = getLineLeft(element.firstLine) > getLineLeft(clause.firstLine) + element.fontSize;
-  const isDecimalClause = clause.label.number.includes('.') || clause.label.hasKeyword;
-  const resumesClauses = element.isTitle && element.isEmphasized && isNextNumber(clause.label.number, number);
-  return (isIndented || isDecimalClause) && !resumesClauses;
-}
-
-// A number is a clause's if it belongs to a sequence. Others are quantities, dates or cross-references.
-function markClauses(elements) {
-  const candidates = elements.filter(isClauseCandidate);
-  let [clause, listNumber, candidateIndex] = [null, 0, 0];
+// "Clause B5.2" on a line of its own labels the paragraph or the title below it.
+function mergeLoneLabels(elements) {
+  const mergedElements = [];
   for (const element of elements) {
-    if (element.division?.isAnnex) clause = null;
-    if (element !== candidates[candidateIndex]) {
-      if (element.role === 'division' || element.isTitle) listNumber = 0;
+    const previous = mergedElements.at(-1);
+    const isLoneLabel = previous?.role === 'clause' && previous.text.length <= previous.label.length;
+    if (!isLoneLabel || element.role !== 'text' || element.label) {
+      mergedElements.push(element);
       continue;
     }
-    candidateIndex += 1;
-    const { number, hasKeyword, isDoubtful } = element.label;
-    const nextNumbers = candidates
-      .slice(candidateIndex, candidateIndex + LOOKAHEAD_CLAUSE_COUNT)
-      .map(({ label }) => label.number);
-    if (isListItem(element, clause, listNumber, nextNumbers)) {
-      listNumber += 1;
-      continue;
-    }
-    const followsClause = clause !== null && isNextNumber(clause.label.number, number);
-    const precedesClause = nextNumbers.some((nextNumber) => isNextNumber(number, nextNumber));
-    const isInSequence = isDoubtful
-      ? (followsClause && element.isEmphasized) ||
-        (precedesClause &&
-          (followsClause || isFirstNumber(number) || nextNumbers[0].startsWith(`${number}.`)))
-      : hasKeyword || followsClause || precedesClause || clause === null || isFirstNumber(number);
-    if (isInSequence) {
-      element.role = 'clause';
-      [clause, listNumber] = [element, 0];
-    }
+    const label = { ...previous.label, length: previous.text.length + 1 };
+    mergedElements[mergedElements.length - 1] = {
+      ...element,
+      role: 'clause',
+      label,
+      isTitle: element.isTitle && (element.isEmphasized || !label.number.includes('.')),
+      text: `${previous.text} ${element.text}`,
+      pageBreaks: element.pageBreaks.map(({ offset, page }) => ({ offset: offset + label.length, page })),
+      footnotes: [...previous.footnotes, ...element.footnotes],
+    };
   }
+  return mergedElements;
 }
 
-// A title is a heading if it introduces something. The labels of a figure do not.
+// A title is a heading if it introduces text. The labels of a figure and the cells of a table do not.
+function isHeading(elements, index, style) {
+  const [previous, element, next, afterNext] = [-1, 0, 1, 2].map((offset) => elements[index + offset]);
+  if (element.fontSize < style.fontSize * 0.9) return false;
+  if (previous?.role === 'division' && previous.text === previous.division.name) return true;
+  if (element.label) {
+    // Chinese papers number their headings （一）, （二）. Any other item is taken for a heading only if emphasised.
+    return next.role === 'clause' && (element.isEmphasized || /\p{Script=Han}/u.test(element.label.text));
+  }
+  if (!element.isEmphasized && !element.isLarge) {
+    const { left, right } = element.cells[0];
+    const isBrief = right - left < element.fontSize * MAX_BRIEF_TITLE_WIDTH;
+    if (isBrief && (next.role === 'heading' || (next.role === 'text' && !next.label && next.lineCount > 2)))
+      return true;
+    return next.role === 'clause' && (!previous || endsSentence(previous.text));
+  }
+  if (next.role === 'heading') return afterNext.role !== 'heading';
+  const precedesProse =
+    next.role === 'text' && !next.isTitle && (next.lineCount > 1 || endsSentence(next.text));
+  return next.role === 'clause' || precedesProse;
+}
+
+// From the end, because a heading may introduce another.
 function markHeadings(elements, style) {
   for (let index = elements.length - 2; index >= 0; index -= 1) {
-    const [element, next] = [elements[index], elements[index + 1]];
-    if (element.role !== 'text' || !element.isTitle || element.label) continue;
-    const standsOut = element.isEmphasized || element.fontSize > style.fontSize * 1.12;
-    const precedesProse =
-      next.role === 'text' && !next.isTitle && (next.lineCount > 1 || endsSentence(next.text));
-    const precedesHeading = next.role === 'heading' || next.role === 'row';
-    const isLegible = element.fontSize >= style.fontSize * 0.9;
-    const followsSentence = index === 0 || endsSentence(elements[index - 1].text);
-    const introducesText = standsOut
-      ? next.role === 'clause' || precedesProse || precedesHeading
-      : next.role === 'clause' && followsSentence;
-    if (isLegible && introducesText) element.role = 'heading';
+    const element = elements[index];
+    if (element.role !== 'text' || !element.isTitle || element.label?.type === 'bullet') continue;
+    if (CAPTION_PATTERN.test(element.text)) element.role = 'caption';
+    else if (isHeading(elements, index, style)) element.role = 'heading';
   }
 }
 
@@ -127,8 +118,9 @@ export async function assignRoles(paragraphs, style, yieldIfDue) {
     elements.push(...splitParallelText(paragraph).map((part) => createElement(part, style)));
     await yieldIfDue();
   }
-  markClauses(elements);
+  await markClauses(elements, yieldIfDue);
+  const mergedElements = mergeLoneLabels(elements);
   await yieldIfDue();
-  markHeadings(elements, style);
-  return elements;
+  markHeadings(mergedElements, style);
+  return mergedElements;
 }

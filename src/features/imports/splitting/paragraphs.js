@@ -1,14 +1,9 @@
-import { isLabelOnly, parseDivision, parseLabel } from './labels';
+import { attachFootnotes } from './footnotes';
+import { isLabelOnly, parseLabel } from './labels';
+import { continuesParagraph, continuesRow, isDirectlyBelow } from './lineContinuation';
 import { joinWrappedText } from './lineJoining';
-import {
-  endsSentence,
-  getLineLeft,
-  getLineRight,
-  getLineText,
-  overlapsHorizontally,
-  startsInLowerCase,
-} from './lines';
-import { analyzePageLayout, getFootnoteMark } from './pageLayout';
+import { getLineRight, isRow, overlapsHorizontally } from './lines';
+import { analyzePageLayout } from './pageLayout';
 
 /**
  * @typedef {object} Paragraph Wrapped lines joined. One with several `cells` is a table row.
@@ -16,29 +11,31 @@ import { analyzePageLayout, getFootnoteMark } from './pageLayout';
  * @property {?object} label What parseLabel found at the start of the first cell, which still holds it.
  * @property {number} page
  * @property {{offset: number, page: number}[]} pageBreaks
- * @property {Paragraph[]} footnotes
+ * @property {{text: string, page: number}[]} footnotes
  */
 
-const PARAGRAPH_SPACING_FACTOR = 1.22;
-const MAX_PARAGRAPH_LENGTH = 4000;
+// A multiple of the font size.
+const MAX_JUSTIFIED_GAP = 3.5;
 
-export const isRow = (paragraph) => paragraph.cells.length > 1;
-export const getParagraphText = (paragraph) => paragraph.cells.map((cell) => cell.text).join('\t');
-
-// A hanging label is set off by a gap, but is no table cell.
-function prepareLine(line, page, style) {
-  const cells = line.cells.map((cell) => ({ ...cell }));
+// A hanging label is set off by a gap, but is no table cell. A clause may have two: "5. (1)".
+function prepareLine(line, page, pageRight, style) {
+  const { cells } = line;
   const hasLabelGap = cells.length > 1 && isLabelOnly(cells[0].text);
-  const mergeFirstCells = () =>
-    cells.splice(0, 2, { ...cells[0], text: `${cells[0].text} ${cells[1].text}`, right: cells[1].right });
-  if (hasLabelGap) {
-    const hasSecondLabel =
-      cells.length > 2 && parseLabel(cells[1].text)?.type === 'item' && isLabelOnly(cells[1].text);
-    mergeFirstCells();
-    if (hasSecondLabel) mergeFirstCells();
-  }
-  const label = parseLabel(cells[0].text, hasLabelGap);
-  return { ...line, cells, page, label, hasLabelGap, isEmphasized: style.emphasisFonts.has(line.fontName) };
+  const hasSecondLabel =
+    cells.length > 2 && isLabelOnly(cells[1].text) && parseLabel(cells[1].text).type === 'item';
+  const mergedCellCount = hasSecondLabel ? 3 : 2;
+  const mergedCells = hasLabelGap
+    ? [...mergeCells(cells.slice(0, mergedCellCount)), ...cells.slice(mergedCellCount)]
+    : cells;
+  return {
+    ...line,
+    cells: mergedCells,
+    label: parseLabel(mergedCells[0].text, hasLabelGap),
+    hasLabelGap,
+    page,
+    pageRight,
+    isEmphasized: style.emphasisFonts.has(line.fontName),
+  };
 }
 
 function createParagraph(line, isContents) {
@@ -59,77 +56,6 @@ function createParagraph(line, isContents) {
   };
 }
 
-function isDirectlyBelow(previous, line, style) {
-  const distance = line.baseline - previous.baseline;
-  return distance > 0 && distance <= line.fontSize * style.lineSpacing * PARAGRAPH_SPACING_FACTOR;
-}
-
-// A line is short if the first word of the next line would have fitted on it.
-function isShortLine(previous, line, rightMargin) {
-  const firstWordLength = /^[\w'’-]*/.exec(line.cells[0].text)[0].length;
-  return getLineRight(previous) + (firstWordLength * 0.6 + 3) * line.fontSize < rightMargin;
-}
-
-// A wrapped line can start with a cross-reference, which looks like a label.
-function startsWithOwnLabel(paragraph, line) {
-  if (!line.label || line.label.isDoubtful) return false;
-  const isOutdented = paragraph.label && getLineLeft(line) < getLineLeft(paragraph.firstLine) + 2;
-  const isSibling = isOutdented && paragraph.label.type === line.label.type && paragraph.lineCount === 1;
-  return (
-    line.hasLabelGap || line.label.type === 'bullet' || isSibling || endsSentence(paragraph.cells[0].text)
-  );
-}
-
-function continuesParagraph(paragraph, line, style, pageRight) {
-  const { lastLine } = paragraph;
-  const [cell] = paragraph.cells;
-  const lineText = line.cells[0].text;
-  const hasOtherSize = Math.abs(line.fontSize - lastLine.fontSize) > line.fontSize * 0.12;
-  if (hasOtherSize || line.marginalHeading || cell.text.length > MAX_PARAGRAPH_LENGTH) return false;
-  if (startsWithOwnLabel(paragraph, line)) return false;
-
-  const isInNextColumn =
-    line.page > lastLine.page || (line.baseline < lastLine.baseline && getLineLeft(line) > cell.right);
-  if (isInNextColumn) {
-    if (line.cells.length > 1 || endsSentence(cell.text)) return false;
-    if (startsInLowerCase(lineText) && !line.label) return true;
-    const isFullLine =
-      getLineRight(lastLine) - getLineLeft(lastLine) > line.fontSize * 15 &&
-      !isShortLine(lastLine, line, lastLine.pageRight);
-    return (
-      isFullLine && !line.isEmphasized && !paragraph.isEmphasized && !line.label && !parseDivision(lineText)
-    );
-  }
-
-  if (!isDirectlyBelow(lastLine, line, style)) return false;
-  const isLabelAlone = paragraph.label?.length === cell.text.length;
-  if (!isLabelAlone && !overlapsHorizontally(cell, line.cells[0])) return false;
-  if (line.cells.length > 1 && line.cells[1].left < cell.right) return false;
-  if (startsInLowerCase(lineText) && !line.label) return true;
-  if (paragraph.isEmphasized !== line.isEmphasized && isShortLine(lastLine, line, pageRight)) return false;
-  if (paragraph.isEmphasized && line.isEmphasized && !line.label) return !parseDivision(lineText);
-  const isLoneLine = paragraph.lineCount === 1 && cell.right - cell.left < line.fontSize * 12;
-  const rightMargin = isLoneLine ? pageRight : Math.max(cell.right, getLineRight(line));
-  return !isShortLine(lastLine, line, rightMargin);
-}
-
-// A table is drawn cell by cell: a line goes on below a cell, or starts the next cell beside it.
-function continuesRow(paragraph, line, style) {
-  if (line.page !== paragraph.page) return false;
-  const { cells, firstLine, lastLine } = paragraph;
-  const isBeside =
-    getLineLeft(line) >= cells.at(-1).right &&
-    line.baseline > firstLine.baseline - line.fontSize * 3 &&
-    line.baseline < lastLine.baseline + line.fontSize * 0.8;
-  if (isBeside || !isRow(paragraph)) return isBeside;
-  const isInFirstColumn = getLineLeft(line) < cells[0].right;
-  const isWrappedRow =
-    line.cells.every((cell) => startsInLowerCase(cell.text)) &&
-    !line.label &&
-    getLineRight(line) <= cells[1].left;
-  return isDirectlyBelow(lastLine, line, style) && (!isInFirstColumn || isWrappedRow);
-}
-
 function appendLine(paragraph, line, style) {
   for (const [index, cell] of line.cells.entries()) {
     const isSameText = index === 0 && !line.startsCell && !isRow(paragraph);
@@ -140,7 +66,7 @@ function appendLine(paragraph, line, style) {
       paragraph.cells.push({ ...cell });
       continue;
     }
-    target.text = joinWrappedText(target.text, cell.text, style.wordCounts);
+    target.text = joinWrappedText(target.text, cell.text, style);
     target.right = Math.max(target.right, cell.right);
     if (line.page > paragraph.lastLine.page) {
       paragraph.pageBreaks.push({ offset: target.text.length - cell.text.length, page: line.page });
@@ -151,37 +77,42 @@ function appendLine(paragraph, line, style) {
   paragraph.lineCount += 1;
 }
 
-function addLine(paragraphs, line, style, isContents) {
+function mergeCells(cells) {
+  return [{ text: cells.map((cell) => cell.text).join(' '), left: cells[0].left, right: cells.at(-1).right }];
+}
+
+// Justification can stretch a space as wide as a gap between cells. In prose, the adjacent line spans that gap.
+function closeJustificationGaps(paragraph, line, style) {
+  const { lastLine } = paragraph;
+  if (line.page !== lastLine.page || line.label || !isDirectlyBelow(lastLine, line, style)) return line;
+  const spansGaps = (cells, gappedCells) =>
+    cells.length === 1 &&
+    gappedCells.length > 1 &&
+    cells[0].left < gappedCells[0].right &&
+    cells[0].right > gappedCells.at(-1).left &&
+    gappedCells.every(
+      (cell, index) =>
+        index === 0 || cell.left - gappedCells[index - 1].right < line.fontSize * MAX_JUSTIFIED_GAP,
+    );
+  if (paragraph.lineCount === 1 && spansGaps(line.cells, paragraph.cells))
+    paragraph.cells = mergeCells(paragraph.cells);
+  return spansGaps(paragraph.cells, line.cells) ? { ...line, cells: mergeCells(line.cells) } : line;
+}
+
+function addLine(paragraphs, preparedLine, style, isContents) {
   const paragraph = paragraphs.at(-1);
-  const isLabelAlone = paragraph?.label && paragraph.label.length === getParagraphText(paragraph).length;
-  if (!paragraph || paragraph.isContents !== isContents) {
-    paragraphs.push(createParagraph(line, isContents));
-  } else if (continuesRow(paragraph, line, style)) {
+  if (paragraph?.isContents !== isContents) {
+    paragraphs.push(createParagraph(preparedLine, isContents));
+    return;
+  }
+  const line = closeJustificationGaps(paragraph, preparedLine, style);
+  if (continuesRow(paragraph, line, style)) {
+    const isLabelAlone = !isRow(paragraph) && paragraph.label?.length === paragraph.cells[0].text.length;
     appendLine(paragraph, { ...line, startsCell: !isLabelAlone }, style);
-  } else if (!isRow(paragraph) && continuesParagraph(paragraph, line, style, line.pageRight)) {
+  } else if (!isRow(paragraph) && continuesParagraph(paragraph, line, style)) {
     appendLine(paragraph, line, style);
   } else {
     paragraphs.push(createParagraph(line, isContents));
-  }
-}
-
-// A footnote follows the paragraph that cites it, wherever a page break puts the two.
-function attachFootnotes(pageParagraphs, footnoteLines, page, style) {
-  const footnotes = [];
-  for (const line of footnoteLines) {
-    const text = getLineText(line);
-    const mark = getFootnoteMark(text);
-    const previous = footnotes.at(-1);
-    if (!previous || (mark && getLineLeft(line) < previous.left + 2))
-      footnotes.push({ text, mark, page, left: getLineLeft(line) });
-    else previous.text = joinWrappedText(previous.text, text, style.wordCounts);
-  }
-  for (const footnote of footnotes) {
-    const superscript = footnote.mark.replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[digit]);
-    const citingParagraph = pageParagraphs.find((paragraph) =>
-      getParagraphText(paragraph).includes(superscript),
-    );
-    (citingParagraph ?? pageParagraphs.at(-1)).footnotes.push(footnote);
   }
 }
 
@@ -195,7 +126,7 @@ export async function buildParagraphs(pages, style, yieldIfDue) {
     const pageRight = lines.reduce((right, line) => Math.max(right, getLineRight(line)), 0);
     const firstIndex = Math.max(0, paragraphs.length - 1);
     for (const line of lines) {
-      addLine(paragraphs, { ...prepareLine(line, pageNumber, style), pageRight }, style, isContents);
+      addLine(paragraphs, prepareLine(line, pageNumber, pageRight, style), style, isContents);
       await yieldIfDue();
     }
     const pageParagraphs = paragraphs

@@ -1,15 +1,26 @@
 import { packBlocks } from '../../../utils/passageBlocks';
 
+const MIN_PARAGRAPH_LENGTH = 80;
+const MIN_PASSAGE_LENGTH = 200;
 const TARGET_PASSAGE_LENGTH = 1200;
 const MAX_PASSAGE_LENGTH = 2400;
 
-// Long text breaks between blocks, by preference shallow ones.
+// Long text breaks between blocks: soonest before a paragraph that stands alone, such as a definition.
+function getMaxGroupLength({ type, label, indent, text }, previousBlock) {
+  if (indent > 0 || type === 'note') return MAX_PASSAGE_LENGTH;
+  const standsAlone =
+    type === 'paragraph' &&
+    !label &&
+    text.length > MIN_PARAGRAPH_LENGTH &&
+    /[.;。；)]$/.test(previousBlock.text.slice(-1));
+  return standsAlone ? MIN_PASSAGE_LENGTH : TARGET_PASSAGE_LENGTH;
+}
+
 function groupBlocks(blocks) {
   const groups = [];
   let groupLength = 0;
   for (const block of blocks) {
-    const maxLength = block.indent > 0 || block.type === 'note' ? MAX_PASSAGE_LENGTH : TARGET_PASSAGE_LENGTH;
-    if (groups.length === 0 || groupLength > maxLength) {
+    if (groups.length === 0 || groupLength > getMaxGroupLength(block, groups.at(-1).at(-1))) {
       groups.push([]);
       groupLength = 0;
     }

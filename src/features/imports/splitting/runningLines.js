@@ -5,7 +5,8 @@ import { groupBy } from '../../../utils/collections';
 // Fractions of the page height in which headers and footers are looked for.
 const HEADER_BAND = 0.17;
 const FOOTER_BAND = 0.13;
-const MAX_RUNNING_LINE_COUNT = 4;
+const SEARCH_BAND = 0.22;
+const MAX_RUNNING_LINE_COUNT = 8;
 const BASELINE_TOLERANCE = 2;
 const MIN_BODY_GAP = 1.6;
 const MAX_VARYING_TEXT_LENGTH = 60;
@@ -25,18 +26,19 @@ function getCellKey({ text }) {
     : text.replace(/\d+[A-Z]{0,2}|\b[ivxIVX]+\b/g, '#').replace(/ /g, '');
 }
 
-/** Returns the lines of one margin, outermost first, each with its distance from the edge. */
-function listMarginEntries(page, isHeader) {
+/** Returns the lines near one edge, outermost first, each with its distance from the edge. */
+function listMarginEntries(page, pageNumber, isHeader) {
   const bandHeight = page.height * (isHeader ? HEADER_BAND : FOOTER_BAND);
   return page.lines
     .map((line) => ({ line, distance: isHeader ? line.baseline : page.height - line.baseline }))
-    .filter(({ distance }) => distance < bandHeight * 1.3)
+    .filter(({ distance }) => distance < page.height * SEARCH_BAND)
     .sort((first, second) => first.distance - second.distance)
-    .map((entry, index) => ({
-      ...entry,
-      page,
-      isInBand: entry.distance < bandHeight && index < MAX_RUNNING_LINE_COUNT * 2,
-    }));
+    .slice(0, MAX_RUNNING_LINE_COUNT + 1)
+    .map(({ line, distance }, index) => {
+      const isOwnNumber = index === 0 && getLineText(line) === String(pageNumber);
+      const isInBand = (distance < bandHeight && index < MAX_RUNNING_LINE_COUNT) || isOwnNumber;
+      return { line, distance, page, isInBand };
+    });
 }
 
 function groupByDistance(entries) {
@@ -77,8 +79,8 @@ function selectRunningLines(entries, repeatedLines) {
 /** Resolves to the running lines of each page in one margin. */
 async function findRunningLines(pages, isHeader, yieldIfDue) {
   const entriesByPage = [];
-  for (const page of pages) {
-    entriesByPage.push(listMarginEntries(page, isHeader));
+  for (const [pageIndex, page] of pages.entries()) {
+    entriesByPage.push(listMarginEntries(page, pageIndex + 1, isHeader));
     await yieldIfDue();
   }
   const minPageCount = pages.length <= 4 ? 2 : 3;
@@ -115,12 +117,9 @@ export async function removeRunningLines(pages, yieldIfDue) {
     const lines = page.lines
       .filter((line) => !runningLines.has(line) && !isCatchword(line))
       .map((line) => (isKeptHeader(line) ? { ...line, isPageHeader: true } : line));
-    // A page with nothing else has no body for a header to run above.
-    const remainingLines =
-      lines.length > 0
-        ? lines
-        : headers.filter((line) => !PAGE_NUMBER_PATTERN.test(getLineText(line)) && headers.length === 1);
-    bodyPages.push({ ...page, lines: remainingLines });
+    // A page's only line is its body, however like the others it looks.
+    const isOnlyLine = page.lines.length === 1 && !PAGE_NUMBER_PATTERN.test(getLineText(page.lines[0]));
+    bodyPages.push(isOnlyLine ? page : { ...page, lines });
     await yieldIfDue();
   }
   return bodyPages;

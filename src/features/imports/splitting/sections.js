@@ -5,6 +5,7 @@ import { updateListLevels } from './listNesting';
 import { CONTENTS_PROVISION_ID } from '../../../constants/provisions';
 
 const MAX_INDENT = 4;
+const MAX_SUBCLAUSE_STEP = 5;
 
 function createBlock(element, fields) {
   const pageBreaks = element.pageBreaks.map(({ offset, page }) => ({
@@ -29,6 +30,7 @@ export class SectionBuilder {
   heading = undefined;
   provision = null;
   clauseNumber = undefined;
+  subclauseNumber = 0;
   section = null;
   listLevels = [];
 
@@ -59,6 +61,15 @@ export class SectionBuilder {
     });
     // The heading is indexed with its clauses from now on, not by itself.
     if (this.provision.headingSection) this.provision.headingSection.provisionId = id;
+  }
+
+  // Numbers that start again, as a table's notes do, open no more subclauses.
+  openSubclause(number) {
+    const step = parseInt(number, 10) - this.subclauseNumber;
+    if (step < 0) this.subclauseNumber = Infinity;
+    if (step < 0 || step > MAX_SUBCLAUSE_STEP) return;
+    this.subclauseNumber += step;
+    this.openClauseSection(`${this.clauseNumber}(${number})`);
   }
 
   addHeadingSection(block, fields) {
@@ -94,12 +105,16 @@ export class SectionBuilder {
     this.addHeadingSection(createBlock(element, { indent: 0, isBareDivision }));
   }
 
+  addInlineHeading(element) {
+    this.listLevels = [];
+    this.addBlock(createBlock(element, { type: 'heading', indent: 2 }));
+  }
+
   addHeading(element, next) {
-    const isLarge = element.fontSize > this.style.fontSize * 1.12;
-    const isInsideClause = this.provision && !isLarge && next.role !== 'clause' && next.role !== 'heading';
+    const isInsideClause =
+      this.provision && !element.isLarge && next.role !== 'clause' && next.role !== 'heading';
     if (isInsideClause) {
-      this.listLevels = [];
-      this.addBlock(createBlock(element, { type: 'heading', indent: 2 }));
+      this.addInlineHeading(element);
       return;
     }
     const previous = this.sections.at(-1);
@@ -119,9 +134,10 @@ export class SectionBuilder {
     const { number } = label;
     const remainder = element.text.slice(label.length).trim();
     const title =
-      marginalHeading?.reduce((text, line) => joinWrappedText(text, line, this.style.wordCounts)) ??
-      (isTitle ? remainder : undefined);
+      marginalHeading?.reduce((text, line) => joinWrappedText(text, line, this.style)) ??
+      (isTitle ? remainder.replace(/^[-–—:] ?/, '') : undefined);
     this.clauseNumber = number;
+    this.subclauseNumber = 0;
     this.listLevels = [];
     if (title || !number.startsWith(`${this.provision?.number}.`)) {
       // 12.1 and 12.2 share a provision even where no "12" is printed.
@@ -145,19 +161,20 @@ export class SectionBuilder {
     const subclauseLabel = parseLabel(remainder);
     if (subclauseLabel?.number === '1' && subclauseLabel.type === 'item') {
       this.listLevels = updateListLevels([], subclauseLabel, getLineLeft(element.firstLine));
-      this.openClauseSection(`${number}(1)`);
+      this.openSubclause('1');
     } else {
       this.openClauseSection(number);
     }
-    this.addBlock(createLabelledBlock(element, label, 0));
+    // A word such as "Clause" would make the hanging label too wide for a phone.
+    const printedLabel = /^[A-Z][a-z]/i.test(label.text) && label.hasKeyword ? number : label.text;
+    this.addBlock(createLabelledBlock(element, { ...label, text: printedLabel }, 0));
   }
 
   addText(element) {
     const label = element.label?.isDoubtful ? null : element.label;
     this.listLevels = updateListLevels(this.listLevels, label, getLineLeft(element.firstLine));
     const hasSubclauses = this.provision && this.listLevels[0]?.style === 'bracketedNumber';
-    if (hasSubclauses && label && this.listLevels.length === 1)
-      this.openClauseSection(`${this.clauseNumber}(${label.number})`);
+    if (hasSubclauses && label && this.listLevels.length === 1) this.openSubclause(label.number);
     const indent = Math.min(this.listLevels.length - (hasSubclauses ? 1 : 0), MAX_INDENT);
     this.addBlock(createLabelledBlock(element, label, indent));
   }
@@ -176,6 +193,7 @@ export class SectionBuilder {
     if (role === 'contents') this.addContents(element);
     else if (role === 'division') this.addDivision(element);
     else if (role === 'heading') this.addHeading(element, next);
+    else if (role === 'caption') this.addInlineHeading(element);
     else if (role === 'clause') this.addClause(element);
     else if (role === 'row') this.addBlock(createBlock(element, { type: 'row' }));
     else this.addText(element);
