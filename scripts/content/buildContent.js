@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { writeSamplePdfs } from '../../dev/samples/samplePdfs';
 import { SAMPLE_STEPS } from '../../dev/samples/sampleSteps';
 import { formatFileSize } from '../../src/utils/formatting';
 import { CONTENT_DIRECTORY, findOfficialFilesDirectory, getManifestPath, listFilePaths, PACK_PATHS, PROJECT_DIRECTORY, writeFile } from '../lib/paths';
@@ -54,7 +55,8 @@ async function updatePack(packName) {
 
   const { inputs, pack: basePack } = await buildBasePack(officialFilesDirectory);
   const { bytes, counts } = hasSamples ? await buildPack(SAMPLE_STEPS, inputs, basePack.bytes) : basePack;
-  writeFile(packPath, bytes);
+  if (hasSamples) await writeSamplePdfs();
+ writeFile(packPath, bytes);
   writeFile(getManifestPath(packPath), JSON.stringify({ hash: computeHash(bytes), fingerprint, counts }));
 
   // Standard error, because the query script's standard output is data.

@@ -116,7 +116,9 @@ function getSeparator(previous, fragment, hasCjk) {
   const isTracked =
     hasCjk && [previous, fragment].some((side) => side.hasLetterSpacing || side.text.length === 1);
   if (isTracked) return gap > LETTER_SPACED_WORD_GAP ? ' ' : '';
-  return gap > WORD_GAP || fragment.followsSpace ? ' ' : '';
+  // pdf.js also reports kerning as a space, so between two letters only the gap counts.
+  const isBetweenLetters = /\p{L}{2}/u.test(previous.text.at(-1) + fragment.text[0]);
+  return gap > WORD_GAP || (fragment.followsSpace && !isBetweenLetters && gap > 0) ? ' ' : '';
 }
 
 // Some producers draw text twice, to simulate bold or an outline.

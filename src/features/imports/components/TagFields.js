@@ -50,7 +50,7 @@ function DocumentTypeField({ control }) {
             role="radio"
             aria-checked={docType === field.value}
             icon={docType === field.value ? 'checkmark' : undefined}
-            label={t(`imports.documentTypes.${docType}`)}
+            label={t(`documents.types.${docType}`)}
             isSelected={docType === field.value}
             onPress={() => field.onChange(docType)}
           />

@@ -59,6 +59,7 @@ function continuesBelow(paragraph, line) {
   if (startsInLowerCase(lineText) && !line.label) return true;
   if (paragraph.isEmphasized !== line.isEmphasized && isShortLine(lastLine, line, line.pageRight))
     return false;
+  if (parseDivision(lineText) && parseDivision(cell.text)) return false;
   if (paragraph.isEmphasized && line.isEmphasized && !line.label) return !parseDivision(lineText);
   const isLoneLine =
     paragraph.lineCount === 1 && cell.right - cell.left < line.fontSize * MAX_LONE_LINE_WIDTH;

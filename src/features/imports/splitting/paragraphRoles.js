@@ -19,12 +19,12 @@ const isLarge = ({ fontSize }, style) => fontSize > style.fontSize * 1.12;
 function isTitle(paragraph, text, style) {
   const title = text.slice(paragraph.label?.length ?? 0).replace(/,? etc\.$/, '');
   if (title.length > MAX_TITLE_LENGTH || paragraph.lineCount > 3) return false;
-  if (!/\p{L}{2}/u.test(title) || startsInLowerCase(title) || /^[(（]|[,、]$|[，。]/.test(title))
+  if (!/\p{L}{2}/u.test(title) || startsInLowerCase(title) || /^[(（[]|[,、-]$|[，。]/.test(title))
     return false;
   if (paragraph.isEmphasized || isLarge(paragraph, style)) return !/[;:；：—－]$/.test(title);
   const { left, right } = paragraph.cells[0];
   const isShort = paragraph.lineCount === 1 && right - left < paragraph.fontSize * MAX_PLAIN_TITLE_WIDTH;
-  return isShort && !endsSentence(title) && !/ (?:and|or|-)$/.test(title);
+  return isShort && !endsSentence(title) && !/ (?:and|or)$/.test(title);
 }
 
 // Translations printed side by side repeat the clause number. They are clauses, not a table.
@@ -91,8 +91,9 @@ function isHeading(elements, index, style) {
   if (!element.isEmphasized && !element.isLarge) {
     const { left, right } = element.cells[0];
     const isBrief = right - left < element.fontSize * MAX_BRIEF_TITLE_WIDTH;
-    if (isBrief && (next.role === 'heading' || (next.role === 'text' && !next.label && next.lineCount > 2)))
-      return true;
+    const precedesSubheading = next.role === 'heading' && afterNext.role === 'clause';
+    const precedesParagraph = next.role === 'text' && !next.label && next.lineCount > 2;
+    if (isBrief && (precedesSubheading || precedesParagraph)) return true;
     return next.role === 'clause' && (!previous || endsSentence(previous.text));
   }
   if (next.role === 'heading') return afterNext.role !== 'heading';
