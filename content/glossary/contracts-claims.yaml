@@ -1194,9 +1194,8 @@
   related: [care-of-the-works, force-majeure]
 - en: insurance policy
   zh: 保險單
-  synonyms: [insurance, policy]
-  zhSynonyms: [保單, 保險]
-  site: [燕梳]
+  synonyms: [policy]
+  zhSynonyms: [保單]
   definition: The contract stating what an insurer covers, with its limits, exclusions and conditions.
   definitionZh: 列明保險人的承保範圍、限額、不保事項及條件的合約。
   related: [insurance-premium, excess]
@@ -1496,8 +1495,7 @@
   related: [public-contract, standard-form-of-building-contract]
 - en: construction industry levy
   zh: 建造業徵款
-  synonyms: [CIC levy, levy]
-  zhSynonyms: [徵款]
+  synonyms: [CIC levy]
   definition: A statutory charge on the value of larger construction operations, paid by contractors to the Construction Industry Council.
   definitionZh: 按較大型建造工程的價值徵收，由承建商向建造業議會繳付的法定款項。
   related: [construction-industry-council, preliminaries]
@@ -2207,3 +2205,9 @@
   definition: The last date on which something may be done or delivered.
   definitionZh: 完成或提交某事項的最後日期。
   related: [time-bar, key-date, programme]
+- en: insurance
+  zh: 保險
+  site: [燕梳]
+  definition: Cover bought from an insurer against loss, damage or liability, such as damage to the works or injury to workers.
+  definitionZh: 向保險公司購買的保障，以應付工程損毀、工人受傷等損失或法律責任。
+  related: [insurance-policy, contractors-all-risks-insurance, employees-compensation-insurance]

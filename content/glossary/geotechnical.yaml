@@ -1028,8 +1028,7 @@
   related: [bored-pile, diaphragm-wall]
 - en: bentonite slurry
   zh: 膨潤土泥漿
-  synonyms: [bentonite, drilling mud]
-  zhSynonyms: [膨潤土, 皂土]
+  synonyms: [drilling mud]
   mainland: [护壁泥浆]
   definition: A clay suspension that holds up the sides of a trench or bore during excavation.
   definitionZh: 挖掘時用以穩定槽壁或孔壁的黏土懸浮液。

@@ -673,10 +673,10 @@
   related: [yield-strength, mill-certificate]
 - en: galvanising
   zh: 鍍鋅
-  abbreviations: [HDG, GMS, GI]
-  synonyms: [hot-dip galvanising, galvanizing, galvanised steel, galvanised mild steel, galvanised iron]
+  abbreviations: [HDG]
+  synonyms: [hot-dip galvanising, galvanizing]
   zhSynonyms: [熱浸鍍鋅]
-  site: [鉛水, 浸鉛水, 鉛水鐵]
+  site: [鉛水, 浸鉛水]
   mainland: [热镀锌]
   definition: Coating steel with zinc, usually by dipping it in the molten metal, to prevent rust.
   definitionZh: 在鋼材表面鍍上鋅層以防銹，通常是浸入熔融鋅液。
@@ -1895,3 +1895,17 @@
   definition: The width of a bar, pipe or pile through its centre.
   definitionZh: 鋼筋、喉管或樁通過圓心的闊度。
   related: [reinforcement, pipe, thickness]
+- en: bentonite
+  zh: 膨潤土
+  zhSynonyms: [皂土]
+  definition: A clay that swells in water, used in slurry to hold excavations open and in waterproofing.
+  definitionZh: 遇水膨脹的黏土，可調成泥漿支撐挖掘面，亦用於防水。
+  related: [bentonite-slurry, diaphragm-wall]
+- en: galvanised steel
+  zh: 鍍鋅鋼
+  abbreviations: [GMS, GI]
+  synonyms: [galvanised mild steel, galvanised iron]
+  zhSynonyms: [鉛水鐵, 鍍鋅鐵]
+  definition: Steel coated with zinc to protect it from rust.
+  definitionZh: 表面鍍上鋅層以防銹蝕的鋼材。
+  related: [galvanising, galvanised-steel-pipe, corrosion]

@@ -1606,3 +1606,8 @@
   definition: The area of a storey or a room, measured by rules that differ with the purpose.
   definitionZh: 樓層或房間的面積，量度方法視乎用途而定。
   related: [gross-floor-area, usable-floor-area, construction-floor-area]
+- en: levy
+  zh: 徵款
+  definition: A statutory charge on the value of construction operations that funds industry training and compensation schemes.
+  definitionZh: 按建造工程價值徵收的法定款項，用以資助行業培訓及補償計劃。
+  related: [construction-industry-levy]

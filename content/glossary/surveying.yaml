@@ -1,6 +1,6 @@
 - en: land surveying
   zh: 土地測量
-  synonyms: [surveying, land survey, geomatics]
+  synonyms: [land survey, geomatics]
   zhSynonyms: [測量]
   mainland: [测绘]
   definition: The measurement and mapping of positions, levels and boundaries on the ground.
@@ -341,7 +341,6 @@
 - en: reduced level
   zh: 高程
   abbreviations: [RL]
-  synonyms: [level]
   zhSynonyms: [水平高度, 標高]
   site: [平水]
   definition: The height of a point above or below the adopted datum.
@@ -995,3 +994,10 @@
   definition: The height of a floor above datum, given for the structure or for the finish.
   definitionZh: 樓面相對於基準面的高度，分為結構面及完成面。
   related: [finished-floor-level, reduced-level]
+- en: level
+  zh: 水平
+  zhSynonyms: [標高]
+  site: [平水]
+  definition: The height of a point above a datum; also the state of being horizontal.
+  definitionZh: 某點相對於基準面的高度；亦指呈水平的狀態。
+  related: [reduced-level, levelling, datum]

@@ -1479,7 +1479,7 @@
   related: [apprentice, hong-kong-institute-of-construction]
 - en: manpower
   zh: 人手
-  synonyms: [workforce, labor]
+  synonyms: [workforce]
   zhSynonyms: [人力, 勞動力]
   definition: The number of workers available for or employed on a job.
   definitionZh: 可供調配或受僱於某項工程的工人數目。
@@ -1526,7 +1526,6 @@
   related: [imported-labour, labour-shortage]
 - en: labour
   zh: 勞工
-  synonyms: [labor]
   zhSynonyms: [人工, 勞動力]
   mainland: [劳务]
   definition: The workers on a job, or the part of a price that pays for their time.
