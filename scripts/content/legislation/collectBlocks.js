@@ -1,45 +1,16 @@
-import { collapseWhitespace, findChild, getChildText, getInlineText, isElement, isSourceNote, listChildElements, listDescendants } from './xmlNodes';
+import { collectTableBlocks } from './tableBlocks';
+import { collapseWhitespace, findChild, getChildText, getInlineText, isElement, isSourceNote, listDescendants } from './xmlNodes';
 
 const INLINE_NAMES = new Set('b i ins inline span sup ref term shortTitle br marker fillIn action rer'.split(' '));
 const NOTE_NAMES = new Set(['editorialNote', 'statutoryNote', 'referenceNote', 'note', 'commencementNote']);
 
+const BLANK_AFTER_LABEL_PATTERN = /^(\(\w{1,5}\)) _+ (.+)$/;
+
 const isInline = (node) => !isElement(node) || INLINE_NAMES.has(node.localName) || isSourceNote(node);
 
-function getCellText(cell) {
-  const lines = collectBlocks(Array.from(cell.childNodes)).map(({ label = '', text }) => `${label} ${text}`);
+function getSingleLineText(element) {
+  const lines = collectBlocks(Array.from(element.childNodes)).map(({ label = '', text }) => `${label} ${text}`);
   return collapseWhitespace(lines.join(' '));
-}
-
-// A merged cell keeps its text in its first row and column, and leaves the others empty.
-function buildCellGrid(rows) {
-  const grid = rows.map(() => []);
-  rows.forEach((row, rowIndex) => {
-    let columnIndex = 0;
-    for (const cell of listChildElements(row)) {
-      while (grid[rowIndex][columnIndex] !== undefined) columnIndex += 1;
-      const rowSpan = Number(cell.getAttribute('rowspan') || 1);
-      const columnSpan = Number(cell.getAttribute('colspan') || 1);
-      for (const spannedRow of grid.slice(rowIndex, rowIndex + rowSpan)) {
-        for (let offset = 0; offset < columnSpan; offset += 1) spannedRow[columnIndex + offset] = '';
-      }
-      grid[rowIndex][columnIndex] = getCellText(cell);
-    }
-  });
-  return grid;
-}
-
-function collectTableBlocks(table) {
-  const rows = listDescendants(table, 'tr');
-  const grid = buildCellGrid(rows);
-  const columnCount = Math.max(0, ...grid.map((cells) => cells.length));
-  const usedColumns = [...Array(columnCount).keys()].filter((index) => grid.some((cells) => cells[index]));
-  return rows
-    .map((row, rowIndex) => ({
-      type: usedColumns.length > 1 ? 'row' : 'paragraph',
-      text: usedColumns.map((index) => grid[rowIndex][index] ?? '').join('\t'),
-      isHeader: row.parentNode.localName === 'thead',
-    }))
-    .filter((block) => block.text.trim() !== '');
 }
 
 function listDefinedTerms(definition) {
@@ -64,9 +35,21 @@ function collectNumberedBlocks(element, label, indent) {
   return [{ type: 'paragraph', label, text: '', indent }, ...blocks];
 }
 
+function collectCrossHeadingBlocks(element) {
+  const text = getSingleLineText(element);
+  return text ? [{ type: 'heading', text, indent: 1 }] : [];
+}
+
+// Quoted text, such as the Model Law in Cap. 609, has no `num` elements: a blank follows each number.
+function createParagraph(text, indent) {
+  const [, label, labelledText] = BLANK_AFTER_LABEL_PATTERN.exec(text) ?? [];
+  return { type: 'paragraph', label, text: labelledText ?? text, indent };
+}
+
 function collectElementBlocks(element, indent) {
   const name = element.localName;
-  if (name === 'table') return collectTableBlocks(element);
+  if (name === 'table') return collectTableBlocks(element, indent, getSingleLineText);
+  if (name === 'crossHeading') return collectCrossHeadingBlocks(element);
   if (name === 'img') return [{ type: 'figure', text: collapseWhitespace(element.getAttribute('alt') ?? '') }];
   const label = getChildText(element, 'num');
   const blocks = label ? collectNumberedBlocks(element, label, indent) : collectBlocks(Array.from(element.childNodes), indent);
@@ -74,7 +57,9 @@ function collectElementBlocks(element, indent) {
   if (name === 'def' && blocks.length > 0) {
     const [firstBlock, ...otherBlocks] = blocks;
     const indentedBlocks = otherBlocks.map((block) => ({ ...block, indent: (block.indent ?? 0) + 1 }));
-    return [{ ...firstBlock, definedTerms: listDefinedTerms(element) }, ...indentedBlocks];
+    const definedTerms = listDefinedTerms(element);
+    const termLength = firstBlock.text.startsWith(definedTerms[0]) ? definedTerms[0].length : 0;
+    return [{ ...firstBlock, definedTerms, termLength }, ...indentedBlocks];
   }
   return blocks;
 }
@@ -86,7 +71,7 @@ export function collectBlocks(nodes, indent = 0) {
 
   function flushInlineText() {
     const text = collapseWhitespace(inlineText);
-    if (text) blocks.push({ type: 'paragraph', text, indent });
+    if (text) blocks.push(createParagraph(text, indent));
     inlineText = '';
   }
 

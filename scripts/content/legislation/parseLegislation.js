@@ -31,9 +31,10 @@ function groupBlocks(blocks) {
 }
 
 function createClauses(blocks, provision) {
+  const isCrossHeading = (group) => !provision.provisionId && group.every((block) => block.type === 'heading');
   return groupBlocks(blocks).map((group) => ({
     ...provision,
-    kind: 'clause',
+    kind: isCrossHeading(group) ? 'heading' : 'clause',
     definedTerms: group[0].definedTerms,
     ...packBlocks(group),
   }));

@@ -18,7 +18,7 @@ export function collapseWhitespace(text) {
   return text.replace(/\s+/g, ' ').replace(SPACE_INSIDE_CHINESE_PATTERN, '').trim();
 }
 
-const SUPERSCRIPTS = { 2: '²', 3: '³' };
+const SUPERSCRIPTS = { 2: '²', 3: '³', o: '°' };
 
 /** The text of an inline node, with whitespace not yet collapsed. */
 export function getInlineText(node) {

@@ -1,7 +1,7 @@
 export const documentScreens = {
   /**
    * `{versionId, passageId, page, queryText, highlightTerms, counterpart}`; only `versionId` is required.
-   * `counterpart` is the `{provisionId, clauseRef}` of a passage of another version of the document.
+   * `counterpart` describes a passage of another version of the document (see findCounterpart).
    */
   Reader: () => require('./screens/ReaderScreen').ReaderScreen,
   /** `{documentId}` */

@@ -27,6 +27,7 @@ export function DocumentRow({ document }) {
   const { id, versions, isRestricted, isPaper } = document;
   const title = formatter.localize(document.title);
   const route = getDocumentRoute(document, formatter.language);
+  const [institution, versionText] = listDocumentSourceParts(formatter, document);
   const badges = [
     isRestricted && { icon: 'link-outline', label: t('documents.groups.links') },
     versions.length > 1 && { label: t('documents.versionCount', { count: versions.length }) },
@@ -52,12 +53,8 @@ export function DocumentRow({ document }) {
       <AppText weight="semibold" numberOfLines={3}>
         {title}
       </AppText>
-      <SourceLine
-        parts={[
-          formatDocumentReference(formatter, document),
-          ...listDocumentSourceParts(formatter, document),
-        ]}
-      />
+      <SourceLine parts={[formatDocumentReference(formatter, document), institution]} />
+      <SourceLine parts={[versionText]} />
       {badges.length > 0 && (
         <View style={styles.badges}>
           {badges.map((badge) => (

@@ -28,6 +28,7 @@ export const HitRow = memo(function HitRow({ hit, queryText, isSelected }) {
   const { openScreen } = usePaneNavigation();
   const { passage, snippet, page } = hit;
   const title = formatPassageTitle(formatter, { ...passage, page });
+  const isProvisionHeading = passage.kind === 'heading' && Boolean(passage.provisionId);
   const sourceParts = [
     formatDocumentReference(formatter, passage),
     passage.versionLabel,
@@ -42,7 +43,7 @@ export const HitRow = memo(function HitRow({ hit, queryText, isSelected }) {
         text={title}
         highlights={findHighlights(title, hit.highlightTerms)}
       />
-      <HighlightedText color={colors.textSecondary} {...snippet} style={styles.snippet} />
+      {!isProvisionHeading && <HighlightedText color={colors.textSecondary} {...snippet} style={styles.snippet} />}
       <AppText variant="caption" weight="medium" color={colors.textSecondary} numberOfLines={2}>
         {formatter.localize(passage.title)}
       </AppText>

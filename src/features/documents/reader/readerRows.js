@@ -1,4 +1,5 @@
 import { getPageAtOffset, unpackBlocks } from '../../../utils/passageBlocks';
+import { measureColumns } from './tableLayout';
 
 /**
  * @typedef {object} ReaderRow One row of the reader's list: a block, or a passage's run of table rows.
@@ -12,13 +13,9 @@ import { getPageAtOffset, unpackBlocks } from '../../../utils/passageBlocks';
  * @property {number[]} [columnLengths] Of a table, the longest cell of each column in all its rows.
  */
 
-const WIDE_CHARACTER_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/g;
-
-const measureCell = (cell) => cell.length + (cell.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
-
 // A table that continues over several passages shares one `columnLengths`, so that its columns align.
 function appendTableBlock(rows, row) {
-  const cellLengths = row.blocks[0].text.split('\t').map(measureCell);
+  const cellLengths = measureColumns(row.blocks[0]);
   const previousRow = rows.at(-1);
   const isContinued = previousRow?.columnLengths?.length === cellLengths.length;
   const columnLengths = isContinued ? previousRow.columnLengths : cellLengths;

@@ -47,12 +47,15 @@ export function createPageTarget(rows, page) {
 /**
  * Finds, in another version or language, the passage with the same provision id and clause number, else
  * the start of that provision, else the same clause number, since an import's provision ids are its own.
+ * Definitions are ordered differently in each language, and are matched by the term that both print.
  */
-export function findCounterpart(passages, { provisionId, clauseRef }) {
+export function findCounterpart(passages, { provisionId, clauseRef, term }) {
   const clauses = passages.filter((passage) => passage.kind === 'clause');
   const hasProvisionId = (passage) => Boolean(provisionId) && passage.provisionId === provisionId;
   const hasClauseRef = (passage) => Boolean(clauseRef) && passage.clauseRef === clauseRef;
+  const definesTerm = ({ text }) => Boolean(term) && (text.startsWith(`${term} (`) || text.includes(`(${term})`));
   return (
+    clauses.find((passage) => hasProvisionId(passage) && definesTerm(passage)) ??
     clauses.find((passage) => hasProvisionId(passage) && hasClauseRef(passage)) ??
     clauses.find((passage) => !passage.provisionType && hasClauseRef(passage)) ??
     passages.find(hasProvisionId)
@@ -73,7 +76,10 @@ export function createOpeningTarget(
   return createTarget(rows, counterpartPassage ?? passages[savedPosition] ?? passages[0]);
 }
 
-/** The first row in view that belongs to a provision, since a part's heading has no counterpart. */
-export function findProvisionPassage(rows, rowIndex) {
-  return rows.slice(rowIndex).find(({ passage }) => passage.provisionId || passage.clauseRef)?.passage;
+/** Describes the first provision at or after a row for findCounterpart; a part's heading has no counterpart. */
+export function describeProvisionAt(rows, rowIndex) {
+  const row = rows.slice(rowIndex).find(({ passage }) => passage.provisionId || passage.clauseRef);
+  if (!row) return undefined;
+  const { provisionId, clauseRef, text, layout } = row.passage;
+  return { provisionId, clauseRef, term: text.slice(0, layout[0].termLength ?? 0) };
 }

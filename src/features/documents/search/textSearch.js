@@ -7,18 +7,20 @@ const selectMatches = (expressionSql) =>
   `SELECT rowid FROM passage_index WHERE passage_index MATCH ${expressionSql}`;
 
 // bm25 is negative, so a larger factor ranks higher. A heading counts for more the more of it the query is,
-// and a provision for more the more of its passages match.
+// and a provision for more the more of its passages match. The query's own definition counts too.
 // SQLite takes a group's other columns from the row that has the minimum, which is its best passage.
 const RANKED_PROVISIONS_SQL = `
   WITH hits AS MATERIALIZED (
     SELECT rowid AS index_id, bm25(passage_index, 2, 1) AS score,
       rowid IN (${selectMatches(`'heading: (' || ?2 || ')'`)}) AS is_heading_match,
-      ?3 IS NOT NULL AND rowid IN (${selectMatches('coalesce(?3, ?2)')}) AS is_phrase_match
+      ?3 IS NOT NULL AND rowid IN (${selectMatches('coalesce(?3, ?2)')}) AS is_phrase_match,
+      rowid IN (${selectMatches(`'body: ' || ?7`)}) AS has_opening_match
     FROM passage_index WHERE passage_index MATCH ?2
   ),
   provisions AS (
     SELECT id, version_id, provision_id, is_heading_match, hits.index_id,
       min(score * (1 + 0.5 * is_phrase_match
+        + iif(has_opening_match AND layout_json ->> '$[0].termLength' = ?4, 0.5, 0)
         + iif(is_heading_match, 0.5 + min(1, 1.0 * ?4 / length(heading)), 0)))
         * (1 + 0.05 * min(count(*), 5)) AS score
     FROM hits CROSS JOIN passages USING (index_id)
@@ -52,6 +54,7 @@ export function rankProvisions(database, { terms, phrase }, { filters, queryLeng
     queryLength,
     limit,
     offset,
+    `^"${phrase.alternatives[0].join(' ')}"`,
   ]);
 }
 

@@ -43,7 +43,7 @@ export function ContentsDialog({ rows, currentRowIndex, onSelect, onClose }) {
         <AppText
           weight={entry.isPart || isCurrent ? 'semibold' : 'regular'}
           color={isCurrent ? colors.accent : colors.text}
-          numberOfLines={3}
+          numberOfLines={2}
           style={entry.isPart === false && styles.nestedTitle}
         >
           {entry.title ?? formatPage(formatter, entry)}

@@ -97,7 +97,7 @@ export function ReaderFrame({ version, versions, page, tools, onOpenVersion, chi
   );
   const sourceParts = [
     formatter.formatInstitution(version.institution),
-    formatter.formatDate(version.issued ?? version.importedAt),
+    isDetailWide && formatter.formatDate(version.issued ?? version.importedAt),
     version.pageCount > 0 && t('documents.reader.pageOf', { page, total: version.pageCount }),
   ];
 

@@ -13,7 +13,7 @@ import {
   createOpeningTarget,
   createPageTarget,
   createTarget,
-  findProvisionPassage,
+  describeProvisionAt,
 } from '../../reader/readerTargets';
 import { createQueryPlans, listHighlightTerms } from '../../search/queryPlans';
 import { ClauseActions } from './ClauseActions';
@@ -90,8 +90,8 @@ export function TextReader({ version, versions, passages, params }) {
   }
 
   function openVersion(versionId) {
-    const { provisionId, clauseRef } = findProvisionPassage(rows, readRowIndex) ?? {};
-    replaceScreen('Reader', { versionId, counterpart: { provisionId, clauseRef }, highlightTerms: terms });
+    const counterpart = describeProvisionAt(rows, readRowIndex);
+    replaceScreen('Reader', { versionId, counterpart, highlightTerms: terms });
   }
 
   const tools = (
