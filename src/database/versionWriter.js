@@ -25,6 +25,16 @@ export function createIndexTexts({ kind, provisionId, heading, text }) {
   return { heading: toIndexText(heading ?? ''), body: toIndexText(text) };
 }
 
+// Search groups a provision's passages by `index_id - clause_index`, an integer being the fastest key.
+function listClauseIndexes(passages) {
+  const firstPositions = new Map();
+  return passages.map(({ kind, provisionId }, position) => {
+    if (kind !== 'clause' || !provisionId) return 0;
+    if (!firstPositions.has(provisionId)) firstPositions.set(provisionId, position);
+    return position - firstPositions.get(provisionId);
+  });
+}
+
 /**
  * Inserts a row of `document_versions` and its passages, each a PassageDraft with its `indexTexts`.
  * The content build passes its own `indexTableName`, from which installation fills the index.
@@ -34,12 +44,14 @@ export async function insertVersion(transaction, version, passages, indexTableNa
   const { firstIndexId } = await transaction.getFirst(
     'SELECT coalesce(max(index_id), 0) + 1 AS first_index_id FROM passages',
   );
+  const clauseIndexes = listClauseIndexes(passages);
   const rows = passages.map((passage, position) => ({
     ...passage,
     id: `${version.id}:${position}`,
     indexId: firstIndexId + position,
     versionId: version.id,
     position,
+    clauseIndex: clauseIndexes[position],
   }));
   await insertRows(transaction, 'passages', rows);
   const indexRows = rows

@@ -43,6 +43,7 @@ CREATE TABLE passages (
   id TEXT NOT NULL UNIQUE,
   version_id TEXT NOT NULL REFERENCES document_versions (id) ON DELETE CASCADE,
   position INTEGER NOT NULL,
+  clause_index INTEGER NOT NULL DEFAULT 0, -- How far the passage is from its provision's first clause.
   page INTEGER NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('heading', 'clause')),
   provision_id TEXT,

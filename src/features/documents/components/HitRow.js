@@ -43,7 +43,9 @@ export const HitRow = memo(function HitRow({ hit, queryText, isSelected }) {
         text={title}
         highlights={findHighlights(title, hit.highlightTerms)}
       />
-      {!isProvisionHeading && <HighlightedText color={colors.textSecondary} {...snippet} style={styles.snippet} />}
+      {!isProvisionHeading && (
+        <HighlightedText color={colors.textSecondary} {...snippet} style={styles.snippet} />
+      )}
       <AppText variant="caption" weight="medium" color={colors.textSecondary} numberOfLines={2}>
         {formatter.localize(passage.title)}
       </AppText>

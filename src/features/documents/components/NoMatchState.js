@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 
-export function NoMatchState({ hasFilters, onClearFilters, onClearText }) {
+/** `children` are further actions. */
+export function NoMatchState({ hasFilters, onClearFilters, onClearText, children }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -10,6 +11,7 @@ export function NoMatchState({ hasFilters, onClearFilters, onClearText }) {
       title={t('documents.search.noMatch')}
       message={t(hasFilters ? 'documents.search.noMatchFiltered' : 'documents.search.noMatchMessage')}
     >
+      {children}
       {hasFilters ? (
         <Button icon="filter-outline" label={t('common.clearFilters')} onPress={onClearFilters} />
       ) : (

@@ -14,6 +14,10 @@ export function listContents(rows) {
   return headings.map((entry) => {
     const [{ label, text, indent }] = entry.row.blocks;
     const title = `${label} ${text}`.trim();
-    return { ...entry, title: NUMBER_PATTERN.test(title) ? `${title} ${getOpeningText(rows[entry.rowIndex + 1])}` : title, isPart: indent === 0 };
+    return {
+      ...entry,
+      title: NUMBER_PATTERN.test(title) ? `${title} ${getOpeningText(rows[entry.rowIndex + 1])}` : title,
+      isPart: indent === 0,
+    };
   });
 }

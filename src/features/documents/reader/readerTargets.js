@@ -53,7 +53,8 @@ export function findCounterpart(passages, { provisionId, clauseRef, term }) {
   const clauses = passages.filter((passage) => passage.kind === 'clause');
   const hasProvisionId = (passage) => Boolean(provisionId) && passage.provisionId === provisionId;
   const hasClauseRef = (passage) => Boolean(clauseRef) && passage.clauseRef === clauseRef;
-  const definesTerm = ({ text }) => Boolean(term) && (text.startsWith(`${term} (`) || text.includes(`(${term})`));
+  const definesTerm = ({ text }) =>
+    Boolean(term) && (text.startsWith(`${term} (`) || text.includes(`(${term})`));
   return (
     clauses.find((passage) => hasProvisionId(passage) && definesTerm(passage)) ??
     clauses.find((passage) => hasProvisionId(passage) && hasClauseRef(passage)) ??

@@ -30,10 +30,13 @@ export function measureColumns(block) {
 /** A column is at least as wide as a long word. Any width to spare goes mostly to the columns with long text. */
 export function computeColumnWidths(columnLengths, availableWidth, textScale) {
   const minWidths = columnLengths.map((length) => {
-    const shownLength = length > MAX_WEIGHED_LENGTH ? PROSE_COLUMN_LENGTH : Math.min(length, MAX_UNWRAPPED_LENGTH);
+    const shownLength =
+      length > MAX_WEIGHED_LENGTH ? PROSE_COLUMN_LENGTH : Math.min(length, MAX_UNWRAPPED_LENGTH);
     return shownLength * CHARACTER_WIDTH * textScale + CELL_PADDING;
   });
   const weights = columnLengths.map((length) => Math.min(length + 1, MAX_WEIGHED_LENGTH));
   const spareWidth = Math.max(0, availableWidth - sumWidths(minWidths));
-  return minWidths.map((minWidth, index) => Math.floor(minWidth + (spareWidth * weights[index]) / sumWidths(weights)));
+  return minWidths.map((minWidth, index) =>
+    Math.floor(minWidth + (spareWidth * weights[index]) / sumWidths(weights)),
+  );
 }

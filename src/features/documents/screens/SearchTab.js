@@ -8,6 +8,7 @@ import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
 import { showDocumentSearch } from '../../../store/documentsPaneSlice';
+import { EnglishSuggestion } from '../components/EnglishSuggestion';
 import { getReaderParams } from '../components/HitRow';
 import { NoMatchState } from '../components/NoMatchState';
 import { SearchFilters } from '../components/SearchFilters';
@@ -61,7 +62,9 @@ const SearchBody = memo(function SearchBody({ queryText, filters, onChangeFilter
           hasFilters={hasChangedFilters(filters)}
           onClearFilters={() => onChangeFilters(DEFAULT_FILTERS)}
           onClearText={() => changeQueryText('')}
-        />
+        >
+          <EnglishSuggestion queryText={firstPage.queryText} onSearch={changeQueryText} />
+        </NoMatchState>
       );
     }
     return (

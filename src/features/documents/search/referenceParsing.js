@@ -1,5 +1,5 @@
 const CHAPTER_NUMBER = String.raw`\d{1,4}(?:[A-Z]{1,2}(?![A-Z\d]))?(?!\d)`;
-const SEPARATOR = String.raw`[\s,、]*`;
+const SEPARATOR = String.raw`[\s,、·]*`;
 const NAMED_CHAPTER_PATTERN = new RegExp(
   String.raw`(?:\bCAP(?:\.|\s|(?=\d))|\bCHAPTER)\s*(${CHAPTER_NUMBER})|第?\s*(${CHAPTER_NUMBER})\s*章`,
 );

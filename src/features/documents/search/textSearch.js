@@ -3,44 +3,49 @@ import { DOCUMENT_FILTER_SQL, FILTERED_VERSIONS_SQL } from './searchFilters';
 
 const MAX_TITLE_MATCH_COUNT = 50;
 
-const selectMatches = (expressionSql) =>
-  `SELECT rowid FROM passage_index WHERE passage_index MATCH ${expressionSql}`;
+const isMatchOf = (expressionSql) => `index_id IN (SELECT rowid FROM passage_index(${expressionSql}))`;
 
-// bm25 is negative, so a larger factor ranks higher. A heading counts for more the more of it the query is,
-// and a provision for more the more of its passages match. The query's own definition counts too.
-// SQLite takes a group's other columns from the row that has the minimum, which is its best passage.
+const IS_HEADING_MATCH_SQL = isMatchOf(`'heading: (' || ?2 || ')'`);
+
+// Each boost is a share of the bm25 score: for the whole query as a phrase, for the definition of exactly
+// those words, and for a heading that has all of them, the more so the more of the heading they are.
+const BOOST_SQL = `1
+  + iif(?8 > 0 AND ${isMatchOf('?3')}, ?8, 0)
+  + iif(${isMatchOf(`'body: ' || ?7`)} AND layout_json ->> '$[0].termLength' = ?4, 0.5, 0)
+  + iif(${IS_HEADING_MATCH_SQL}, 0.5 + min(1, 1.0 * ?4 / length(passages.heading)), 0)`;
+
+// bm25 is negative, and SQLite takes a group's other columns from the row that has its minimum.
+// A provision gains a little for each passage that matches. A matching heading shows the first clause,
+// unless only a later clause has the whole phrase.
 const RANKED_PROVISIONS_SQL = `
   WITH hits AS MATERIALIZED (
-    SELECT rowid AS index_id, bm25(passage_index, 2, 1) AS score,
-      rowid IN (${selectMatches(`'heading: (' || ?2 || ')'`)}) AS is_heading_match,
-      ?3 IS NOT NULL AND rowid IN (${selectMatches('coalesce(?3, ?2)')}) AS is_phrase_match,
-      rowid IN (${selectMatches(`'body: ' || ?7`)}) AS has_opening_match
-    FROM passage_index WHERE passage_index MATCH ?2
-  ),
-  provisions AS (
-    SELECT id, version_id, provision_id, is_heading_match, hits.index_id,
-      min(score * (1 + 0.5 * is_phrase_match
-        + iif(has_opening_match AND layout_json ->> '$[0].termLength' = ?4, 0.5, 0)
-        + iif(is_heading_match, 0.5 + min(1, 1.0 * ?4 / length(heading)), 0)))
-        * (1 + 0.05 * min(count(*), 5)) AS score
-    FROM hits CROSS JOIN passages USING (index_id)
+    SELECT index_id, index_id - clause_index AS first_index_id, bm25(passage_index, 2, 1) * (${BOOST_SQL}) AS score
+    FROM passage_index(?2) CROSS JOIN passages ON index_id = passage_index.rowid
     WHERE +version_id IN (${FILTERED_VERSIONS_SQL})
-    GROUP BY version_id, coalesce(provision_id, id)
   ),
-  result_page AS MATERIALIZED (
-    SELECT *, (SELECT count(*) FROM provisions) AS total_count FROM provisions
-    ORDER BY score, index_id LIMIT ?5 OFFSET ?6
+  provisions AS MATERIALIZED (
+    SELECT index_id, first_index_id, min(score) * (1 + 0.05 * min(count(*), 5)) AS score
+    FROM hits GROUP BY first_index_id
+  ),
+  result_page AS (
+    SELECT *, ${IS_HEADING_MATCH_SQL} AND NOT (?8 > 0 AND ${isMatchOf(`'body: ' || ?3 || ' NOT heading: ' || ?3`)}) AS is_heading_match
+    FROM (SELECT * FROM provisions ORDER BY score, index_id LIMIT ?5 OFFSET ?6)
   )
-  SELECT total_count, coalesce(first_clause.id, result_page.id) AS passage_id,
+  SELECT (SELECT count(*) FROM provisions) AS total_count, shown.id AS passage_id,
     iif(is_heading_match, (
       SELECT min(page) FROM passages INDEXED BY passages_by_provision
-      WHERE version_id = result_page.version_id AND provision_id = result_page.provision_id
+      WHERE version_id = shown.version_id AND provision_id = shown.provision_id
     ), NULL) AS heading_page
-  FROM result_page LEFT JOIN passages AS first_clause ON is_heading_match AND first_clause.index_id = (
-    SELECT min(index_id) FROM passages INDEXED BY passages_by_provision
-    WHERE version_id = result_page.version_id AND provision_id = result_page.provision_id AND kind = 'clause'
-  )
+  FROM result_page CROSS JOIN passages AS shown
+    ON shown.index_id = iif(is_heading_match, first_index_id, result_page.index_id)
   ORDER BY score, result_page.index_id`;
+
+// Two words are often adjacent by chance, whereas a longer phrase is usually being quoted from the text.
+function getPhraseBoost({ terms, phrase }) {
+  const wordCount = phrase.alternatives[0].length;
+  if (terms.length === 1 && terms[0].alternatives[0].length === wordCount) return 0;
+  return wordCount <= 2 ? 0.5 : wordCount;
+}
 
 /**
  * Ranks the provisions that match a QueryPlan. Each row has the `passageId` to show, the `totalCount` of
@@ -50,11 +55,12 @@ export function rankProvisions(database, { terms, phrase }, { filters, queryLeng
   return database.getAll(RANKED_PROVISIONS_SQL, [
     JSON.stringify(filters),
     toMatchExpression(terms),
-    terms.length > 1 ? toTermExpression(phrase) : null,
+    toTermExpression(phrase),
     queryLength,
     limit,
     offset,
     `^"${phrase.alternatives[0].join(' ')}"`,
+    getPhraseBoost({ terms, phrase }),
   ]);
 }
 
@@ -62,7 +68,8 @@ export function rankProvisions(database, { terms, phrase }, { filters, queryLeng
 export async function findTitleMatchIds(database, { terms }, filters) {
   const rows = await database.getAll(
     `SELECT id FROM title_index JOIN documents ON documents.id = title_index.document_id
-     WHERE title_index MATCH ?2 AND ${DOCUMENT_FILTER_SQL} ORDER BY rank LIMIT ${MAX_TITLE_MATCH_COUNT}`,
+     WHERE title_index MATCH ?2 AND ${DOCUMENT_FILTER_SQL}
+     ORDER BY is_restricted, rank LIMIT ${MAX_TITLE_MATCH_COUNT}`,
     [JSON.stringify(filters), toMatchExpression(terms)],
   );
   return rows.map((row) => row.id);

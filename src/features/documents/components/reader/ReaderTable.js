@@ -11,15 +11,17 @@ export function ReaderTable({ row, highlights, metrics, width, onPress }) {
   const columnWidths = computeColumnWidths(row.columnLengths, width - BORDER_WIDTH, metrics.textScale);
   return (
     <ScrollView key={row.id} horizontal style={styles.scroller}>
-      <Pressable
-        accessible={false}
-        onPress={onPress}
-        style={styles.table}
-      >
+      <Pressable accessible={false} onPress={onPress} style={styles.table}>
         {row.blocks.map((block) => (
           <View key={block.offset} style={[styles.row, block.isHeader && styles.header]}>
             {listCells(block).map(({ text, offset, columnIndex, span }) => (
-              <View key={offset} style={[styles.cell, { width: sumWidths(columnWidths.slice(columnIndex, columnIndex + span)) }]}>
+              <View
+                key={offset}
+                style={[
+                  styles.cell,
+                  { width: sumWidths(columnWidths.slice(columnIndex, columnIndex + span)) },
+                ]}
+              >
                 <HighlightedText
                   text={text}
                   highlights={sliceHighlights(highlights, offset, offset + text.length)}
