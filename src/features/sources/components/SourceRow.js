@@ -9,7 +9,6 @@ import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useOfficialLink } from '../../../hooks/useOfficialLink';
 import { getErrorMessage } from '../../../utils/AppError';
-import { joinDetails } from '../../../utils/formatting';
 import { describeCounts } from '../hooks/useRefresh';
 import { deserializeError } from '../storedErrors';
 
@@ -26,20 +25,14 @@ function describeCoverage({ t, formatDate }, { coverageFrom, coverageTo }) {
   );
 }
 
-function describeLastRefresh({ t, formatDateTime }, source) {
-  if (!source.lastUpdated) return '';
-  const lastChecked = t('sources.lastChecked', { time: formatDateTime(source.lastUpdated) });
-  return joinDetails([source.status === 'ok' && describeCounts(t, source), lastChecked]);
-}
-
 function SourceStatus({ source }) {
-  const formatter = useFormatter();
-  const { t } = formatter;
+  const { t, formatDateTime } = useFormatter();
   if (source.status === 'ok' && !source.lastUpdated) return null;
   const isFailed = source.status === 'failed';
+  const label = source.status === 'ok' ? describeCounts(t, source) : t(`sources.status.${source.status}`);
   return (
     <View style={styles.status}>
-      <Badge {...STATUS_BADGES[source.status]} label={t(`sources.status.${source.status}`)} />
+      <Badge {...STATUS_BADGES[source.status]} label={label} />
       {isFailed && (
         <AppText variant="caption" color={tones.error.text} style={styles.statusText}>
           {getErrorMessage(t, deserializeError(source.lastError))}
@@ -47,7 +40,7 @@ function SourceStatus({ source }) {
       )}
       {Boolean(source.lastUpdated) && (
         <AppText variant="caption" color={colors.textSecondary} style={styles.statusText}>
-          {describeLastRefresh(formatter, source)}
+          {t('sources.lastChecked', { time: formatDateTime(source.lastUpdated) })}
         </AppText>
       )}
     </View>
@@ -66,39 +59,39 @@ export function SourceRow({ source, isLast, onRetry }) {
   const canRetry = source.status === 'failed' && Boolean(onRetry);
   return (
     <View style={[styles.row, !isLast && styles.divided]}>
-      <View style={styles.texts}>
-        <AppText weight="semibold">{name}</AppText>
-        <SourceLine
-          parts={[isEmpty ? formatter.formatInstitution(source.institution) : formatter.formatSource(source)]}
-        />
-        {Boolean(coverage || isEmpty) && (
-          <AppText variant="caption" color={colors.textMuted}>
-            {coverage || t('sources.noFigures')}
-          </AppText>
-        )}
-        <SourceStatus source={source} />
-        {(canRetry || source.revisionCount > 0) && (
-          <ButtonRow style={styles.actions}>
-            {canRetry && (
-              <Button
-                variant="link"
-                icon="refresh-outline"
-                label={t('common.retry')}
-                aria-label={t('sources.retrySource', { name })}
-                onPress={() => onRetry(source.id)}
-              />
-            )}
-            {source.revisionCount > 0 && (
-              <Button
-                variant="link"
-                icon="swap-horizontal-outline"
-                label={t('sources.showRevisions', { count: source.revisionCount })}
-                onPress={() => openScreen('SourceRevisions', { sourceId: source.id })}
-              />
-            )}
-          </ButtonRow>
-        )}
-      </View>
+      <AppText weight="semibold" style={styles.name}>
+        {name}
+      </AppText>
+      <SourceLine
+        parts={[isEmpty ? formatter.formatInstitution(source.institution) : formatter.formatSource(source)]}
+      />
+      {Boolean(coverage || isEmpty) && (
+        <AppText variant="caption" color={colors.textMuted}>
+          {coverage || t('sources.noFigures')}
+        </AppText>
+      )}
+      <SourceStatus source={source} />
+      {(canRetry || source.revisionCount > 0) && (
+        <ButtonRow style={styles.actions}>
+          {canRetry && (
+            <Button
+              variant="link"
+              icon="refresh-outline"
+              label={t('common.retry')}
+              aria-label={t('sources.retrySource', { name })}
+              onPress={() => onRetry(source.id)}
+            />
+          )}
+          {source.revisionCount > 0 && (
+            <Button
+              variant="link"
+              icon="swap-horizontal-outline"
+              label={t('sources.showRevisions', { count: source.revisionCount })}
+              onPress={() => openScreen('SourceRevisions', { sourceId: source.id })}
+            />
+          )}
+        </ButtonRow>
+      )}
       {Boolean(source.url) && (
         <IconButton
           role="link"
@@ -107,6 +100,7 @@ export function SourceRow({ source, isLast, onRetry }) {
           color={colors.accent}
           label={t('sources.openSource', { name })}
           onPress={() => openOfficialLink(source.url)}
+          style={styles.link}
         />
       )}
     </View>
@@ -114,9 +108,10 @@ export function SourceRow({ source, isLast, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  row: { gap: 1, paddingHorizontal: spacing.lg, paddingVertical: 11 },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  texts: { flex: 1, gap: 1, paddingVertical: 11 },
+  name: { paddingRight: spacing.xxl },
+  link: { position: 'absolute', top: 0, right: spacing.xs },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
