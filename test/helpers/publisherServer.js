@@ -21,7 +21,12 @@ function sendBody(request, response, body) {
  * return 404.
  */
 export function setUpPublisherServer() {
-  const publisher = {};
+  const publisher = {
+    fetchSource(sourceId, files, since = null) {
+      publisher.files = files;
+      return publisher.sourceFetcher.fetch(sourceId, since);
+    },
+  };
   const server = http.createServer((request, response) => {
     publisher.requests.push(request);
     const file = Object.entries(publisher.files).find(([urlPart]) => request.url.includes(urlPart))?.[1];
@@ -45,4 +50,10 @@ export function setUpPublisherServer() {
     server.close();
   });
   return publisher;
+}
+
+/** Returns {period: value} of one series of SourceData. */
+export function getValues({ observations }, seriesId) {
+  const seriesObservations = observations.filter((observation) => observation.seriesId === seriesId);
+  return Object.fromEntries(seriesObservations.map(({ period, value }) => [period, value]));
 }

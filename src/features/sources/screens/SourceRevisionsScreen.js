@@ -68,10 +68,10 @@ function RevisionList({ revisions }) {
   if (revisions.length === 0)
     return <EmptyState icon="checkmark-done-outline" title={t('sources.revisions.empty')} />;
   const columns = [
-    { title: t('sources.revisions.period'), flex: 1.4 },
+    { title: t('sources.revisions.period'), flex: 1.55 },
     { title: t('sources.revisions.oldValue'), isNumeric: true },
     { title: t('sources.revisions.newValue'), isNumeric: true },
-    { title: t('sources.revisions.change'), isNumeric: true },
+    { title: t('sources.revisions.change'), flex: 0.8, isNumeric: true },
   ];
   const renderItem = ({ item: { type, revision, rowIndex, isLast } }) =>
     type === 'heading' ? (
