@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
 
@@ -11,7 +12,8 @@ export function getQueryKey(queryFunction, queryArguments) {
 
 /**
  * Runs the module-level `queryFunction(database, ...queryArguments)`, and again after each committed
- * write. A reply to earlier arguments never replaces a later one. `keepsPreviousData` shows the last
+ * write, or for a hidden screen once it is shown.
+ * A reply to earlier arguments never replaces a later one. `keepsPreviousData` shows the last
  * result while the next loads, as a search box needs.
  */
 export function useDatabaseQuery(
@@ -20,10 +22,11 @@ export function useDatabaseQuery(
   { isEnabled = true, keepsPreviousData = false } = {},
 ) {
   const { database } = useServices();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: getQueryKey(queryFunction, queryArguments),
     queryFn: () => queryFunction(database, ...queryArguments),
-    enabled: isEnabled,
+    enabled: isEnabled && isFocused,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
