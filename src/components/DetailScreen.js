@@ -90,7 +90,7 @@ export function DetailScrollView({ style, children, ...props }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
-  wideHeader: { minHeight: 68 },
+  wideHeader: { minHeight: 68, paddingVertical: 10 },
   dividedHeader: { borderBottomWidth: 1, borderBottomColor: colors.border },
   titles: { flex: 1, paddingRight: spacing.sm },
   body: { flex: 1 },

@@ -1,13 +1,25 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+// Leaves part of the previous tab in view, which shows that the row scrolls.
+const SCROLL_MARGIN = 96;
+
 /** Each of `options` is `{value, label, count}`; a count of zero is not shown. */
 export function UnderlineTabs({ options, value, onChange }) {
+  const scrollViewRef = useRef(null);
+  const [tabOffsets, setTabOffsets] = useState({});
+  const selectedOffset = tabOffsets[value] ?? 0;
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
+
   return (
     <View style={styles.container}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -22,6 +34,9 @@ export function UnderlineTabs({ options, value, onChange }) {
               role="tab"
               aria-label={option.label}
               aria-selected={isSelected}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+              }
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >

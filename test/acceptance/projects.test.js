@@ -45,7 +45,7 @@ test('acceptance 6: a snapshot keeps its values after a refresh, with a newer-da
   await pressControl('Snapshots', 'tab');
   await pressControl(/Taken/);
 
-  expect(await screen.findByRole('tab', { name: /since|change/i })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Changes since' })).toBeOnTheScreen();
   expect(screen.getByText('Newer data available')).toBeOnTheScreen();
   expect(screen.getByText(/Version 3/)).toBeOnTheScreen();
   expect(screen.getAllByText(/^333/)).not.toHaveLength(0);

@@ -63,7 +63,7 @@ export function useBackupTasks() {
 
   function runReportingErrors(action) {
     setError(null);
-    return action().catch((actionError) => setError(isAbortError(actionError) ? null : actionError));
+    action().catch((actionError) => setError(isAbortError(actionError) ? null : actionError));
   }
 
   return {

@@ -13,23 +13,17 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { toSearchKey } from '../../../search/normalization';
+import { createTextFilter } from '../../../search/textFiltering';
 import { formatDocumentReference, formatVersion } from '../../../utils/citations';
 import { joinDetails } from '../../../utils/formatting';
 import { listPinnableVersions, pinVersion, unpinVersion } from '../pinnedVersionRepository';
 
-function filterVersions(formatter, versions, queryText) {
-  const queryKeys = queryText.split(/\s+/).map(toSearchKey);
-  return versions.filter((version) => {
-    const names = [
-      ...Object.values(version.title),
-      formatDocumentReference(formatter, version),
-      version.versionLabel,
-    ];
-    const versionKey = toSearchKey(names.join(' '));
-    return queryKeys.every((queryKey) => versionKey.includes(queryKey));
-  });
-}
+const filterVersions = createTextFilter(({ title, chapter, reference, versionLabel }) => [
+  ...Object.values(title),
+  chapter && `cap ${chapter} 第${chapter}章`,
+  reference,
+  versionLabel,
+]);
 
 /** Each tap pins or unpins a version at once. */
 export function VersionPickerDialog({ projectId, pinnedIds, onClose }) {
@@ -83,7 +77,7 @@ export function VersionPickerDialog({ projectId, pinnedIds, onClose }) {
       <QueryView query={versionsQuery}>
         {(versions) => (
           <VirtualList
-            data={filterVersions(formatter, versions, queryText)}
+            data={filterVersions(versions, queryText)}
             renderItem={renderVersion}
             ListEmptyComponent={
               <EmptyState
