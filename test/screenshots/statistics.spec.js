@@ -4,6 +4,7 @@ import { test } from '../helpers/browserFixtures';
 const WAGE_QUERY = 'bar bender';
 const COUNT_QUERY = 'blocks';
 const SERIES_ROW_PATTERN = / · /;
+const NEWER_DATA_MODE_PATTERN = /Newer data|較新數據|较新数据/;
 
 async function openSeries(app, page, queryText) {
   await app.typeText(app.t('statistics.searchSeries'), queryText);
@@ -56,6 +57,9 @@ test('statistics series', async ({ app, page }) => {
   await app.captureScreen('series-change');
   await app.pressControl(t('statistics.displays.table'), 'radio');
   await app.captureScreen('series-table');
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, 900);
+  await app.captureScreen('series-table-scrolled');
 });
 
 test('statistics comparison', async ({ app, page }) => {
@@ -90,4 +94,29 @@ test('statistics records', async ({ app, page }) => {
   await app.captureScreen('series-count');
   await app.findControl(t('statistics.chartLabel'), 'slider').click();
   await app.captureScreen('records');
+});
+
+test('statistics snapshot', async ({ app, page }) => {
+  const { t } = app;
+  await openCategory(app, 'tender_index');
+  await openSeries(app, page, '1970');
+  await app.pressControl(t('statistics.snapshot.take'));
+  await app.typeText(t('projects.nameLabel'), 'Tower');
+  await app.pressControl(t('projects.create'));
+  await app.openTab('Data');
+  await app.pressControl(t('common.back'));
+  await app.pressControl(new RegExp(t('common.updatedOn', { date: '' }).trim()));
+  await app.pressControl(NEWER_DATA_MODE_PATTERN, 'radio');
+  await app.pressControl(t('statistics.updateAll'));
+  await app.openTab('Projects');
+  await app.pressControl(/Tower/);
+  await app.pressControl(t('projects.tabs.snapshots'), 'tab');
+  await app.pressControl(new RegExp(t('projects.newerData')));
+  await app.captureScreen('snapshot');
+  await app.pressControl(t('statistics.snapshot.changesTab'), 'tab');
+  await app.captureScreen('snapshot-changes');
+  await app.pressControl(t('statistics.snapshot.frozenTab'), 'tab');
+  await app.pressControl(t('statistics.snapshot.openCurrent'));
+  await app.pressControl(t('statistics.presets.oneYear'), 'radio');
+  await app.captureScreen('series-provisional');
 });

@@ -58,7 +58,7 @@ function SnapshotDetail({ snapshot }) {
             label={t('statistics.snapshot.taken', { date: formatter.formatDateTime(taken) })}
           />
           {hasNewerData && (
-            <Badge tone="warning" icon="sync-outline" label={t('statistics.snapshot.newerData')} />
+            <Badge tone="warning" icon="sync-outline" label={t('projects.newerData')} />
           )}
         </ButtonRow>
         {hasNewerData && <UnderlineTabs options={tabs} value={activeTab} onChange={setActiveTab} />}
