@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { version } from '../../package.json';
+import { BaseMap } from '../../src/features/map/baseMap/BaseMap';
 import { usageTracker } from '../../src/services/usageTracker';
 import { fakeSourceFetcher } from '../sources/fakeSourceFetcher';
 import { database } from './database';
@@ -7,7 +8,6 @@ import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { localModel } from './localModel';
 import { locationProvider } from './locationProvider';
-import { MapView } from './MapView';
 import { pdfPrinter } from './pdfPrinter';
 import { pdfTextExtractor } from './pdfTextExtractor';
 import { PdfView } from './PdfView';
@@ -35,6 +35,6 @@ export const services = {
   sourceFetcher: fakeSourceFetcher,
   speechSynthesizer,
   usageTracker,
-  MapView,
+  MapView: BaseMap,
   PdfView,
 };

@@ -1,9 +1,9 @@
+import { BaseMap } from '../../src/features/map/baseMap/BaseMap';
 import { createTestDatabaseService } from '../helpers/testDatabase';
 import { createFakeFileStore } from './fakeFileStore';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
 import { createFakeLocalModel } from './fakeLocalModel';
 import { createFakeLocationProvider } from './fakeLocationProvider';
-import { FakeMapView } from './FakeMapView';
 import { createFakePdfPrinter } from './fakePdfPrinter';
 import { createFakePdfTextExtractor } from './fakePdfTextExtractor';
 import { FakePdfView } from './FakePdfView';
@@ -30,7 +30,7 @@ export async function createFakeServices() {
     sourceFetcher: createFakeSourceFetcher(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     usageTracker: { track: jest.fn() },
-    MapView: FakeMapView,
+    MapView: BaseMap,
     PdfView: FakePdfView,
   };
 }

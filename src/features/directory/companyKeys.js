@@ -28,6 +28,9 @@ export function toFullWords(name) {
   return splitNameWords(name ?? '').map(expandAbbreviation);
 }
 
+// "H.K." and "A. B. C." are also typed as "HK" and "ABC".
+const listInitialisms = (name) => (name.match(/\b(?:[a-z]\. ?)+[a-z]\b/gi) ?? []).map(toSearchKey);
+
 /**
  * The text that a search scans. Each word has a space before and after it, so that a pattern can match
  * the start of a word or a whole word. The name is repeated without spaces, so "WINGHING" finds "WING HING".
@@ -37,6 +40,7 @@ export function createSearchKey({ nameEn, nameZh, registrations }) {
   const words = [
     ...englishWords,
     englishWords.slice(0, 3).join(''),
+    ...listInitialisms(nameEn ?? ''),
     toSearchKey(nameZh ?? ''),
     ...splitNameWords(nameZh ?? '').filter((word) => !containsHan(word)),
     ...registrations.flatMap((registration) => splitNameWords(registration.number)),

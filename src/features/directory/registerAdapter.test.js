@@ -1,0 +1,106 @@
+import { createRegisterFile, createRegisterRow } from '../../../test/helpers/registerFiles';
+import { parseRegister, removePersonalData } from './registerAdapter';
+
+const parseRows = (...rows) => parseRegister(createRegisterFile(rows));
+const ALPHA_ROW = createRegisterRow('GBC 1/2020', 'ALPHA WORKS LIMITED', '甲工程有限公司');
+
+describe('a registration', () => {
+  it('has its classes, expiry date and renewal flag', () => {
+    const values = {
+      COMP_CLASS: '<br>II,III<br>II',
+      EXPIRY_DATE: '02/03/2028',
+      FLAG: '@',
+      DISTRICT_CHINESE: '觀塘區',
+    };
+    expect(parseRows(createRegisterRow('MWC 7/2015', 'BETA CO', '乙公司', values))).toMatchObject([
+      {
+        district: 'kwunTong',
+        registrations: [
+          {
+            number: 'MWC 7/2015',
+            trade: 'minorWorks',
+            classes: ['II', 'III'],
+            expiryDate: '2028-03-02',
+            isRenewalPending: true,
+          },
+        ],
+      },
+    ]);
+  });
+
+  it('is kept once where its row repeats', () => {
+    expect(parseRows(ALPHA_ROW, ALPHA_ROW)[0].registrations).toHaveLength(1);
+  });
+
+  it('has no English name where the register has only a placeholder', () => {
+    expect(
+      parseRows(createRegisterRow('MWC 1/2020', 'CHINESE COMPANY NAME ONLY 丙記', '丙記')),
+    ).toMatchObject([{ nameEn: null, nameZh: '丙記' }]);
+  });
+});
+
+describe('grouping', () => {
+  it('joins the registrations of a limited company, however its name is abbreviated', () => {
+    const companies = parseRows(
+      createRegisterRow('SC(F) 2/2020', 'A & B CO., LTD.'),
+      createRegisterRow('GBC 9/2019', 'A AND B COMPANY LIMITED'),
+    );
+    expect(companies).toMatchObject([{ trades: ['generalBuilding', 'foundation'] }]);
+  });
+
+  it('separates firms whose Chinese names differ', () => {
+    expect(
+      parseRows(
+        createRegisterRow('GBC 1/2020', 'BETA CO', '乙公司'),
+        createRegisterRow('MWC 2/2020', 'BETA CO', '丙公司'),
+      ),
+    ).toHaveLength(2);
+  });
+
+  it('separates namesake firms in one register', () => {
+    const companies = parseRows(
+      createRegisterRow('MWC 1/2020', 'BETA CO', '乙公司'),
+      createRegisterRow('MWC 2/2020', 'BETA CO', '乙公司'),
+    );
+    expect(companies.map(({ id }) => id)).toEqual(['bd-mwc-1-2020', 'bd-mwc-2-2020']);
+  });
+});
+
+describe('personal data', () => {
+  const csvText = createRegisterFile([
+    createRegisterRow('RSE 5/2001', 'PRIVATE EMPLOYER', '', { ENGLISH_NAME: 'PRIVATE NAME' }),
+    createRegisterRow('MWC(W) 6/2011', 'PRIVATE TRADER'),
+    {
+      ...ALPHA_ROW,
+      AS_NAME_ENGLISH: 'PRIVATE SIGNATORY',
+      TELEPHONE_NO: 'PRIVATE PHONE',
+      EMAIL: 'PRIVATE EMAIL',
+    },
+  ]);
+
+  it('is not in the parsed companies', () => {
+    expect(parseRegister(csvText)).toEqual(parseRows(ALPHA_ROW));
+  });
+
+  it('is removed from a file to be stored, which still parses alike', () => {
+    const storedText = removePersonalData(csvText);
+    expect(storedText).not.toContain('PRIVATE');
+    expect(parseRegister(storedText)).toEqual(parseRegister(csvText));
+  });
+});
+
+it('reads a file that starts with a byte order mark', () => {
+  expect(parseRegister(`\uFEFF${createRegisterFile([ALPHA_ROW])}`)).toEqual(parseRows(ALPHA_ROW));
+});
+
+it.each([
+  ['an HTML error page', '<!DOCTYPE html><html><body>Service unavailable</body></html>'],
+  ['an empty file', ''],
+  ['a renamed column', createRegisterFile([ALPHA_ROW]).replace('EXPIRY_DATE', 'EXPIRY')],
+  ['a file cut off inside a row', createRegisterFile([ALPHA_ROW]).slice(0, -25)],
+  ['another date format', createRegisterFile([{ ...ALPHA_ROW, EXPIRY_DATE: '2030-01-31' }])],
+])('rejects %s', (name, csvText) => {
+  expect(() => parseRegister(csvText)).toThrow(
+    expect.objectContaining({ code: 'directory.invalidRegister' }),
+  );
+});

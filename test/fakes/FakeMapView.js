@@ -1,3 +1,0 @@
-export function FakeMapView() {
-  return null;
-}
