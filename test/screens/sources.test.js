@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setSourceStatus } from '../../src/features/sources/sourceRepository';
 import { AppError } from '../../src/utils/AppError';
 import { createFakeSourceFetcher, createSourceData, waitUntilAborted } from '../fakes/fakeSourceFetcher';
-import { openTab, pressControl, renderApp } from '../helpers/renderApp';
+import { openTab, pressControl, renderApp, TABLET } from '../helpers/renderApp';
 
 const SOURCE_ID = 'sample-prices';
 
 async function openSources(replies, prepareDatabase) {
   const sourceFetcher = createFakeSourceFetcher(replies);
-  await renderApp({ services: { sourceFetcher }, prepareDatabase });
+  await renderApp({ services: { sourceFetcher }, prepareDatabase, size: TABLET });
   await openTab('Settings');
   await pressControl('Sources and updates');
   await screen.findByText('Updated from the publisher');

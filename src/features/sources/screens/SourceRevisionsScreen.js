@@ -18,6 +18,9 @@ import { getSourceRevisions } from '../sourceRepository';
 
 const MISSING_VALUE = '–';
 
+// In a narrower pane, four columns would break a six-digit value across lines.
+const MIN_WIDTH_FOR_CHANGE_COLUMN = 400;
+
 function createItems(revisions) {
   return [...groupBy(revisions, ({ seriesId }) => seriesId)].flatMap(([seriesId, seriesRevisions]) => [
     { id: seriesId, type: 'heading', revision: seriesRevisions[0] },
@@ -64,15 +67,16 @@ function SeriesHeading({ revision, columns }) {
 function RevisionList({ revisions }) {
   const formatter = useFormatter();
   const { t } = formatter;
-  const { detailPadding } = useLayout();
+  const { detailPadding, detailWidth } = useLayout();
   if (revisions.length === 0)
     return <EmptyState icon="checkmark-done-outline" title={t('sources.revisions.empty')} />;
   const columns = [
-    { title: t('sources.revisions.period'), flex: 1.55 },
+    { title: t('sources.revisions.period'), flex: 1.4 },
     { title: t('sources.revisions.oldValue'), isNumeric: true },
     { title: t('sources.revisions.newValue'), isNumeric: true },
-    { title: t('sources.revisions.change'), flex: 0.8, isNumeric: true },
   ];
+  if (detailWidth >= MIN_WIDTH_FOR_CHANGE_COLUMN)
+    columns.push({ title: t('sources.revisions.change'), isNumeric: true });
   const renderItem = ({ item: { type, revision, rowIndex, isLast } }) =>
     type === 'heading' ? (
       <SeriesHeading revision={revision} columns={columns} />
