@@ -10,6 +10,6 @@ export const redlineColors = {
 export const changeStyles = {
   added: { tone: 'success', icon: 'add' },
   removed: { tone: 'error', icon: 'remove' },
-  changed: { tone: 'warning', icon: 'pencil' },
-  moved: { tone: 'info', icon: 'swap-vertical' },
+  changed: { tone: 'info', icon: 'create-outline' },
+  moved: { tone: 'neutral', icon: 'swap-vertical' },
 };

@@ -1,4 +1,4 @@
-import { formatPassageTitle, formatProvision, formatVersion } from '../../utils/citations';
+import { formatPassageTitle, formatProvision } from '../../utils/citations';
 import { joinDetails } from '../../utils/formatting';
 
 export const COUNTED_TYPES = ['added', 'removed', 'changed'];
@@ -10,11 +10,6 @@ const CONTEXT_PARAGRAPH_COUNT = 1;
 export const isChange = (clause) => clause.type !== 'unchanged';
 
 export const isAmendedParagraph = ({ segments }) => segments.some((segment) => segment.type !== 'unchanged');
-
-/** "First issue · 1 Mar 2026 → Revision A · 1 Sep 2026". */
-export function formatComparedVersions(formatter, { left, right }) {
-  return `${formatVersion(formatter, left)} → ${formatVersion(formatter, right)}`;
-}
 
 /** "1 added · 3 changed", or that there are no differences. */
 export function formatChangeCounts({ t }, summary) {

@@ -28,10 +28,26 @@ function CountTile({ type, clauseCount }) {
   );
 }
 
+function VersionSource({ side, version: { versionLabel, ...version } }) {
+  const formatter = useFormatter();
+  const dateText = formatVersion(formatter, version);
+  return (
+    <View style={styles.version}>
+      <AppText variant="label" color={colors.textMuted}>
+        {formatter.t(`comparisons.sides.${side}`)}
+      </AppText>
+      <AppText variant="caption" weight="semibold">
+        {versionLabel || dateText}
+      </AppText>
+      {Boolean(versionLabel) && <SourceLine parts={[dateText]} />}
+      <SourceLine parts={[formatter.formatInstitution(version.institution)]} />
+    </View>
+  );
+}
+
 /** The counts of clauses, and the source of each version above the column that shows it. */
 export function ComparisonSummary({ summary, hasChanges }) {
-  const formatter = useFormatter();
-  const { t } = formatter;
+  const { t } = useFormatter();
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
@@ -41,15 +57,7 @@ export function ComparisonSummary({ summary, hasChanges }) {
       </View>
       <View style={styles.row}>
         {SIDES.map((side) => (
-          <View key={side} style={styles.version}>
-            <AppText variant="label" color={colors.textMuted}>
-              {t(`comparisons.sides.${side}`)}
-            </AppText>
-            <AppText variant="caption" weight="semibold">
-              {formatVersion(formatter, summary[side])}
-            </AppText>
-            <SourceLine parts={[formatter.formatInstitution(summary[side].institution)]} />
-          </View>
+          <VersionSource key={side} side={side} version={summary[side]} />
         ))}
       </View>
       {!hasChanges && <Banner tone="success" message={t('comparisons.noDifferencesMessage')} />}

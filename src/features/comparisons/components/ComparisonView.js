@@ -1,12 +1,9 @@
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { ButtonRow } from '../../../components/Button';
 import { DetailScreen } from '../../../components/DetailScreen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { VirtualList } from '../../../components/VirtualList';
 import { colors, spacing } from '../../../constants/theme';
-import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { formatDocumentReference } from '../../../utils/citations';
@@ -14,27 +11,18 @@ import { joinDetails } from '../../../utils/formatting';
 import { isChange } from '../comparisonFormatting';
 import { buildComparisonRows } from '../comparisonRows';
 import { ChangeNavigator } from './ChangeNavigator';
-import { ComparisonRow } from './ComparisonRow';
-import { ComparisonSummary } from './ComparisonSummary';
-
-const getRowType = (row) => row.type;
-
-// Undefined above the first change, so that the list starts at its summary.
-function findTitleRowIndex(rows, changeIndex) {
-  return changeIndex < 0 ? undefined : rows.findIndex((row) => row.changeIndex === changeIndex);
-}
+import { ComparisonList } from './ComparisonList';
 
 /** The screen of a comparison, saved or not. `actions` go in the header, and `mainAction` in the footer. */
 export function ComparisonView({ comparison: { summary, diff }, statusText, actions, mainAction }) {
   const formatter = useFormatter();
   const { t } = formatter;
-  const { isDetailWide, detailPadding } = useLayout();
-  const { openScreen } = usePaneNavigation();
+  const { isDetailWide, detailWidth, detailPadding } = useLayout();
   const listRef = useRef(null);
   const [scope, setScope] = useState('changes');
   const [columnLayout, setColumnLayout] = useState('sideBySide');
   const [changeIndex, setChangeIndex] = useState(-1);
-  const [initialChangeIndex, setInitialChangeIndex] = useState(-1);
+  const isSideBySide = isDetailWide && columnLayout === 'sideBySide';
   const changes = useMemo(() => diff.filter(isChange), [diff]);
   const rows = useMemo(() => buildComparisonRows(diff, scope === 'fullText'), [diff, scope]);
   const createOptions = (values) =>
@@ -42,21 +30,7 @@ export function ComparisonView({ comparison: { summary, diff }, statusText, acti
 
   function showChange(index) {
     setChangeIndex(index);
-    listRef.current.scrollToIndex({ index: findTitleRowIndex(rows, index), animated: false });
-  }
-
-  function changeScope(newScope) {
-    setInitialChangeIndex(changeIndex);
-    setScope(newScope);
-  }
-
-  function trackScrollPosition({ nativeEvent }) {
-    const firstVisibleRow = rows[listRef.current.getFirstVisibleIndex()];
-    setChangeIndex(nativeEvent.contentOffset.y > 0 && firstVisibleRow ? firstVisibleRow.changeIndex : -1);
-  }
-
-  function openClause({ type, passageId }) {
-    openScreen('Reader', { versionId: type === 'removed' ? summary.left.id : summary.right.id, passageId });
+    listRef.current.scrollToChange(index);
   }
 
   return (
@@ -78,7 +52,7 @@ export function ComparisonView({ comparison: { summary, diff }, statusText, acti
         <SegmentedControl
           options={createOptions(['changes', 'fullText'])}
           value={scope}
-          onChange={changeScope}
+          onChange={setScope}
           style={!isDetailWide && styles.onlyControl}
         />
         {isDetailWide && (
@@ -89,29 +63,15 @@ export function ComparisonView({ comparison: { summary, diff }, statusText, acti
           />
         )}
       </ButtonRow>
-      <VirtualList
-        key={scope}
+      {/* Each of these changes every row's height, so the list is mounted again at the current change. */}
+      <ComparisonList
+        key={`${scope} ${isSideBySide} ${detailWidth}`}
         ref={listRef}
-        data={rows}
-        getItemType={getRowType}
-        initialScrollIndex={findTitleRowIndex(rows, initialChangeIndex)}
-        onScrollEndDrag={trackScrollPosition}
-        onMomentumScrollEnd={trackScrollPosition}
-        contentContainerStyle={{ paddingHorizontal: detailPadding }}
-        ListHeaderComponent={<ComparisonSummary summary={summary} hasChanges={changes.length > 0} />}
-        ListFooterComponent={
-          <AppText variant="caption" color={colors.textMuted} style={styles.disclaimer}>
-            {t('comparisons.disclaimer')}
-          </AppText>
-        }
-        renderItem={({ item: row }) => (
-          <ComparisonRow
-            row={row}
-            isCurrent={row.changeIndex === changeIndex}
-            isSideBySide={isDetailWide && columnLayout === 'sideBySide'}
-            onOpenClause={openClause}
-          />
-        )}
+        summary={summary}
+        rows={rows}
+        changeIndex={changeIndex}
+        isSideBySide={isSideBySide}
+        onScrollToChange={setChangeIndex}
       />
     </DetailScreen>
   );
@@ -125,7 +85,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   onlyControl: { flex: 1 },
-  disclaimer: { paddingVertical: spacing.xl, textAlign: 'center' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../utils/collections';
 import { pairSimilarClauses } from './pairSimilarClauses';
 import { shareBoundaries } from './shareBoundaries';
 import { refineSpans, splitSpan, splitSpanByKey } from './spans';
@@ -12,6 +13,18 @@ const getReferenceAndTextKey = (clause) => `${clause.referenceKey} ${clause.key}
 
 function getReferenceAndKindKey({ referenceKey, passage, isContinuation }) {
   return referenceKey === null || isContinuation ? null : `${passage.kind} ${referenceKey}`;
+}
+
+/** Pairs, in order, the clauses of a text that recurs as often on both sides, such as "Not used". */
+function pairRecurringClauses({ left, right }) {
+  const groupIndexes = (clauses) => groupBy(clauses.keys(), (index) => clauses[index].key);
+  const leftIndexesByKey = groupIndexes(left);
+  const pairs = [...groupIndexes(right)].flatMap(([key, rightIndexes]) => {
+    const leftIndexes = leftIndexesByKey.get(key);
+    if (leftIndexes?.length !== rightIndexes.length) return [];
+    return rightIndexes.map((rightIndex, index) => ({ leftIndex: leftIndexes[index], rightIndex }));
+  });
+  return pairs.sort((first, second) => first.rightIndex - second.rightIndex);
 }
 
 /** Maps each unmatched right clause to the unmatched left clause, elsewhere, that it came from. */
@@ -50,6 +63,7 @@ function listClausePairs(spans, originsByClause) {
 export async function alignClauses(leftClauses, rightClauses, { yieldIfDue, onProgress }) {
   const steps = [
     (span) => splitSpanByKey(span, getTextKey),
+    (span) => splitSpan(span, pairRecurringClauses(span)),
     (span) => splitSpanByKey(span, getReferenceAndTextKey),
     async (span) => splitSpanByKey(await shareBoundaries(span, yieldIfDue), getTextKey),
     async (span) => splitSpan(span, await pairSimilarClauses(span, MIN_AMENDED_SIMILARITY, yieldIfDue)),

@@ -30,7 +30,7 @@ export function createRedlineParagraphs(spans) {
     const startsParagraph = paragraphs.length === 0 || (token.lineLayout && !continuingToken);
     if (startsParagraph) paragraphs.push(createParagraph(token.lineLayout ?? {}, []));
     const { segments } = paragraphs.at(-1);
-    const needsSpace = type === 'unchanged' && continuingToken && /^\s/.test(continuingToken.text);
+    const needsSpace = continuingToken && /^\s/.test(continuingToken.text);
     const lineStart = needsSpace ? ' ' : '';
     const text = toDisplayText(token.lineLayout ? lineStart + token.text.trimStart() : token.text);
     if (segments.at(-1)?.type === type) segments.at(-1).text += text;

@@ -11,6 +11,8 @@ export function ExportItemRow({ kind, item, isChecked, onPress }) {
   const { title, details } = ITEM_DESCRIBERS[kind](useFormatter(), item);
   // The title usually has the location already, and the report has the date of saving.
   const { location, saved, compared, ...shownDetails } = details;
+  const detailTexts = Object.values(shownDetails);
+  const sourceLines = kind === 'comparisons' ? detailTexts.map((text) => [text]) : [detailTexts];
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={styles.row}>
       <Icon
@@ -21,7 +23,9 @@ export function ExportItemRow({ kind, item, isChecked, onPress }) {
       <View style={styles.texts}>
         <AppText weight="semibold">{title}</AppText>
         {kind === 'notes' && <AppText numberOfLines={2}>{item.body}</AppText>}
-        <SourceLine parts={Object.values(shownDetails)} />
+        {sourceLines.map((parts, index) => (
+          <SourceLine key={index} parts={parts} />
+        ))}
       </View>
     </Touchable>
   );

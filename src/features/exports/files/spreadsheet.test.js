@@ -39,3 +39,25 @@ test('counts a Chinese character as two columns of width', () => {
   const [latinColumn, chineseColumn] = readSheet([['a'.repeat(20), '棚'.repeat(10)]])['!cols'];
   expect(chineseColumn.wch).toBe(latinColumn.wch);
 });
+
+test('makes a row tall enough for its wrapped text', () => {
+  const [shortRow, longRow] = readSheet([
+    ['Title', 'Text'],
+    ['Clause', 'word '.repeat(100)],
+  ])['!rows'];
+  expect(longRow.hpt).toBeGreaterThan(shortRow.hpt * 5);
+});
+
+test('shades the header row', () => {
+  const sheet = readWorkbook([
+    {
+      name: 'Data',
+      rows: [
+        ['Period', 'Value'],
+        ['2026', 1],
+      ],
+      headerRowIndex: 0,
+    },
+  ]).Sheets.Data;
+  expect([sheet.B1.s.patternType, sheet.B2.s.patternType]).toEqual(['solid', 'none']);
+});
