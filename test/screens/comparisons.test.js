@@ -16,7 +16,7 @@ async function openProject({ changeDatabase = async () => {}, ...options } = {})
     },
   });
   await openTab('Projects');
-  await pressControl(/Kai Tak Area 2B/);
+  await pressControl(/^Kai Tak Area 2B/);
   await pressControl(/Comparisons/, 'tab');
   return services;
 }
