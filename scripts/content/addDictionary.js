@@ -31,7 +31,7 @@ async function linkStatutoryEntry(transaction, { id, statutoryText }) {
 }
 
 export async function addDictionary(transaction, { legislation }) {
-  const name = createLocalizedText('Plumbline glossary (model-written)', '準繩詞彙表（模型編寫）');
+  const name = createLocalizedText('Plumbline glossary', '準繩詞彙表');
   await insertRows(transaction, 'sources', [{ ...GLOSSARY_SOURCE, name }]);
 
   const glossary = readGlossary();

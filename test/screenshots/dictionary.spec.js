@@ -22,8 +22,11 @@ test('dictionary', async ({ app, page }) => {
   await app.captureScreen('dictionary-term');
   await app.pressControl(t('dictionary.playSpeech', { language: t('dictionary.spokenLanguages.cantonese') }));
   await app.captureScreen('dictionary-term-playing');
-  await page.getByText(t('dictionary.relatedTerms')).evaluate((element) => element.scrollIntoView());
-  await app.captureScreen('dictionary-term-passages');
+  for (const width of [1180, 390]) {
+    await app.resizeWindow(width);
+    await page.getByText(t('dictionary.relatedTerms')).evaluate((element) => element.scrollIntoView());
+    await app.captureScreen('dictionary-term-passages', [width]);
+  }
   await app.pressControl(/Plumbline glossary|詞彙表|词汇表/);
   await app.captureScreen('dictionary-source');
   await app.pressControl(t('common.done'));
@@ -54,6 +57,7 @@ test('favourites', async ({ app, page }) => {
   const { t } = app;
   await app.resizeWindow(1180);
   await app.openTab('Favourites');
+  await app.findControl(t('favourites.lookUpTerm')).waitFor();
   await app.captureScreen('favourites-empty');
   const favourites = [
     ['term', 'scaffolding'],
@@ -66,6 +70,7 @@ test('favourites', async ({ app, page }) => {
   await page.evaluate((text) => localStorage.setItem('favourites', text), JSON.stringify(favourites));
   await app.restartApp();
   await app.openTab('Favourites');
+  await app.findControl(t('favourites.kinds.term')).waitFor();
   await app.captureScreen('favourites-list');
   await app.pressControl(t('favourites.remove', { title: 'scaffolding' }));
   await app.captureScreen('favourites-removed');

@@ -33,6 +33,6 @@ export function toBaseKey(text) {
 /** Jyutping or Pinyin without tones or spaces. Keyboards type ü as v or u. */
 export function toReadingKey(text) {
   return toSearchKey(text)
-    .replace(/(?<=[a-z])[1-6](?!\d)/g, '')
+    .replace(/(?<!\d)[1-6](?!\d)/g, '')
     .replaceAll('v', 'u');
 }

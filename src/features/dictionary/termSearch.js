@@ -35,7 +35,7 @@ function matchAllWords(words, listOtherForms) {
 
 function listDirectMatchers(queryText, words) {
   const key = toSearchKey(queryText);
-  const readingKey = containsHan(key) ? null : toReadingKey(queryText);
+  const readingKey = /^[a-z][a-z0-9]*$/.test(key) ? toReadingKey(queryText) : null;
   const isEnding = readingKey && words.length === 1 && key.length >= MIN_ENDING_LENGTH;
   return [
     matchKey(['name'], key),

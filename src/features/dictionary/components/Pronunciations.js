@@ -12,6 +12,8 @@ import { useSpeech } from '../hooks/useSpeech';
 const MAX_COLUMN_LETTER_COUNT = 13;
 const MAX_COLUMN_HEADWORD_LENGTH = 24;
 
+const ENGLISH_ACCENTS = { 'en-GB': 'british', 'en-US': 'american' };
+
 function SpeakerButton({ language, isAvailable, isPlaying, onPress }) {
   const { t } = useTranslation();
   const idleIcon = isAvailable ? 'volume-high' : 'volume-mute';
@@ -42,8 +44,9 @@ export function Pronunciations({ term }) {
   const { t } = useTranslation();
   const { voices, playingLanguage, toggleSpeech } = useSpeech();
   const hasColumns = useLayout().isDetailWide && fitsColumn(term.en);
+  const accent = ENGLISH_ACCENTS[voices?.english?.languageTag];
   const pronunciations = [
-    { language: 'english', text: term.en },
+    { language: 'english', text: term.en, reading: accent && t(`dictionary.accents.${accent}`) },
     { language: 'cantonese', text: term.zhHant, reading: term.jyutping },
     { language: 'mandarin', text: term.zhHans, reading: term.pinyin },
   ];
@@ -79,7 +82,7 @@ export function Pronunciations({ term }) {
           language={language}
           isAvailable={Boolean(voices?.[language])}
           isPlaying={playingLanguage === language}
-          onPress={() => toggleSpeech(language, text)}
+          onPress={() => void toggleSpeech(language, text)}
         />
       </Container>
     );

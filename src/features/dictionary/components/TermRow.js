@@ -17,7 +17,7 @@ export function TermRow({ term, queryText = '', hasDiscipline = true }) {
   const { id, en, discipline, matchedKind = 'headword', matchedText } = term;
   const chinese = formatChinese(formatter, term);
   const aliasLabel = matchedKind === 'headword' ? null : formatter.t(`dictionary.nameKinds.${matchedKind}`);
-  const findHighlights = (text) => (queryText ? findNameHighlights(text, queryText) : []);
+  const findHighlights = (text, options) => (queryText ? findNameHighlights(text, queryText, options) : []);
   const headwords = formatHeadwords(formatter, term);
   return (
     <ListRow
@@ -40,7 +40,7 @@ export function TermRow({ term, queryText = '', hasDiscipline = true }) {
             variant="caption"
             weight="medium"
             text={matchedText}
-            highlights={findHighlights(matchedText)}
+            highlights={findHighlights(matchedText, { isReading: matchedKind === 'reading' })}
           />
         </AppText>
       )}

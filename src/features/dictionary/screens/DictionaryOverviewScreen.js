@@ -16,7 +16,7 @@ import { toLocalDate } from '../../../utils/formatting';
 import { TermDefinition } from '../components/TermDefinition';
 import { TermHeadwords } from '../components/TermHeadwords';
 import { TermSourceFooter } from '../components/TermSourceFooter';
-import { formatAlias, formatHeadwords } from '../termFormatting';
+import { formatAlias, formatChinese } from '../termFormatting';
 import { getDailyTerms } from '../termRepository';
 
 function SiteWordCard({ term }) {
@@ -31,7 +31,10 @@ function SiteWordCard({ term }) {
           {alias.reading}
         </AppText>
         <AppText variant="caption" weight="medium" color={colors.textSecondary} style={styles.meaning}>
-          {formatHeadwords(formatter, term)}
+          {term.en}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {formatChinese(formatter, term)}
         </AppText>
       </Touchable>
     </Card>

@@ -77,7 +77,7 @@ function TermDetails({ term }) {
         {term.definition && (
           <Section title={t('dictionary.definition')}>
             <TermDefinition definition={term.definition} />
-            {term.chapter && (
+            {term.chapter && term.statutoryDefinitions.length === 0 && (
               <SourceLine parts={[t('dictionary.statutoryChinese', { chapter: term.chapter })]} />
             )}
           </Section>
