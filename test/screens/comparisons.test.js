@@ -4,11 +4,10 @@ import {
   SAMPLE_VERSION_IDS,
   saveSampleComparison,
 } from '../helpers/projectFixtures';
-import { openTab, pressControl, renderApp, TABLET } from '../helpers/renderApp';
+import { openTab, pressControl, renderApp, resizeWindow, TABLET } from '../helpers/renderApp';
 
-async function openProject({ changeDatabase = async () => {}, ...options } = {}) {
+async function openProject({ changeDatabase = async () => {} } = {}) {
   const services = await renderApp({
-    ...options,
     async prepareDatabase(database) {
       const { projectId } = await createBookmarkedProject(database);
       await saveSampleComparison(database, projectId);
@@ -58,8 +57,9 @@ test('opens a saved comparison after a version is deleted, and steps through its
 });
 
 test('shows the full text of both versions side by side on a tablet', async () => {
-  await openProject({ size: TABLET });
-  await pressControl(/Tender issue .* Contract issue/);
+  await openProject();
+  await pressControl(/Sample Building Contract/);
+  resizeWindow(TABLET);
 
   await pressControl('Full text', 'radio');
 

@@ -88,9 +88,10 @@ function calculateRowHeight(row) {
 
 /**
  * Returns an xlsx file as base64. A string is always stored as text, never as a formula or a number.
+ * The first row of several cells is the header, and the one-cell rows above it are the title and sources.
  * A sheet's name may be shortened, so a full title belongs in a cell.
  *
- * @param {{name: string, rows: (string | number | null)[][], headerRowIndex?: number}[]} sheets
+ * @param {{name: string, rows: (string | number | null)[][]}[]} sheets
  */
 export function createSpreadsheet(sheets) {
   const { utils, write } = require('xlsx');

@@ -56,7 +56,6 @@ test('shades the header row', () => {
         ['Period', 'Value'],
         ['2026', 1],
       ],
-      headerRowIndex: 0,
     },
   ]).Sheets.Data;
   expect([sheet.B1.s.patternType, sheet.B2.s.patternType]).toEqual(['solid', 'none']);

@@ -27,7 +27,7 @@ const STYLES_XML = `<?xml version="1.0" encoding="UTF-8" standalone="yes"?>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
 
-function getStyleName({ rows, headerRowIndex }, rowIndex) {
+function getStyleName(rows, rowIndex, headerRowIndex) {
   if (rowIndex === headerRowIndex) return 'header';
   if (rows[rowIndex].length > 1) return 'body';
   return rowIndex === 0 ? 'title' : 'line';
@@ -39,11 +39,13 @@ function getStyleName({ rows, headerRowIndex }, rowIndex) {
  */
 export function applyCellStyles(workbookBytes, sheets) {
   const files = { ...unzipSync(workbookBytes), 'xl/styles.xml': strToU8(STYLES_XML) };
-  sheets.forEach((sheet, index) => {
+  sheets.forEach(({ rows }, index) => {
+    const headerRowIndex = rows.findIndex((row) => row.length > 1);
     const path = `xl/worksheets/sheet${index + 1}.xml`;
     const styledXml = strFromU8(files[path]).replace(
       /<c r="[A-Z]+(\d+)"/g,
-      (cellStart, rowNumber) => `${cellStart} s="${STYLE_INDEXES[getStyleName(sheet, rowNumber - 1)]}"`,
+      (cellStart, rowNumber) =>
+        `${cellStart} s="${STYLE_INDEXES[getStyleName(rows, rowNumber - 1, headerRowIndex)]}"`,
     );
     files[path] = strToU8(styledXml);
   });

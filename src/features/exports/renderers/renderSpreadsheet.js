@@ -13,7 +13,16 @@ function createSummarySheet({ title, projectName, dateText, disclaimer, labels, 
   const countRows = sections.map((section) => [section.title, section.items.length]);
   return {
     name: labels.summary,
-    rows: [[projectName], [title], [dateText], [], ...countRows, [], [disclaimer, null]],
+    rows: [
+      [projectName],
+      [title],
+      [dateText],
+      [],
+      [labels.contents, labels.count],
+      ...countRows,
+      [],
+      [disclaimer, null],
+    ],
   };
 }
 
@@ -24,7 +33,7 @@ function createTextSheet({ title, items }, labels) {
     item.paragraphs.map(({ segments }) => joinSegments(segments)).join('\n'),
     ...item.details.map((detail) => detail.value),
   ]);
-  return { name: title, rows: [header, ...rows], headerRowIndex: 0 };
+  return { name: title, rows: [header, ...rows] };
 }
 
 function createItemSheet({ number, title, details }, header, rows) {
@@ -32,7 +41,6 @@ function createItemSheet({ number, title, details }, header, rows) {
   return {
     name: `${number} ${title}`,
     rows: [...titleRows, header, ...rows],
-    headerRowIndex: titleRows.length,
   };
 }
 

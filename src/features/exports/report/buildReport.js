@@ -40,6 +40,8 @@ const LABEL_NAMES = [
   'addedText',
   'removedText',
   'summary',
+  'contents',
+  'count',
 ];
 
 const CONTENT_BUILDERS = {
