@@ -162,6 +162,8 @@ test('shows the frozen value of a snapshot, and the revision beside it', async (
   expect(screen.getByText('Newer data available')).toBeOnTheScreen();
   await pressControl('Changes since', 'tab');
   expect(
-    await screen.findByLabelText(/2026 Q2, .*version 1\): 1,800, .*version 2\): 1,818, Change: \+1\.0%/),
+    await screen.findByLabelText(
+      /2026 Q2, Snapshot\sVersion 1: 1,800, Now\sVersion 2: 1,818, Change: \+1\.0%/,
+    ),
   ).toBeOnTheScreen();
 });

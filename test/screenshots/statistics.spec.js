@@ -112,6 +112,7 @@ test('statistics snapshot', async ({ app, page }) => {
   await app.pressControl(/Tower/);
   await app.pressControl(t('projects.tabs.snapshots'), 'tab');
   await app.pressControl(new RegExp(t('projects.newerData')));
+  await app.findControl(t('statistics.snapshot.openCurrent')).waitFor();
   await app.captureScreen('snapshot');
   await app.pressControl(t('statistics.snapshot.changesTab'), 'tab');
   await app.captureScreen('snapshot-changes');

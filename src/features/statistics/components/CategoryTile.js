@@ -5,7 +5,6 @@ import { Touchable } from '../../../components/Touchable';
 import { categoryColors } from '../../../constants/statisticsColors';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { joinDetails } from '../../../utils/formatting';
 import { formatSeriesNumber } from '../seriesFormatting';
 import { Sparkline } from './Sparkline';
 
@@ -34,19 +33,23 @@ export function CategoryTile({ category: { id, icon, headline, isFallback }, wid
       <AppText weight="semibold" style={styles.name}>
         {t(`statistics.categories.${id}`)}
       </AppText>
-      {headline && (
-        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-          {formatSeriesNumber(headline, headline.lastValue)}
+      {headline ? (
+        <>
+          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {formatSeriesNumber(headline, headline.lastValue)}
+          </AppText>
+          <AppText variant="small" weight="regular" color={colors.textSecondary}>
+            {isFallback ? localize(headline.name) : t(`statistics.headlines.${id}`)}
+          </AppText>
+          <AppText variant="small" weight="regular" color={colors.textMuted}>
+            {formatDate(headline.lastPeriod)}
+          </AppText>
+        </>
+      ) : (
+        <AppText variant="caption" color={colors.textMuted}>
+          {t('statistics.noFiguresTitle')}
         </AppText>
       )}
-      <AppText variant="small" weight="regular" color={colors.textMuted}>
-        {headline
-          ? joinDetails([
-              isFallback ? localize(headline.name) : t(`statistics.headlines.${id}`),
-              formatDate(headline.lastPeriod).replace(' ', '\u00a0'),
-            ])
-          : t('statistics.noFiguresTitle')}
-      </AppText>
     </Touchable>
   );
 }
@@ -68,5 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.field,
   },
-  name: { minHeight: 42, marginVertical: spacing.sm, lineHeight: 21 },
+  name: { minHeight: 42, marginTop: spacing.sm, marginBottom: spacing.xs, lineHeight: 21 },
 });

@@ -73,6 +73,11 @@ const styles = StyleSheet.create({
   },
   darkBox: { alignItems: 'center', backgroundColor: colors.rail },
   // The colours of the markers need a light ground.
-  lightBox: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  lightBox: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -8,7 +8,7 @@ const STATUS_MARKS = { provisional: 'p', revised: 'r' };
 /** A table cell's text after the mark of its `status`. The mark leads, so that digits stay aligned. */
 export function MarkedValue({ text, status, variant }) {
   return (
-    <AppText variant={variant} isNumeric>
+    <AppText variant={variant} weight="regular" isNumeric>
       {Boolean(status) && (
         <AppText variant="small" color={tones.warning.text}>
           {`${STATUS_MARKS[status]}\u00a0`}

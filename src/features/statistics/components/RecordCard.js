@@ -8,9 +8,18 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { formatNumber } from '../../../utils/formatting';
 
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-\d{2}$/;
+
+function formatFieldValue({ localize, formatDate }, value) {
+  if (typeof value === 'number') return formatNumber(value);
+  const text = localize(value);
+  return DATE_PATTERN.test(text) ? formatDate(text) : text;
+}
+
 /** A source record with its fields. `ordinal` lets the reader check the list against its count. */
 export function RecordCard({ record, ordinal, onOpenSource }) {
-  const { t, localize } = useFormatter();
+  const formatter = useFormatter();
+  const { t, localize } = formatter;
   const { isDetailWide } = useLayout();
   const title = localize(record.title);
   return (
@@ -41,7 +50,7 @@ export function RecordCard({ record, ordinal, onOpenSource }) {
               {localize(label)}
             </AppText>
             <AppText variant="caption" selectable>
-              {typeof value === 'number' ? formatNumber(value) : localize(value)}
+              {formatFieldValue(formatter, value)}
             </AppText>
           </View>
         ))}

@@ -12,7 +12,7 @@ import { MarkedValue, StatusLegend } from './MarkedValue';
 import { NoFiguresState } from './NoFiguresState';
 import { SeriesChart } from './SeriesChart';
 import { SeriesMarker } from './SeriesMarker';
-import { TableList } from './TableList';
+import { TableList, usePeriodColumn } from './TableList';
 
 const PREVIEW_ROW_COUNT = 3;
 const CHART_HEIGHTS = { wide: 296, narrow: 240 };
@@ -31,26 +31,37 @@ function PopulatedExplorer({ seriesList, summary, renderActions, hasFullTable, o
     return isPreview ? allRows.slice(0, PREVIEW_ROW_COUNT) : allRows;
   }, [table, isPreview]);
 
+  // Short names repeat between groups, as "All classes" does in prices and in rents.
+  const isOneGroup = new Set(seriesList.map((series) => localize(series.groupName))).size === 1;
   const columnNames = table.columns.map(({ series, view }) =>
-    isSingle ? formatViewMeasure(formatter, series, view, explorer.basePeriod) : localize(series.shortName),
+    isSingle
+      ? formatViewMeasure(formatter, series, view, explorer.basePeriod)
+      : localize(isOneGroup ? series.shortName : series.name),
   );
-  const hasRoomForNames = isDetailWide || table.columns.length <= 2;
-  const renderColumnTitle = (name, index) =>
-    isSingle ? (
-      name
-    ) : (
-      <>
-        <SeriesMarker index={index} />
-        {hasRoomForNames && ` ${name}`}
-      </>
-    );
   const columns = [
-    { title: t('statistics.period'), flex: table.columns.length > 3 && !isDetailWide ? 1.3 : 1 },
+    usePeriodColumn(),
     ...columnNames.map((name, index) => ({ title: renderColumnTitle(name, index), isNumeric: true })),
   ];
 
+  // A narrow pane shortens the titles: the subtitle states the unit, and the legend the names.
+  function renderColumnTitle(name, index) {
+    if (!isSingle) {
+      return (
+        <>
+          <SeriesMarker index={index} />
+          {(isDetailWide || seriesList.length === 2) && ` ${name}`}
+        </>
+      );
+    }
+    const { view } = table.columns[index];
+    if (isDetailWide || view === 'rebased') return name;
+    if (view === 'values') return t('statistics.views.values');
+    return t(`statistics.shortChangeTitles.${view === 'yearChange' ? 'annual' : explorer.frequency}`);
+  }
+
   function getRowProps({ id: period, index }) {
-    const variant = isDetailWide ? 'body' : 'caption';
+    const narrowVariant = table.columns.length > 3 ? 'small' : 'caption';
+    const variant = isDetailWide ? 'body' : narrowVariant;
     const valueCells = table.columns.map((column, columnIndex) => (
       <MarkedValue
         key={columnIndex}
@@ -60,7 +71,7 @@ function PopulatedExplorer({ seriesList, summary, renderActions, hasFullTable, o
       />
     ));
     const periodCell = (
-      <AppText variant={variant} color={onOpenPeriod ? colors.accent : colors.text}>
+      <AppText variant={variant} weight="regular" color={onOpenPeriod ? colors.accent : colors.text}>
         {formatter.formatDate(period)}
       </AppText>
     );

@@ -6,7 +6,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { formatChange, formatSeriesNumber } from '../seriesFormatting';
 import { calculateChange } from '../seriesViews';
 import { MarkedValue, StatusLegend } from './MarkedValue';
-import { TableList } from './TableList';
+import { TableList, usePeriodColumn } from './TableList';
 
 function formatDifference(formatter, series, { previous, current }) {
   if (!previous) return formatter.t('statistics.snapshot.added');
@@ -20,7 +20,7 @@ export function SnapshotChanges({ snapshot: { series, currentSeries, changes } }
   const { t } = formatter;
   const variant = useLayout().isDetailWide ? 'body' : 'caption';
   const columns = [
-    { title: t('statistics.period'), flex: 1.2 },
+    usePeriodColumn(),
     { title: t('statistics.snapshot.frozenColumn', { version: series.version }), isNumeric: true },
     { title: t('statistics.snapshot.currentColumn', { version: currentSeries.version }), isNumeric: true },
     { title: t('statistics.snapshot.difference'), isNumeric: true },

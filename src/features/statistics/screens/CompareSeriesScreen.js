@@ -62,6 +62,7 @@ export function CompareSeriesScreen({ route }) {
   const [isPickerOpen, setIsPickerOpen] = useState(Boolean(route.params?.opensPicker));
   const firstSeries = query.data?.[0];
   const hasOneSource = new Set(query.data?.map(formatter.formatSource)).size === 1;
+  const hasOneUrl = new Set(query.data?.map((series) => series.officialUrl)).size === 1;
   const chooseButton = (
     <Button
       variant="primary"
@@ -106,7 +107,10 @@ export function CompareSeriesScreen({ route }) {
       hasDivider={false}
       footer={
         hasOneSource && (
-          <SourceFooter parts={[formatter.formatSource(firstSeries)]} officialUrl={firstSeries.officialUrl} />
+          <SourceFooter
+            parts={[formatter.formatSource(firstSeries)]}
+            officialUrl={hasOneUrl && firstSeries.officialUrl}
+          />
         )
       }
     >
@@ -119,6 +123,6 @@ export function CompareSeriesScreen({ route }) {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap' },
   entry: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  halfEntry: { width: '50%' },
+  halfEntry: { width: '50%', paddingRight: spacing.lg },
   entryTexts: { flex: 1, paddingVertical: spacing.xs },
 });

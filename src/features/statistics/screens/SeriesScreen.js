@@ -157,6 +157,6 @@ export function SeriesScreen({ route }) {
 
 const styles = StyleSheet.create({
   headerButton: { marginRight: spacing.sm },
-  stretchedButton: { flexGrow: 1 },
+  stretchedButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
   bannerAction: { maxWidth: '40%' },
 });

@@ -57,9 +57,7 @@ function SnapshotDetail({ snapshot }) {
             icon="camera-outline"
             label={t('statistics.snapshot.taken', { date: formatter.formatDateTime(taken) })}
           />
-          {hasNewerData && (
-            <Badge tone="warning" icon="sync-outline" label={t('projects.newerData')} />
-          )}
+          {hasNewerData && <Badge tone="warning" icon="sync-outline" label={t('projects.newerData')} />}
         </ButtonRow>
         {hasNewerData && <UnderlineTabs options={tabs} value={activeTab} onChange={setActiveTab} />}
       </View>
