@@ -2922,3 +2922,10 @@
   definition: The planting, paving and landform of the outdoor parts of a site.
   definitionZh: 地盤戶外部分的種植、鋪地及地形。
   related: [soft-landscape, hard-landscape, landscape-and-visual-impact-assessment]
+- en: dampness
+  zh: 潮濕
+  synonyms: [damp]
+  zhSynonyms: [受潮]
+  definition: Unwanted moisture in a wall, floor or ceiling, from leaks, the ground or condensation.
+  definitionZh: 因滲漏、地下濕氣或冷凝而存在於牆、樓板或天花的水分。
+  related: [water-seepage, condensation, mould]

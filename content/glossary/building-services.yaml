@@ -2583,3 +2583,22 @@
   definition: A supply cable laid in the ground, which must be located before digging nearby.
   definitionZh: 敷設於地下的供電電纜，在附近挖掘前必須先確定其位置。
   related: [cable, excavation]
+- en: heating
+  zh: 供暖
+  zhSynonyms: [暖氣, 採暖]
+  definition: Warming rooms with hot water, electric elements or a heat pump.
+  definitionZh: 以熱水、電熱元件或熱泵為房間加溫。
+  related: [heat-pump, boiler, cooling]
+- en: cooling
+  zh: 冷卻
+  zhSynonyms: [製冷, 供冷]
+  definition: Removing heat from air, water or equipment.
+  definitionZh: 從空氣、水或設備中帶走熱量。
+  related: [chiller, cooling-tower, cooling-load]
+- en: spare part
+  zh: 備件
+  zhSynonyms: [後備零件]
+  site: [士啤]
+  definition: A replacement component kept in stock, often supplied by the contractor at handover.
+  definitionZh: 留作更換用的零件，通常由承建商在移交時提供。
+  related: [maintenance, handover]

@@ -1844,3 +1844,9 @@
   definition: A fence, rail or block that keeps people or vehicles away from a hazard.
   definitionZh: 阻止人或車輛接近危險的圍欄、欄杆或躉。
   related: [barrier-free-access, noise-barrier, fire-barrier]
+- en: harbour
+  zh: 海港
+  zhSynonyms: [港口]
+  definition: A sheltered body of water where vessels moor and load.
+  definitionZh: 供船隻停泊及裝卸的有遮蔽水域。
+  related: [seawall, breakwater, typhoon-shelter]

@@ -809,6 +809,7 @@
   zh: 延誤
   synonyms: [slippage]
   zhSynonyms: [工程延誤, 延遲, 滯後]
+  site: [脫期]
   mainland: [工期延误]
   definition: Lateness of an activity or of completion compared with the programme or contract date.
   definitionZh: 工序或竣工較施工計劃或合約日期為遲。
@@ -2159,6 +2160,7 @@
 - en: supervision
   zh: 監督
   zhSynonyms: [監管, 監工]
+  mainland: [监理]
   definition: Watching over work on site to see that it follows the approved plans and is done safely.
   definitionZh: 在地盤監察施工，確保工程依照批准圖則安全進行。
   related: [supervision-plan, qualified-supervision, digital-works-supervision-system]
@@ -2195,6 +2197,7 @@
 - en: acceptance
   zh: 驗收
   zhSynonyms: [接納, 接受]
+  site: [收貨]
   definition: Agreement that work or goods meet the contract; in tendering, the act that turns an offer into a contract.
   definitionZh: 確認工程或貨品符合合約；在招標中則指接納標書而訂立合約。
   related: [letter-of-acceptance, acceptance-criteria, site-acceptance-test]

@@ -44,6 +44,7 @@
   zh: 地盤勘測
   abbreviations: [SI]
   zhSynonyms: [工地勘測, 場地勘察]
+  mainland: [勘察]
   chapter: 123Q
   definition: The whole study of a site's physical conditions, including records, inspection and ground investigation.
   definitionZh: 對地盤實際狀況的全面研究，包括翻查紀錄、實地視察及土地勘測。
@@ -776,7 +777,7 @@
   zh: 鑽孔樁
   synonyms: [replacement pile, cast-in-place pile]
   zhSynonyms: [鑽孔灌注樁, 灌注樁]
-  site: [磨樁]
+  site: [磨樁, 鑽樁]
   definition: A pile made by excavating a shaft, lowering a steel cage and filling it with concrete.
   definitionZh: 先挖出樁孔，再放入鋼筋籠並灌注混凝土而成的樁。
   related: [large-diameter-bored-pile, tremie, casing]
@@ -1091,7 +1092,7 @@
   related: [mini-pile, settlement]
 - en: excavation
   zh: 挖掘
-  synonyms: [digging, excavation works]
+  synonyms: [digging, excavation works, excavate]
   zhSynonyms: [挖掘工程, 開挖]
   site: [掘泥, 挖泥, 掘地]
   mainland: [土方开挖, 基坑]

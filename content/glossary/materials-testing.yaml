@@ -1909,3 +1909,25 @@
   definition: Steel coated with zinc to protect it from rust.
   definitionZh: 表面鍍上鋅層以防銹蝕的鋼材。
   related: [galvanising, galvanised-steel-pipe, corrosion]
+- en: zinc
+  zh: 鋅
+  definition: A metal that corrodes in place of the steel it coats, used for galvanising and roof sheets.
+  definitionZh: 可代替所覆蓋的鋼材受蝕的金屬，用於鍍鋅及屋面板。
+  related: [galvanising, zinc-rich-primer]
+- en: lead
+  zh: 鉛
+  definition: A soft, heavy, toxic metal that must not be used in solder for drinking water pipes.
+  definitionZh: 柔軟、沉重而有毒的金屬，不得用於食水喉管的焊料。
+  related: [metal, copper, zinc]
+- en: iron
+  zh: 鐵
+  definition: The metal from which steel is made, used cast or ductile for pipes and covers.
+  definitionZh: 煉鋼所用的金屬，亦以鑄鐵或球墨鑄鐵形式製造喉管及渠蓋。
+  related: [cast-iron, steel]
+- en: sample
+  zh: 樣本
+  zhSynonyms: [樣品, 試樣]
+  site: [辦]
+  definition: A small amount of a material, submitted for approval or taken for testing.
+  definitionZh: 為呈交審批或進行測試而取的少量物料。
+  related: [sample-board, test, mock-up]

@@ -646,7 +646,7 @@
 - en: cost overrun
   zh: 超支
   synonyms: [over budget, budget overrun]
-  site: [爆budget]
+  site: [爆budget, 爆數]
   mainland: [超概算]
   definition: The amount by which actual or forecast cost exceeds the budget.
   definitionZh: 實際或預計費用超出預算的款額。

@@ -1413,7 +1413,7 @@
   related: [chemical-anchor, starter-bar, pull-out-test]
 - en: concreting
   zh: 澆灌混凝土
-  synonyms: [concrete pour, pouring, placing concrete, casting]
+  synonyms: [concrete pour, pouring, placing concrete, casting, pour]
   zhSynonyms: [澆築混凝土, 澆注混凝土, 灌注混凝土]
   site: [落石屎, 落石矢, 倒石屎]
   mainland: [混凝土浇筑]

@@ -1,9 +1,10 @@
 - en: scaffolding
   zh: 棚架
   synonyms: [scaffold]
+  zhSynonyms: [鷹架]
   site: [棚]
   mainland: [脚手架]
-  chapter: "59I"
+  chapter: 59I
   definition: A temporary frame of bamboo or metal that gives workers a platform and access at height.
   definitionZh: 以竹或金屬搭建的臨時構架，為高處工作提供平台及通道。
   related: [working-platform, bamboo-scaffolding, metal-scaffolding, form-5]

@@ -1,6 +1,9 @@
 import { computeEditDistances, getMaxDistance, isSpellable, listSpellingKeys, toSoundKey } from './spelling';
 
 const MAX_CORRECTION_COUNT = 5;
+
+// The other words of a phrase rule most corrections out, so it can try more of them.
+const MAX_PHRASE_CORRECTION_COUNT = 15;
 const MAX_PHRASE_COUNT = 6;
 const MIN_SOUND_KEY_LENGTH = 5;
 const MIN_UNFINISHED_WORD_LENGTH = 5;
@@ -41,7 +44,7 @@ function rankCandidates(word, candidates, isLastWord) {
     if (cost < Infinity) corrections.push({ text, cost });
   }
   if (corrections.length === 0) return [{ text: word, cost: 0 }];
-  return corrections.sort((left, right) => left.cost - right.cost).slice(0, MAX_CORRECTION_COUNT);
+  return corrections.sort((left, right) => left.cost - right.cost);
 }
 
 /** Returns, for each normalised word, the glossary's nearest words as `{text, cost}`, or else the word itself. */
@@ -53,8 +56,12 @@ export async function listCorrections(database, words) {
     ) AS candidates FROM json_each(?) AS word`,
     [JSON.stringify(keyLists)],
   );
+  const maxCount = words.length > 1 ? MAX_PHRASE_CORRECTION_COUNT : MAX_CORRECTION_COUNT;
   return words.map((word, index) =>
-    rankCandidates(word, new Set(rows[index].candidates?.split(' ')), index === words.length - 1),
+    rankCandidates(word, new Set(rows[index].candidates?.split(' ')), index === words.length - 1).slice(
+      0,
+      maxCount,
+    ),
   );
 }
 

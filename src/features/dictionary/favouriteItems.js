@@ -1,6 +1,6 @@
+import { joinDetails } from '../../utils/formatting';
 import { formatChinese, formatDiscipline, listSourceParts } from './termFormatting';
 import { listTerms } from './termRepository';
-import { joinDetails } from '../../utils/formatting';
 
 export const listTermFavourites = listTerms;
 

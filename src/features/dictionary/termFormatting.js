@@ -49,7 +49,7 @@ export function listSourceParts(formatter, { sourceName, version, sourceDate, ch
 export function formatTermForCopying(formatter, term) {
   const definitions = term.definition
     ? [term.definition.en, formatChinese(formatter, term.definition)]
-    : term.statutoryDefinitions[0].passages.map((passage) => passage.text);
+    : (term.statutoryDefinitions[0]?.passages ?? []).map((passage) => passage.text);
   return [
     formatHeadwords(formatter, term),
     ...definitions,

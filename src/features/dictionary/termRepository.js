@@ -46,11 +46,13 @@ async function listStatutoryDefinitions(database, termId) {
     database,
     rows.flatMap((row) => row.passageIds),
   );
-  return rows.map(({ passageIds, isOtherSense }) => ({
+  const definitions = rows.map(({ passageIds, isOtherSense }) => ({
     id: passageIds[0],
     isOtherSense,
     passages: passages.filter((passage) => passageIds.includes(passage.id)),
   }));
+  // A version that user data refers to is not updated, so it can lack a passage that the pack has.
+  return definitions.filter((definition) => definition.passages.length > 0);
 }
 
 /** Returns a term with its source, its related terms and its statutory definitions, or null. */

@@ -27,7 +27,8 @@ function createMentionTest({ en, zhHant, aliases }) {
 
 /**
  * Returns the passages that best show a term in use, from the newest versions and each from another
- * provision. Those in the interface `language` come first, and its statutory definitions are left out.
+ * provision. Those in the interface `language` come first, and interpretation clauses last. The term's own
+ * statutory definitions are left out.
  */
 export async function listTermUsages(database, termId, language) {
   const term = await database.getFirst('SELECT en, zh_hant, aliases_json FROM terms WHERE id = ?', [termId]);
@@ -37,7 +38,8 @@ export async function listTermUsages(database, termId, language) {
      CROSS JOIN passages ON index_id = passage_index.rowid JOIN newest ON newest.id = version_id
      WHERE passage_index MATCH ? AND kind = 'clause' AND passages.id NOT IN (
        SELECT value FROM statutory_definitions, json_each(passage_ids_json) WHERE term_id = ?)
-     ORDER BY (language = 'en') != ?, bm25(passage_index, ${HEADING_WEIGHT}, 1) LIMIT ${CANDIDATE_COUNT}`,
+     ORDER BY (language = 'en') != ?, coalesce(passages.heading, '') IN ('Interpretation', '釋義'),
+       bm25(passage_index, ${HEADING_WEIGHT}, 1) LIMIT ${CANDIDATE_COUNT}`,
     [listHeadwordQueryTerms(term).map(toTermExpression).join(' OR '), termId, Number(language === 'en')],
   );
   const passages = await listPassageDetails(
