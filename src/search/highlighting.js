@@ -92,10 +92,10 @@ function alignToWordStart(text, offset) {
   return offset - (partialWord?.[0].length ?? 0);
 }
 
-/** Returns about `maxLength` characters on one line around the densest highlights. */
-export function createSnippet(text, highlights, maxLength = DEFAULT_SNIPPET_LENGTH) {
+/** Returns about `maxLength` characters on one line around `focusOffset`, or else the densest highlights. */
+export function createSnippet(text, highlights, maxLength = DEFAULT_SNIPPET_LENGTH, focusOffset) {
   const leadLength = Math.floor(maxLength / 4);
-  const offset = findDensestOffset(text, highlights, maxLength - leadLength);
+  const offset = focusOffset ?? findDensestOffset(text, highlights, maxLength - leadLength);
   const start = text.length <= maxLength ? 0 : alignToWordStart(text, Math.max(0, offset - leadLength));
   const end = start + maxLength >= text.length ? text.length : alignToWordStart(text, start + maxLength);
   const prefix = start > 0 ? ELLIPSIS : '';

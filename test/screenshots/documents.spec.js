@@ -17,6 +17,10 @@ test('document search', async ({ app }) => {
   await app.captureScreen('documents-start');
   await searchDocuments(app, app.language === 'en' ? 'scaffold competent person' : '棚架檢查');
   await app.captureScreen('documents-results');
+  await searchDocuments(app, '吊船 安全帶');
+  await app.captureScreen('documents-english-suggestion');
+  await searchDocuments(app, 'drainage');
+  await app.captureScreen('documents-titles');
   await searchDocuments(app, 'Cap 123 s14');
   await app.captureScreen('documents-citation');
   await app.pressControl(t('documents.filters.docType'));
@@ -29,6 +33,10 @@ test('reader', async ({ app }) => {
   const { t } = app;
   await openLegislation(app, 'scaffold competent person', /38F/);
   await app.captureScreen('reader-hit');
+  await app.pressControl(t('documents.actions.bookmark'));
+  await app.typeText(t('projects.nameLabel'), 'Kai Tak Area 2B');
+  await app.pressControl(t('projects.create'));
+  await app.captureScreen('reader-bookmarked');
   await app.pressControl(t('documents.actions.terms'));
   await app.captureScreen('reader-terms');
   await app.pressControl(t('common.close'));
@@ -46,7 +54,12 @@ test('reader structure and versions', async ({ app }) => {
   const { t } = app;
   await openLegislation(app, 'Cap 123F Sch 1', /123F/);
   await app.captureScreen('reader-table');
-  await searchDocuments(app, 'Cap 123 "street works" means');
+  await searchDocuments(app, 'Cap 123F Sch 3');
+  await app.pressControl(/123F/);
+  await app.pressControl(t('documents.reader.openFind'));
+  await app.typeText(t('documents.reader.find'), '圖');
+  await app.captureScreen('reader-figure');
+  await searchDocuments(app, 'Cap 123 street works');
   await app.pressControl(/2\(1\)/);
   await app.captureScreen('reader-definitions');
   await app.pressControl(t('documents.reader.readIn', { language: t('documents.languages.zh-Hant') }));

@@ -5,6 +5,7 @@ import { findChild, getChildText, listChildElements } from './xmlNodes';
 
 const CONTAINER_NAMES = new Set(['part', 'division', 'subdivision', 'chapter']);
 const TITLE_NAMES = new Set(['num', 'heading', 'docTitle']);
+const ITEM_LABEL_PATTERN = /^\d+\.\d+[A-Z]*\.$/;
 const TARGET_PASSAGE_LENGTH = 1200;
 const MAX_PASSAGE_LENGTH = 2400;
 
@@ -13,14 +14,14 @@ const PAGE_LENGTHS = { en: 2400, 'zh-Hant': 900 };
 
 const listBodyElements = (element) => listChildElements(element).filter((child) => !TITLE_NAMES.has(child.localName));
 
-// A definition is a passage of its own. Long text breaks between paragraphs, by preference shallow ones.
+// A definition or an item such as 2.41 starts a passage. Long text breaks between paragraphs, by preference shallow ones.
 function groupBlocks(blocks) {
   const groups = [];
   let groupLength = 0;
   for (const block of blocks) {
     const isShallow = (block.indent ?? 0) <= 1;
     const isFull = groupLength > (isShallow ? TARGET_PASSAGE_LENGTH : MAX_PASSAGE_LENGTH);
-    if (groups.length === 0 || block.definedTerms || isFull) {
+    if (groups.length === 0 || block.definedTerms || ITEM_LABEL_PATTERN.test(block.label) || isFull) {
       groups.push([]);
       groupLength = 0;
     }

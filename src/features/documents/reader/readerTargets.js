@@ -32,7 +32,7 @@ export function createHitTarget(rows, passage, terms, page) {
   const target = createTarget(
     rows,
     passage,
-    highlights.length > 0 ? findHitOffset(passage, highlights) : pageOffset,
+    highlights.length > 0 ? findHitOffset(passage, highlights, terms) : pageOffset,
   );
   return { ...target, page: page ?? target.page };
 }

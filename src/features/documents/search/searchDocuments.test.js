@@ -112,6 +112,15 @@ describe('words', () => {
     expect((await search('starts')).hits[0].page).toBe(7);
   });
 
+  test('gives the page of the whole phrase, though its words also occur just before', async () => {
+    const clause = createClause('Ties and wires are steel. No wire ties are used.', {
+      page: 7,
+      pageBreaks: [{ offset: 26, page: 8 }],
+    });
+    await storeDocument(database, [clause], { document: { id: 'import' } });
+    expect((await search('wire ties')).hits[0].page).toBe(8);
+  });
+
   test('loads every result once, page by page', async () => {
     const clauses = Array.from({ length: RESULT_PAGE_SIZE + 5 }, () => createClause('Rebar is tied.'));
     await storeDocument(database, clauses, { document: { id: 'long' } });
