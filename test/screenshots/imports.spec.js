@@ -46,4 +46,19 @@ test('imports', async ({ app, page }) => {
   await app.pressControl(t('imports.import'));
   await waitForResult();
   await app.captureScreen('import-no-text');
+
+  await app.pressControl(t('common.back'));
+  await app.pressControl(t('common.documentTabs.library'), 'tab');
+  await app.pressControl(/Kai Tak main contract/);
+  await app.pressControl(t('documents.editTags'));
+  await app.captureScreen('import-edit');
+  await app.pressControl(t('common.cancel'));
+  await app.pressControl(t('documents.deleteDocument'));
+  await app.captureScreen('import-delete');
+  await app.pressControl(t('common.cancel'));
+  await app.pressControl(t('documents.read'));
+  await app.captureScreen('import-text-view');
+  await app.pressControl(t('documents.reader.showPdf'));
+  await page.frameLocator('iframe[title="PDF"]').getByText('Part 1 General').waitFor();
+  await app.captureScreen('import-pdf-view');
 });

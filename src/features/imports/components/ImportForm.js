@@ -87,7 +87,7 @@ export function ImportForm({ picker, documents, initialDocumentId, onImported })
                 variant="save"
                 icon="download-outline"
                 label={t('imports.import')}
-                onPress={() => form.handleSubmit(submitTags)()}
+                onPress={() => void form.handleSubmit(submitTags)()}
               />
             </View>
           </View>

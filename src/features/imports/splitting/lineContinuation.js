@@ -10,6 +10,7 @@ import {
 
 const PARAGRAPH_SPACING_FACTOR = 1.22;
 const MAX_PARAGRAPH_LENGTH = 4000;
+const REFERENCE_LEAD_PATTERN = /(?:\b(?:(?:clause|section|paragraph|regulation|item)s?|of|in|to|under)|第)$/i;
 
 // Widths are multiples of the font size.
 const MAX_FIRST_LINE_INDENT = 6;
@@ -30,11 +31,11 @@ function isShortLine(previous, line, rightMargin) {
 // A wrapped line can start with a cross-reference, which looks like a label.
 function startsWithOwnLabel(paragraph, line) {
   if (!line.label || line.label.isDoubtful) return false;
-  const isOutdented = paragraph.label && getLineLeft(line) < getLineLeft(paragraph.firstLine) + 2;
-  const isSibling = isOutdented && paragraph.label.type === line.label.type && paragraph.lineCount === 1;
-  return (
-    line.hasLabelGap || line.label.type === 'bullet' || isSibling || endsSentence(paragraph.cells[0].text)
-  );
+  const { text } = paragraph.cells[0];
+  if (line.hasLabelGap || line.label.type === 'bullet' || endsSentence(text)) return true;
+  const isAligned = getLineLeft(line) < getLineLeft(paragraph.firstLine) + 2;
+  const isSibling = isAligned && paragraph.label?.type === line.label.type && paragraph.lineCount === 1;
+  return isSibling && !REFERENCE_LEAD_PATTERN.test(text);
 }
 
 // Spacing says nothing across a page or column break, so the sentence must be unfinished.
@@ -82,7 +83,13 @@ export function continuesParagraph(paragraph, line, style) {
 export function continuesRow(paragraph, line, style) {
   if (line.page !== paragraph.page) return false;
   const { cells, firstLine, lastLine } = paragraph;
+  const isTextColumn =
+    !isRow(paragraph) &&
+    !paragraph.label &&
+    paragraph.lineCount > 3 &&
+    cells[0].right - cells[0].left > line.fontSize * MIN_FULL_LINE_WIDTH;
   const isBeside =
+    !isTextColumn &&
     getLineLeft(line) >= cells.at(-1).right &&
     line.baseline > firstLine.baseline - line.fontSize * 3 &&
     line.baseline < lastLine.baseline + line.fontSize * 0.8;
