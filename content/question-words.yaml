@@ -14,3 +14,8 @@
 - 是否; 是不是; 係咪; 係唔係; 有冇; 有無; 有沒有; 要唔要; 要不要; 需不需要; 需唔需要; 需否; 須否; 使唔使; 駛唔駛; 洗唔洗; 使不使; 用不用; 可唔可以; 可不可以; 可否; 能否; 能不能; 得唔得; 行不行; 會唔會; 會不會; 會否; 受不受; 算唔算; 算不算; 一定要; 唔使
 - 甚麼; 什麼; 啥; 乜; 乜嘢; 咩; 咩嘢; 點; 點樣; 點算; 點做; 點解; 為何; 為甚麼; 為什麼; 怎; 怎樣; 怎麼; 怎麼樣; 怎麼辦; 如何; 何時; 幾時; 甚麼時候; 什麼時候
 - 誰; 誰人; 邊; 邊個; 邊位; 邊啲; 邊度; 邊間; 邊種; 邊類; 哪; 哪個; 哪些; 哪裏; 哪種; 哪類; 幾; 幾多; 多少; 請問; 想問; 知道; 香港; 情況; 情況下; 法例規定; 有何; 一次; 一下
+# Conversation around the question.
+- all; much; many; more; most; a lot; bit; quite; rather; anyway; anywhere; somewhere; everything; nothing; whatever; while; meanwhile; since; until; though; although; again; back; down; away; around
+- today; yesterday; tomorrow; ago; currently; normally; usually; exactly; basically; alright; all right; possible; necessary; true; bad; good; problem; question; wondering; wonder; sure; idea
+- said; think; thought; heard; look; see; seen; try; happen; went; came; took; taken; made; gave; given; found; find; like; way; kind; sort; stuff; hi; hello; thanks; thank you; gonna; wanna; what's; who's; there's; it's; that's; they're; he's; he'll; we'll; I'd
+- 而家; 依家; 現在; 現時; 今日; 今天; 尋日; 琴日; 昨天; 聽日; 明天; 其實; 究竟; 到底; 通常; 已經; 仲要; 仲可以; 因為; 所以; 然後; 跟住; 即係; 真係; 好似; 比較; 少少; 一點; 問題; 唔該; 謝謝; 你好; 最; 張; 條; 隻; 間; 份; 位; 部

@@ -61,7 +61,7 @@
 - gradient; steep; inclination; 斜度; 坡度; 幾斜; 斜水 > fall; slope
 - gap; clearance; 空隙; 間隙; 罅; 縫隙; 縫
 - small; little; 小型; 細; 小; 細小
-- large; big; major; 大型; 大規模
+- large; big; 大型; 大規模
 - calculate; calculation; work out; compute; formula; 計算; 點計; 計; 怎麼算; 計法; 算法
 - count; counted in; include; take into account; 計入; 包括; 計埋; 納入; 算入; 計唔計
 - exclude; disregard; leave out; 不計; 唔計; 不包括; 扣除; 不計算
@@ -77,7 +77,7 @@
 - check; inspect; inspection; 檢查; 視察; 巡查; 查驗; 驗; 巡視; 查 > examine; examination; 檢驗
 - examine; examination; 檢驗; 驗收 > inspect; inspection; test; 檢查
 - test; 測試; 試驗; 檢測; 試
-- tell; notify; inform; notification; give notice; 通知; 告知; 知會; 通報; 申報; 報備 > notice; report
+- tell; notify; notification; give notice; 通知; 告知; 知會; 通報; 申報; 報備 > notice; report
 - report; 報告; 呈報; 匯報; 上報; 報 > notice; notify
 - submit; submission; hand in; lodge; send; file; 呈交; 提交; 遞交; 交; 送交; 呈遞 > deliver; furnish
 - apply for; application; applicant; 申請; 申領; 辦理; 申辦; 攞

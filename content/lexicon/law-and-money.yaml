@@ -131,3 +131,10 @@
 - dismiss; sack; lay off; 解僱; 炒; 炒魷; 開除; 辭退 > terminate
 - commute; way to work; 返工途中; 放工途中; 上下班; 上班途中 > travelling; journey
 - drunk; alcohol; drug; 醉酒; 飲酒; 酒精; 吸毒; 藥物
+
+# Short forms
+- dept > department
+- regs > regulations
+- time bar; time barred; limitation period; 時效; 追溯期 > within; months; time limit
+- immunity; immune; 免責; 豁免權
+- initiate; 提出; 提起; 啟動

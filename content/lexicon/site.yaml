@@ -41,6 +41,7 @@
 - rainstorm; black rain; heavy rain; 暴雨; 黑雨; 紅雨; 落大雨; 落雨 > weather; 天氣
 - confined space; 密閉空間; 有限空間; 受限空間; 密閉場地
 - manhole; 沙井; 檢查井; 人孔; 窨井 > confined space; 密閉空間
+- tank; vat; silo; 水缸; 儲存缸; 缸 > confined space
 - gas; fume; vapour; toxic; 氣體; 毒氣; 沼氣; 有毒; 煙氣
 - breathing apparatus; respirator; mask; 呼吸器具; 呼吸器; 口罩; 面罩
 - rescue; 拯救; 救援; 救人

@@ -118,61 +118,61 @@ provisions:
     zh: 機電署調查升降機事故; 提供協助資料; 電梯
   s42:
     en: who may do escalator works; unqualified worker; direct supervision; qualified person; escalator repair licence; own technician; jail
-    zh: 誰可進行自動梯工程; 無牌整扶手電梯; 直接監督; 合資格人士; 扶梯; 扶梯維修資格; 學徒; 罰款監禁
+    zh: 誰可進行自動梯工程; 無牌整自動梯; 直接監督; 合資格人士; 扶梯; 扶梯維修資格; 學徒; 罰款監禁
   s43:
     en: using escalator without permit; use during works; before resumption permit; run before licence; permit expired; installation unfinished
-    zh: 無准用證使用自動梯; 工程期間用扶手電梯; 未有復用證; 扶梯; 未出紙可唔可以開; 過期照用; 安裝未完成
+    zh: 無准用證使用自動梯; 工程期間用自動梯; 未有復用證; 扶梯; 未出紙可唔可以開; 過期照用; 安裝未完成
   s44:
     en: owner's duty to keep escalator safe; responsible person; building manager; proper repair; mall escalator broken; owners' corporation; disrepair fine
-    zh: 自動梯負責人責任; 業主法團管理公司; 保持扶手電梯安全; 妥善維修; 扶梯; 商場扶手電梯壞咗邊個負責; 物業責任; 失修罰款
+    zh: 自動梯負責人責任; 業主法團管理公司; 保持自動梯安全; 妥善維修; 扶梯; 商場自動梯壞咗邊個負責; 物業責任; 失修罰款
   s45:
     en: owner must stop escalator use; expired permit; works in progress; responsible person penalty
-    zh: 負責人須停用自動梯; 扶手電梯准用證過期; 工程未完; 業主罰則; 扶梯
+    zh: 負責人須停用自動梯; 自動梯准用證過期; 工程未完; 業主罰則; 扶梯
   s46:
     en: escalator maintenance monthly; must hire registered contractor; how often to service; installation or alteration; escalator service contract; maintenance frequency; who may remove
-    zh: 自動梯每月保養; 須聘註冊承辦商; 扶手電梯幾耐保養一次; 安裝更改; 扶梯; 扶梯維保單位; 保養合約; 拆卸
+    zh: 自動梯每月保養; 須聘註冊承辦商; 自動梯幾耐保養一次; 安裝更改; 扶梯; 扶梯維保單位; 保養合約; 拆卸
   s47:
     en: registered escalator contractor duties; enough workers and tools; type approval; safe works
-    zh: 註冊自動梯承辦商責任; 扶手電梯公司; 足夠人手工具; 種類許可; 扶梯
+    zh: 註冊自動梯承辦商責任; 自動梯公司; 足夠人手工具; 種類許可; 扶梯
   s48:
     en: registered escalator engineer duties; safety precautions; approved components
     zh: 註冊自動梯工程師責任; 安全預防措施; 認可部件; 扶梯
   s49:
     en: registered escalator worker duties; mechanic works safely; fine
-    zh: 註冊自動梯工程人員責任; 扶手電梯技工; 安全施工; 扶梯
+    zh: 註冊自動梯工程人員責任; 自動梯技工; 安全施工; 扶梯
   s50:
     en: escalator engineer examines in person; on-site supervision
     zh: 自動梯工程師親自檢驗; 現場監督; 扶梯
   s51:
     en: new escalator examination; commissioning test; before first use
-    zh: 新自動梯檢驗; 投入使用前; 新扶手電梯驗收; 扶梯
+    zh: 新自動梯檢驗; 投入使用前; 新自動梯驗收; 扶梯
   s52:
     en: escalator examination after major alteration; modernisation; before resuming
-    zh: 自動梯主要更改後檢驗; 扶手電梯翻新; 恢復使用前; 扶梯
+    zh: 自動梯主要更改後檢驗; 自動梯翻新; 恢復使用前; 扶梯
   s53:
     en: escalator examination every 6 months; periodic inspection; how often; half-yearly; registered engineer; missed inspection fine
-    zh: 自動梯定期檢驗; 每六個月; 扶手電梯幾耐驗一次; 半年驗一次; 扶梯定檢; 註冊工程師; 冇驗罰款
+    zh: 自動梯定期檢驗; 每六個月; 自動梯幾耐驗一次; 半年驗一次; 扶梯定檢; 註冊工程師; 冇驗罰款
   s54:
     en: escalator safety certificate; engineer signs; unsafe result reported
-    zh: 自動梯安全證書; 工程師簽發; 驗扶手電梯不合格; 扶梯
+    zh: 自動梯安全證書; 工程師簽發; 驗自動梯不合格; 扶梯
   s55:
     en: safety certificate after escalator alteration; affected part
     zh: 自動梯更改後安全證書; 受影響部分; 扶梯
   s56:
     en: apply for escalator use permit; renew licence; EMSD approval
-    zh: 申請自動梯准用證; 扶手電梯紙續期; 機電署批准; 使用許可; 扶梯
+    zh: 申請自動梯准用證; 自動梯紙續期; 機電署批准; 使用許可; 扶梯
   s57:
     en: escalator permit validity; 6 months; expiry date; how long licence lasts; renewal cycle; half a year
-    zh: 自動梯准用證有效期; 六個月; 到期; 扶手電梯紙幾耐續; 半年; 扶梯許可證期限
+    zh: 自動梯准用證有效期; 六個月; 到期; 自動梯紙幾耐續; 半年; 扶梯許可證期限
   s58:
     en: escalator resumption permit; back in service after major alteration
-    zh: 自動梯復用證; 主要更改後重開扶手電梯; 扶梯
+    zh: 自動梯復用證; 主要更改後重開自動梯; 扶梯
   s59:
     en: lost escalator permit; duplicate; damaged
     zh: 遺失自動梯准用證; 補領複本; 損毀; 扶梯
   s60:
     en: escalator prohibition order; EMSD shuts down; ban on use
-    zh: 自動梯禁止令; 機電署封扶手電梯; 勒令停用; 扶梯
+    zh: 自動梯禁止令; 機電署封自動梯; 勒令停用; 扶梯
   s61:
     en: cut power to escalator; disconnect electricity; reconnection
     zh: 截斷自動梯電力; 停電; 重新接駁; 扶梯
@@ -187,7 +187,7 @@ provisions:
     zh: 自動梯檢驗令; 機電署要求報告; 扶梯
   s65:
     en: escalator removal order; dismantle dangerous equipment
-    zh: 自動梯拆除令; 拆走危險扶手電梯; 扶梯
+    zh: 自動梯拆除令; 拆走危險自動梯; 扶梯
   s66:
     en: escalator improvement order; rectify defects; EMSD notice
     zh: 自動梯改善令; 糾正欠妥; 機電署命令; 扶梯
@@ -199,10 +199,10 @@ provisions:
     zh: 自動梯工程分判限制; 外判非註冊承辦商; 書面批准; 扶梯
   s69:
     en: display escalator use permit; where to post certificate
-    zh: 展示自動梯准用證; 扶手電梯紙貼喺邊; 扶梯
+    zh: 展示自動梯准用證; 自動梯紙貼喺邊; 扶梯
   s70:
     en: report escalator accident; 24 hours; notify EMSD; contractor's investigation report 7 days; passenger falls on escalator; who reports; written notice deadline
-    zh: 呈報自動梯事故; 扶手電梯意外; 24小時內通知機電署; 7天內調查報告; 扶梯; 扶手電梯夾傷跌傷; 幾耐內要報; 負責人通知承辦商
+    zh: 呈報自動梯事故; 自動梯意外; 24小時內通知機電署; 7天內調查報告; 扶梯; 自動梯夾傷跌傷; 幾耐內要報; 負責人通知承辦商
   s71:
     en: EMSD investigates escalator incident; assistance and information
     zh: 機電署調查自動梯事故; 提供協助資料; 扶梯
@@ -481,7 +481,7 @@ provisions:
     zh: 升降機制動器超載裝置故障; 須呈報事故
   sch7_P2_s1:
     en: death or injury involving escalator; reportable incident
-    zh: 扶手電梯導致傷亡; 須呈報事故
+    zh: 自動梯導致傷亡; 須呈報事故
   sch7_P2_s3:
     en: escalator brake or step chain failure; reportable incident
     zh: 扶梯制動器梯級鏈故障; 須呈報事故

@@ -55,7 +55,7 @@ test('ask', async ({ app, page }) => {
 
   await askQuestion(app, page, '搭棚師傅要咩資格？');
   await captureWithText('ask.explanation.status.unavailable', 'ask-answer');
-  await askQuestion(app, page, 'visa for an overseas engineer');
+  await askQuestion(app, page, 'where can I buy concert tickets');
   await captureWithText('ask.noAnswer.nearest', 'ask-weak-evidence');
   await askQuestion(app, page, 'xylophone');
   await captureWithText('ask.noAnswer.title', 'ask-no-match');

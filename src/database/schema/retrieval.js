@@ -15,6 +15,7 @@ CREATE TABLE subjects (
   id INTEGER PRIMARY KEY,
   document_id TEXT NOT NULL,
   provision_id TEXT,
+  is_container INTEGER NOT NULL, -- A schedule whose text is all in its sections.
   keyword_count INTEGER NOT NULL
 );
 CREATE INDEX subjects_by_provision ON subjects (document_id, provision_id);

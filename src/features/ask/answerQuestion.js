@@ -6,7 +6,7 @@ import { uniqueBy } from '../../utils/collections';
 import { toQueryTerm } from './retrieval/retrievalRepository';
 import { retrievePassages } from './retrieval/retrievePassages';
 
-const ENGLISH_EXCERPT_LENGTH = 190;
+const ENGLISH_EXCERPT_LENGTH = 170;
 const CHINESE_EXCERPT_LENGTH = 80;
 const MAX_EXPANSION_COUNT = 6;
 const MAX_SEARCH_WORD_COUNT = 2;

@@ -29,8 +29,10 @@ export function PassageCard({ passage, number, isSelected, onOpen, onBookmark })
         </View>
         <HighlightedText text={passage.excerpt.text} highlights={passage.excerpt.highlights} />
         <View style={styles.source}>
-          <SourceLine parts={[formatDocumentName(formatter, passage)]} />
+          <SourceLine variant="small" weight="regular" parts={[formatDocumentName(formatter, passage)]} />
           <SourceLine
+            variant="small"
+            weight="regular"
             parts={[
               formatVersionSource(formatter, passage),
               formatPage(formatter, { page: passage.excerptPage }),
@@ -54,6 +56,6 @@ const styles = StyleSheet.create({
   content: { gap: 6, paddingHorizontal: 14, paddingVertical: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
-  source: { paddingRight: sizes.touchTarget - spacing.md },
+  source: { gap: 2, paddingRight: sizes.touchTarget - spacing.md },
   bookmarkButton: { position: 'absolute', right: 2, bottom: spacing.sm },
 });

@@ -1,8 +1,11 @@
-import { tokenizeText } from '../../../search/tokenization';
 import { RANKING } from './rankingParameters';
 
 const TYPICAL_KEYWORD_COUNT = 12;
 const TYPICAL_PASSAGE_BYTE_LENGTH = 600;
+// A shorter passage, such as a cross-reference under a schedule's title, matches by its heading but says little.
+const MIN_SENTENCE_BYTE_LENGTH = 80;
+// A passage is chosen mostly for the terms that it covers, so a match counts as several occurrences.
+const PASSAGE_MATCH_FREQUENCY = 4;
 
 const saturateFrequency = (frequency) => frequency / (frequency + 1);
 
@@ -10,14 +13,8 @@ function getLengthFactor(length, typicalLength, sensitivity) {
   return 1 / (1 - sensitivity + (sensitivity * length) / typicalLength);
 }
 
-/** For each term, whether it names what the whole document is about: its subject, or else its title. */
-export function matchDocumentTopic(terms, { subjectId, title }) {
-  if (subjectId !== null) return terms.map((term) => term.keywordIdsBySubject.has(subjectId));
-  const titleText = ` ${tokenizeText(Object.values(title).join(' ')).join(' ')} `;
-  return terms.map((term) => term.phrases.some((phrase) => titleText.includes(` ${phrase} `)));
-}
-
 function scorePassages(terms, passages) {
+  const textTerms = terms.filter((term) => term.passageIds.size > 0);
   return passages.map(([indexId, byteLength, versionId]) => {
     const lengthFactor = getLengthFactor(
       byteLength,
@@ -25,8 +22,10 @@ function scorePassages(terms, passages) {
       RANKING.passageLengthSensitivity,
     );
     let matchedWeight = 0;
-    for (const term of terms) if (term.passageIds.has(indexId)) matchedWeight += term.weight;
-    return { indexId, versionId, lengthFactor, score: matchedWeight * saturateFrequency(4 * lengthFactor) };
+    for (const term of textTerms) if (term.passageIds.has(indexId)) matchedWeight += term.weight;
+    const completeness = Math.min(1, byteLength / MIN_SENTENCE_BYTE_LENGTH);
+    const score = matchedWeight * completeness * saturateFrequency(PASSAGE_MATCH_FREQUENCY * lengthFactor);
+    return { indexId, versionId, lengthFactor, score };
   });
 }
 
@@ -41,47 +40,52 @@ function scoreBestKeyword(terms, subjectId) {
   return Math.max(0, ...keywordScores.values());
 }
 
+function getTextFrequency({ passageIds, headingIds }, bestPassage, passages) {
+  if (passageIds.size === 0) return 0;
+  if (passageIds.has(bestPassage.indexId)) {
+    const headingFrequency = headingIds.has(bestPassage.indexId) ? RANKING.headingFieldWeight : 0;
+    return headingFrequency + RANKING.bestPassageFieldWeight * bestPassage.lengthFactor;
+  }
+  const isInOtherPassage = passages.some((passage) => passageIds.has(passage.indexId));
+  return isInOtherPassage ? RANKING.otherPassageFieldWeight / Math.log2(1 + passages.length) : 0;
+}
+
 /**
  * The second stage of the ranking: BM25F over a provision's keywords, heading, text and document topic.
- * `coverage` is the share of the concepts' weight that the provision matches.
+ * `confidence` is comparable between questions: it grows with the score and with the share of the
+ * concepts' weight that is matched, and discounts the advantage of a long question.
  */
-export function scoreProvision(terms, { subjectId, keywordCount, passages }, { topicMatches, hasSubjects }) {
-  const textTerms = terms.filter((term) => term.passageIds.size > 0);
-  const scoredPassages = scorePassages(textTerms, passages);
+export function scoreProvision(
+  terms,
+  { subjectId, keywordCount, passages },
+  { hasSubjects, topicMatches, affinities },
+) {
+  const scoredPassages = scorePassages(terms, passages);
   const bestPassage = scoredPassages.reduce((best, passage) => (passage.score > best.score ? passage : best));
-  const matchedPassages = scoredPassages.filter((passage) => passage.score > 0);
   const subjectFactor = getLengthFactor(
     keywordCount,
     TYPICAL_KEYWORD_COUNT,
     RANKING.subjectLengthSensitivity,
   );
-  // Without a subject index, a document's own words must carry the weight that keywords would.
-  const textFactor = hasSubjects ? 1 : RANKING.unindexedTextFactor;
-
-  function getTextFrequency({ passageIds, headingIds }) {
-    if (passageIds.size === 0) return 0;
-    const headingFrequency = headingIds.has(bestPassage.indexId) ? RANKING.headingFieldWeight : 0;
-    if (passageIds.has(bestPassage.indexId)) {
-      return headingFrequency + RANKING.bestPassageFieldWeight * bestPassage.lengthFactor;
-    }
-    const isInOtherPassage = matchedPassages.some((passage) => passageIds.has(passage.indexId));
-    return isInOtherPassage ? RANKING.otherPassageFieldWeight / Math.log2(1 + passages.length) : 0;
-  }
+  const textFactor = hasSubjects ? 1 : RANKING.subjectlessTextFactor;
 
   let score =
     RANKING.bestKeywordWeight * (hasSubjects ? scoreBestKeyword(terms, subjectId) : bestPassage.score);
   let conceptWeight = 0;
-  let coveredWeight = 0;
+  let matchedWeight = 0;
   terms.forEach((term, index) => {
-    const keywordFrequency = Math.sqrt(term.keywordIdsBySubject.get(subjectId)?.length ?? 0);
+    const keywordIds = term.keywordIdsBySubject.get(subjectId);
     const frequency =
-      RANKING.subjectFieldWeight * subjectFactor * keywordFrequency +
-      textFactor * getTextFrequency(term) +
+      (keywordIds ? RANKING.subjectFieldWeight * subjectFactor * Math.sqrt(keywordIds.length) : 0) +
+      textFactor * getTextFrequency(term, bestPassage, scoredPassages) +
       (topicMatches[index] ? RANKING.topicFieldWeight : 0);
-    score += term.weight * (saturateFrequency(frequency) + (topicMatches[index] ? RANKING.topicWeight : 0));
-    if (term.role !== 'concept') return;
-    conceptWeight += term.weight;
-    if (frequency > 0) coveredWeight += term.weight;
+    const documentScore =
+      (topicMatches[index] ? RANKING.topicWeight : 0) + RANKING.affinityWeight * affinities[index];
+    score += term.weight * (saturateFrequency(frequency) + documentScore);
+    if (term.role === 'concept') conceptWeight += term.weight;
+    if (term.role !== 'wording' && frequency > 0) matchedWeight += term.weight;
   });
-  return { score, coverage: coveredWeight / conceptWeight, passages: scoredPassages };
+  // Parts count too, because a text seldom spells out a long term as the question does.
+  const coveredWeight = Math.min(matchedWeight, conceptWeight);
+  return { score, confidence: (score * Math.sqrt(coveredWeight)) / conceptWeight, passages: scoredPassages };
 }

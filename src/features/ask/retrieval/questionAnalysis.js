@@ -15,14 +15,14 @@ const MAX_PHRASE_TOKEN_COUNT = 10;
 const MAX_CONCEPT_COUNT = 24;
 const NUMBER_WITH_UNIT_PATTERN = /(\d)(mm|cm|m|km|kg|kn|kpa|kw|db|am|pm|hrs?|yrs?|sqm|ft)\b/gi;
 
-// A run is a sequence of tokens that a phrase may span: punctuation ends it, and so does a space in Chinese.
+// A run is a sequence of tokens that a phrase may span: a comma or the like ends it, and so does a space in Chinese.
 function splitIntoRuns(text) {
   const runs = [];
   let previousToken = null;
   for (const { start, end, tokens } of splitWords(text)) {
     const isHan = containsHan(tokens[0]);
     const gap = text.slice(previousToken?.end, start);
-    const isBoundary = isHan && previousToken?.isHan ? gap !== '' : /[^\s&/.-]|\.\s/.test(gap);
+    const isBoundary = isHan && previousToken?.isHan ? gap !== '' : /[^\s&/.-]/.test(gap);
     if (!previousToken || isBoundary) runs.push([]);
     runs.at(-1).push(...tokens.map((value) => ({ value, start, end, isHan })));
     previousToken = runs.at(-1).at(-1);

@@ -1,3 +1,4 @@
+import { PASSAGE_DETAILS_SQL } from '../../../database/passageQueries';
 import { toTermExpression } from '../../../search/queryParsing';
 
 /** Returns a Map from each known phrase to `{isQuestionWord, phrases}`, the phrases of all its concepts. */
@@ -16,6 +17,17 @@ export async function lookUpPhrases(database, phrases) {
       { isQuestionWord, phrases: phraseLists.flat() },
     ]),
   );
+}
+
+/** Returns the indexes of the tokens, each only letters, that are no phrase and occur in no indexed text. */
+export async function listUnknownTokenIndexes(database, tokens) {
+  const rows = await database.getAll(
+    `SELECT key FROM json_each(?) WHERE value NOT IN (SELECT phrase FROM concept_phrases)
+       AND NOT EXISTS (SELECT 1 FROM passage_index WHERE passage_index MATCH json_quote(value))
+       AND NOT EXISTS (SELECT 1 FROM subject_index WHERE subject_index MATCH json_quote(value))`,
+    [JSON.stringify(tokens)],
+  );
+  return rows.map((row) => row.key);
 }
 
 /** Returns the QueryTerm that matches any phrase of a QuestionTerm. */
@@ -65,7 +77,8 @@ export function listPostings(database, terms) {
 
 /**
  * Returns the provisions of the given subjects and passages, each with its subject and its passages in the
- * given versions as `[indexId, byteLength, versionId]`. A passage outside any provision stands for itself.
+ * given versions as `[indexId, byteLength, versionId]`. A passage outside any provision stands for itself,
+ * and a container has the passages of its sections.
  */
 export async function listCandidateProvisions(database, { subjectIds, passageIds, versionIds }) {
   const { provisions } = await database.getFirst(
@@ -84,7 +97,9 @@ export async function listCandidateProvisions(database, { subjectIds, passageIds
          SELECT json_group_array(json_array(index_id, octet_length(text), version_id))
          FROM document_versions AS versions CROSS JOIN passages ON version_id = versions.id
          WHERE versions.document_id = candidates.document_id AND +versions.id IN scope
-           AND provision_id = candidates.provision_id AND kind = 'clause'
+           AND kind = 'clause' AND provision_id
+             BETWEEN candidates.provision_id || iif(is_container, '_', '')
+             AND candidates.provision_id || iif(is_container, '_~', '')
        ), (
          SELECT json_group_array(json_array(index_id, octet_length(text), version_id))
          FROM passages WHERE index_id = candidates.index_id
@@ -94,4 +109,12 @@ export async function listCandidateProvisions(database, { subjectIds, passageIds
     [subjectIds, passageIds, versionIds].map((ids) => JSON.stringify(ids)),
   );
   return provisions.filter((provision) => provision.passages.length > 0);
+}
+
+/** Returns passages with their version and document, in the order of `indexIds`. */
+export function listIndexedPassages(database, indexIds) {
+  return database.getAll(
+    `${PASSAGE_DETAILS_SQL} JOIN json_each(?) AS ranked ON ranked.value = passages.index_id ORDER BY ranked.key`,
+    [JSON.stringify(indexIds)],
+  );
 }

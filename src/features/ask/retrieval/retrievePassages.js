@@ -1,23 +1,32 @@
 import { ANSWER_PASSAGE_COUNT } from '../../../constants/limits';
-import { PASSAGE_DETAILS_SQL } from '../../../database/passageQueries';
 import { containsHan } from '../../../search/normalization';
 import { validateQueryLength } from '../../../search/queryParsing';
+import { groupBy, uniqueBy } from '../../../utils/collections';
 import { selectCandidates } from './candidateSelection';
-import { matchDocumentTopic, scoreProvision } from './provisionScoring';
+import { describeDocumentTopic } from './documentTopics';
+import { scoreProvision } from './provisionScoring';
 import { analyzeQuestion } from './questionAnalysis';
+import { correctSpelling } from './questionSpelling';
 import { RANKING } from './rankingParameters';
 import {
   getIndexSizes,
   listCandidateProvisions,
+  listIndexedPassages,
   listPostings,
   listScopeVersions,
 } from './retrievalRepository';
 import { createTermEvidence } from './termEvidence';
 
-async function collectEvidence(database, questionTerms) {
+// More than an answer shows, because a schedule and one of its sections may lead to the same provision.
+const RANKED_PROVISION_COUNT = ANSWER_PASSAGE_COUNT + 4;
+
+const getProvisionKey = ({ id, documentId, provisionId }) => `${documentId} ${provisionId ?? id}`;
+
+async function collectEvidence(database, question) {
+  const terms = await analyzeQuestion(database, await correctSpelling(database, question));
   const indexSizes = await getIndexSizes(database);
-  const postings = await listPostings(database, questionTerms);
-  return questionTerms.map((term, index) => createTermEvidence(term, postings[index], indexSizes));
+  const postings = await listPostings(database, terms);
+  return terms.map((term, index) => createTermEvidence(term, postings[index], indexSizes));
 }
 
 async function rankProvisions(database, terms, versions) {
@@ -25,36 +34,49 @@ async function rankProvisions(database, terms, versions) {
     ...selectCandidates(terms, versions),
     versionIds: versions.map((version) => version.id),
   });
-  const documents = new Map();
-  for (const { documentId } of provisions) {
-    if (documents.has(documentId)) continue;
-    const version = versions.find((candidate) => candidate.documentId === documentId);
-    documents.set(documentId, {
-      topicMatches: matchDocumentTopic(terms, version),
-      hasSubjects: version.subjectId !== null,
-    });
-  }
-  return provisions
-    .map((provision) => scoreProvision(terms, provision, documents.get(provision.documentId)))
+  const versionsByDocument = groupBy(versions, (version) => version.documentId);
+  return [...groupBy(provisions, (provision) => provision.documentId)]
+    .flatMap(([documentId, documentProvisions]) => {
+      const topic = describeDocumentTopic(terms, versionsByDocument.get(documentId));
+      return documentProvisions.map((provision) => scoreProvision(terms, provision, topic));
+    })
     .sort((left, right) => right.score - left.score)
-    .slice(0, ANSWER_PASSAGE_COUNT);
+    .slice(0, RANKED_PROVISION_COUNT);
+}
+
+// Chance matches are rarer in a small scope, such as one imported PDF, so less evidence is needed there.
+function computeMinConfidence(versions) {
+  const passageCount = versions.reduce(
+    (sum, version) => sum + version.lastIndexId + 1 - version.firstIndexId,
+    0,
+  );
+  const scopeFactor = Math.log1p(passageCount) / Math.log1p(RANKING.largeScopePassageCount);
+  return RANKING.minConfidence * Math.min(1, Math.max(RANKING.minScopeFactor, scopeFactor));
 }
 
 // The question's language comes first, then the better match, then the newer version.
 function choosePassageId(passages, versions, isChineseQuestion) {
-  const rankedPassages = passages.map((passage) => {
-    const versionRank = versions.findIndex((version) => version.id === passage.versionId);
-    const isOwnLanguage = versions[versionRank].language.startsWith('zh') === isChineseQuestion;
-    return { ...passage, versionRank, isOwnLanguage };
-  });
-  rankedPassages.sort(
+  const choices = [...groupBy(passages, (passage) => passage.versionId)].flatMap(
+    ([versionId, versionPassages]) => {
+      const versionRank = versions.findIndex((version) => version.id === versionId);
+      const isOwnLanguage = versions[versionRank].language.startsWith('zh') === isChineseQuestion;
+      const openingId = Math.min(...versionPassages.map((passage) => passage.indexId));
+      return versionPassages.map(({ indexId, score }) => ({
+        indexId,
+        versionRank,
+        isOwnLanguage,
+        score: indexId === openingId ? score * RANKING.openingPassageFactor : score,
+      }));
+    },
+  );
+  choices.sort(
     (left, right) =>
       right.isOwnLanguage - left.isOwnLanguage ||
       right.score - left.score ||
       left.versionRank - right.versionRank ||
       left.indexId - right.indexId,
   );
-  return rankedPassages[0].indexId;
+  return choices[0].indexId;
 }
 
 /**
@@ -63,21 +85,18 @@ function choosePassageId(passages, versions, isChineseQuestion) {
  */
 export async function retrievePassages(database, question, projectId = null) {
   validateQueryLength(question);
-  const questionTerms = await analyzeQuestion(database, question);
+  const terms = await collectEvidence(database, question);
   const versions = await listScopeVersions(database, projectId);
-  const terms = await collectEvidence(database, questionTerms);
   const provisions = await rankProvisions(database, terms, versions);
   const indexIds = provisions.map(({ passages }) =>
     choosePassageId(passages, versions, containsHan(question)),
   );
-  const passages = await database.getAll(
-    `${PASSAGE_DETAILS_SQL} JOIN json_each(?) AS ranked ON ranked.value = passages.index_id ORDER BY ranked.key`,
-    [JSON.stringify(indexIds)],
-  );
+  const minConfidence = computeMinConfidence(versions);
+  const passages = await listIndexedPassages(database, indexIds);
   return {
-    passages,
+    passages: uniqueBy(passages, getProvisionKey).slice(0, ANSWER_PASSAGE_COUNT),
     terms: terms.map(({ role, text, phrases, weight }) => ({ role, text, phrases, weight })),
     hasDocuments: versions.length > 0,
-    hasEvidence: provisions.some((provision) => provision.coverage >= RANKING.minCoverage),
+    hasEvidence: provisions.some((provision) => provision.confidence >= minConfidence),
   };
 }

@@ -2,8 +2,10 @@ import { MAX_SUBJECT_KEYWORD_COUNT } from '../../../database/schema/retrieval';
 import { RANKING } from './rankingParameters';
 
 /**
- * @typedef {object} TermEvidence A QuestionTerm with its weight and the places where it occurs.
+ * @typedef {object} TermEvidence A QuestionTerm with its weight and its occurrences.
  * @property {number} weight Its inverse document frequency, reduced for a part or a wording.
+ * @property {number} passageFrequency The share of all passages that match.
+ * @property {number[]} sortedPassageIds
  * @property {Set<number>} passageIds
  * @property {Set<number>} headingIds Passages whose provision's heading matches.
  * @property {Map<number, number[]>} keywordIdsBySubject
@@ -38,13 +40,14 @@ export function createTermEvidence(
   { passageCount, subjectCount },
 ) {
   const keywordIdsBySubject = groupKeywordIds(keywordIds);
-  const subjectShare = subjectCount > 0 ? RANKING.subjectFrequencyShare : 0;
-  const frequency =
-    (subjectShare * keywordIdsBySubject.size) / Math.max(subjectCount, MIN_COLLECTION_SIZE) +
-    ((1 - subjectShare) * passageIds.length) / Math.max(passageCount, MIN_COLLECTION_SIZE);
+  const passageFrequency = passageIds.length / Math.max(passageCount, MIN_COLLECTION_SIZE);
+  const subjectFrequency = keywordIdsBySubject.size / Math.max(subjectCount, MIN_COLLECTION_SIZE);
+  const frequency = (passageFrequency + subjectFrequency) / 2;
   return {
     ...term,
     weight: getRoleWeight(term) * Math.log(1 + 1 / (frequency + 1 / MIN_COLLECTION_SIZE)),
+    passageFrequency,
+    sortedPassageIds: passageIds,
     passageIds: new Set(passageIds),
     headingIds: new Set(headingIds),
     keywordIdsBySubject,

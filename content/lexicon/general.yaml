@@ -1,0 +1,167 @@
+# The format is described in everyday.yaml. These are plain translations, so that a question finds text
+# in the other language, and the irregular English forms that stemming does not reach.
+
+# Papers and procedure
+- document; paperwork; papers; 文件; 檔案; 文書
+- information; particulars; details; data; 資料; 詳情; 信息; 內容
+- law; legislation; ordinance; 法例; 法律; 條例; 法規
+- regulation; rule; 規例; 規則
+- code of practice; guideline; guidance; 守則; 實務守則; 作業守則; 工作守則; 指引
+- clause; provision; term; 條款; 條文
+- procedure; process; step; 程序; 步驟; 流程; 手續
+- list; 清單; 名單; 列明
+- result; outcome; finding; 結果
+- reason; cause; 理由; 原因; 成因
+- purpose; 目的
+- use; usage; used; 用途; 使用
+- name; 姓名; 名稱
+- address; 地址
+- photo; photograph; 相片; 照片
+- language; 語文; 語言
+- stage; phase; 階段; 分期; 分階段
+- part; partial; portion; 部分; 局部
+- whole; entire; total; 全部; 整個; 總數; 總額
+- first; initial; 首次; 第一次; 初次; 初步
+- error; mistake; wrong; 錯誤; 計錯; 出錯; 錯
+- correct; correction; 更正; 改正
+- effect; in force; take effect; effective; 生效; 效力; 實施
+- proposal; propose; recommendation; recommend; 建議
+- instruction; direction; instruct; 指示
+- authorize; authorization; delegate; 授權; 獲授權
+- prepare; 擬備; 準備; 編製
+- assess; assessment; evaluate; 評估; 評核; 評定
+- audit; auditor; 審核; 審核員; 審計
+- investigate; investigation; inquiry; 調查; 研訊
+- consider; 考慮; 審議
+- confirm; verify; 確認; 核實
+- declare; declaration; statement; 聲明; 陳述
+- explain; explanation; 解釋
+- receive; receipt; 收到; 接獲; 收取
+- accept; acceptance; 接受; 接收
+- request; demand; ask for; 索取; 請求
+- attend; 出席
+- meeting; 會議; 開會
+- member; 成員; 委員
+- committee; 委員會
+- officer; personnel; 人員; 主任
+- manager; management; manage; 經理; 管理
+- engineer; 工程師
+- expert; specialist; 專家; 專門
+- professional; 專業
+- agent; representative; 代理人; 代表
+- party; 當事人; 一方; 雙方
+- third party; 第三者; 第三方
+- partner; partnership; 合夥; 合夥人
+- people; person; persons; 人士; 人
+- personally; in person; himself; 親自; 親身; 本人
+- trainee; apprentice; 學員; 學徒
+- visitor; 訪客
+- elderly; old people; 長者; 老人; 長者友善; 適老
+- mainland; 內地; 大陸
+- overseas; outside Hong Kong; foreign; 海外; 境外; 外地
+- private; 私人; 私營; 私家
+- loss; damages; 損失; 損害
+- property; premises; 物業; 處所; 財產
+- land; lot; 土地; 地段
+- lease; 租契; 地契; 批地
+- value; valuation; 價值; 估值
+- share; apportion; split; 分擔; 分攤; 夾錢
+- lump sum; 一筆過; 整筆
+- advance payment; 預支; 預付
+- million; 百萬
+- half; 一半; 50 per cent
+
+# Doing and judging
+- ensure; make sure; 確保
+- arrange; arrangement; 安排
+- assist; help; 協助; 輔助
+- control; 控制
+- monitor; monitoring; 監測; 監察
+- design; 設計
+- affect; impact; 影響
+- continue; continuous; 繼續; 持續; 連續
+- deviate; deviation; 偏離
+- interfere; tamper; 干擾; 改裝
+- deliberate; wilful; on purpose; knowingly; 故意; 蓄意; 明知
+- fraud; 欺詐; 詐騙
+- serious; severe; 嚴重; 重大
+- reasonable; 合理
+- adequate; sufficient; enough; 足夠; 充足; 夠
+- suitable; appropriate; proper; 適當; 適合; 合適; 妥善
+- special; 特別; 特殊
+- general; ordinary; 一般; 普通
+- average; 平均
+- automatic; 自動
+- manual; by hand; 手動; 人手
+- leave; depart; 離開; 駛離
+- transport; deliver; delivery; 運輸; 運送; 交付
+- collect; 收集
+- discharge; 排放; 排出
+- separate; 分隔; 分開
+- enclose; enclosure; fence off; 圍封; 圍蔽; 圍起
+- secure; fasten; tie; anchor; 固定; 繫穩; 綁; 錨固; 錨定
+- support; 支承; 承托
+- close; shut; 關閉; 關上
+- cut; 切割; 鋸
+- climb; 攀爬; 爬
+- throw; threw; thrown; 拋; 擲; 拋擲
+- ride; carry persons; carrying persons; 載人; 乘搭; 坐人
+- win; won; successful; 勝訴; 贏
+- dissatisfied; unhappy; disagree; aggrieved; 不滿; 唔滿意; 不同意; 唔同意 > objection; appeal; review; 反對; 上訴
+- dug > dig; excavation
+- built > build; erect
+- broke > broken; damage; injury
+- fell; fallen > fall
+- told > notify
+- sent > send; submit
+- bought; sold > sale; purchase
+- began; begun > commence
+- worn; wore > wear
+- kept > keep
+
+# Things and places
+- position; location; 位置; 地點
+- space; 空間
+- boundary; 地界; 界線; 邊界
+- ground; ground level; 地面; 離地
+- underground; buried; 地底; 地下; 埋地
+- level; 水平
+- angle; 角度
+- strength; 強度
+- stability; stable; 穩定; 穩固
+- crack; 裂縫; 裂痕
+- corrosion; rust; 腐蝕; 生鏽; 防鏽
+- slip; slippery; non-slip; 防滑; 跣; 濕滑
+- brake; 制動器; 煞掣; 剎車
+- button; switch; 按鈕; 開關; 掣
+- guard; guarding; 護罩; 防護罩
+- warning; warning sign; 警告; 警示; 標誌; 指示牌
+- alarm; 警報; 警鐘
+- glass; glazing; 玻璃
+- timber; wood; 木; 木材; 木料
+- goods; 貨物; 貨品
+- container; 貨櫃
+- chemical; 化學品; 化學
+- explosion; 爆炸
+- smoke; 煙霧
+- air; 空氣
+- water; 水
+- heat; hot weather; heat stroke; 酷熱; 中暑; 高溫
+- weather; 天氣
+- health; hygiene; 健康; 衞生
+- risk; 風險; 隱患
+- environment; environmental; 環境; 環保
+- pollution; pollute; 污染
+- energy; 能源
+- conservation; 保育
+- tree; 樹木; 樹
+- school; 學校
+- hospital; 醫院
+- canteen; meal; 飯堂; 用膳; 食飯
+- seat; 座位
+- entrance; 入口; 出入口
+- access; 通往; 進出; 出入; 上落
+- mezzanine; cockloft; 閣樓; 閣仔; 夾層
+- prosthesis; artificial limb; 義肢; 假肢
+- hectare; 公頃
+- minute; 分鐘
