@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { changeDirectoryFilters } from '../../../store/directoryFiltersSlice';
-import { formatNumber } from '../../../utils/formatting';
+import { formatNumber, joinDetails } from '../../../utils/formatting';
 import { TRADES } from '../trades';
 import { TRADE_ICONS } from './tradeIcons';
 
@@ -19,16 +19,19 @@ export function TradeTiles({ counts }) {
     <View style={styles.grid}>
       {TRADES.map((trade) => {
         const isSelected = trade === selectedTrade;
+        const count = counts[trade] ?? 0;
+        const name = t(`directory.trades.${trade}`);
         return (
           <Touchable
             key={trade}
+            aria-label={joinDetails([name, t('directory.companyCount', { count })])}
             aria-selected={isSelected}
             onPress={() => dispatch(changeDirectoryFilters({ trade: isSelected ? null : trade }))}
             style={[styles.tile, isSelected && styles.selectedTile]}
           >
             <View style={styles.figureRow}>
               <AppText variant="title" isNumeric>
-                {formatNumber(counts[trade] ?? 0)}
+                {formatNumber(count)}
               </AppText>
               <View style={[styles.icon, isSelected && styles.selectedIcon]}>
                 <Icon
@@ -39,7 +42,7 @@ export function TradeTiles({ counts }) {
               </View>
             </View>
             <AppText variant="caption" weight="medium" color={colors.textSecondary}>
-              {t(`directory.trades.${trade}`)}
+              {name}
             </AppText>
           </Touchable>
         );

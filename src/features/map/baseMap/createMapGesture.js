@@ -31,7 +31,8 @@ export function createMapGesture({ viewStore, markerIndex, size, onLongPress, on
 
   async function endPan({ velocityX, velocityY }, isCompleted) {
     const { camera, draggedPin } = viewStore.getState();
-    viewStore.changeState({ isPanning: false });
+    // A frame later, so that the release that ends the pan is not also taken as a press.
+    requestAnimationFrame(() => viewStore.changeState({ isPanning: false }));
     if (draggedPin) {
       // The pin stays where it was dropped until the save ends, and returns if that fails.
       if (isCompleted) await onPinMove(draggedPin.id, { lat: draggedPin.lat, lng: draggedPin.lng });

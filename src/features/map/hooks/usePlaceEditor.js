@@ -60,7 +60,8 @@ export function usePlaceEditor({ places, reloadPlaces, camera }) {
       setSelection({ placeIds: [placeId], isAdjusting: isAtCentre });
       camera.revealCoordinate({ lat, lng });
     }
-    showSnackbar(t('map.locationSaved'));
+    // A snackbar would cover the arrows with which the new pin is positioned.
+    if (!isAtCentre) showSnackbar(t('map.locationSaved'));
   }
 
   async function confirmDeletion() {
