@@ -17,9 +17,11 @@ test('document search', async ({ app }) => {
   await app.captureScreen('documents-start');
   await searchDocuments(app, app.language === 'en' ? 'scaffold competent person' : '棚架檢查');
   await app.captureScreen('documents-results');
-  await searchDocuments(app, '吊船 安全帶');
+  await searchDocuments(app, '天秤 安全帶');
+  await app.findControl(t('documents.search.clearSearch')).waitFor();
   await app.captureScreen('documents-english-suggestion');
   await searchDocuments(app, 'drainage');
+  await app.pressControl(t('documents.search.show'));
   await app.captureScreen('documents-titles');
   await searchDocuments(app, 'Cap 123 s14');
   await app.captureScreen('documents-citation');
@@ -36,8 +38,10 @@ test('reader', async ({ app }) => {
   await app.pressControl(t('documents.actions.bookmark'));
   await app.typeText(t('projects.nameLabel'), 'Kai Tak Area 2B');
   await app.pressControl(t('projects.create'));
+  await app.findControl(t('documents.reader.bookmarked'), 'img').waitFor();
   await app.captureScreen('reader-bookmarked');
   await app.pressControl(t('documents.actions.terms'));
+  await app.findControl(/棚架/).waitFor();
   await app.captureScreen('reader-terms');
   await app.pressControl(t('common.close'));
   await app.pressControl(t('documents.reader.contents'));
@@ -54,10 +58,9 @@ test('reader structure and versions', async ({ app }) => {
   const { t } = app;
   await openLegislation(app, 'Cap 123F Sch 1', /123F/);
   await app.captureScreen('reader-table');
-  await searchDocuments(app, 'Cap 123F Sch 3');
-  await app.pressControl(/123F/);
-  await app.pressControl(t('documents.reader.openFind'));
-  await app.typeText(t('documents.reader.find'), '圖');
+  await searchDocuments(app, 'Cap 123F "Figure No. 6" staircases');
+  await app.pressControl(/staircases/);
+  await app.findControl(t('common.officialSource'), 'link').waitFor();
   await app.captureScreen('reader-figure');
   await searchDocuments(app, 'Cap 123 street works');
   await app.pressControl(/2\(1\)/);

@@ -17,7 +17,7 @@ export async function getIndex(database, indexName) {
   const sourceId = INDEX_SOURCE_IDS[indexName];
   const source = await database.getFirst('SELECT * FROM sources WHERE id = ?', [sourceId]);
   const entries = await database.getAll(
-    `${ENTRY_SQL} WHERE source_id = ? ORDER BY iif(body IS NULL, NULL, issued) DESC, documents.institution, documents.rowid`,
+    `${ENTRY_SQL} WHERE source_id = ? ORDER BY iif(body IS NULL, NULL, issued) DESC, documents.rowid`,
     [sourceId],
   );
   return source && { source, entries };

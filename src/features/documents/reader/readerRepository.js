@@ -1,17 +1,13 @@
-import {
-  getVersionDetails,
-  listDocumentVersions,
-  listVersionPassages,
-} from '../../../database/passageQueries';
+import { getVersionDetails, listDocumentVersions } from '../../../database/passageQueries';
 import { toMatchExpression } from '../../../search/queryParsing';
 import { createQueryPlans, listHighlightTerms } from '../search/queryPlans';
 
-/** A version with its `passages` and all the `versions` of its document, or null where it is gone. */
-export async function getReaderContent(database, versionId) {
+/** A version with all the `versions` of its document, or null where it is gone. */
+export async function getVersionWithSiblings(database, versionId) {
   const version = await getVersionDetails(database, versionId);
   if (!version) return null;
   const versions = await listDocumentVersions(database, version.documentId);
-  return { version, versions, passages: await listVersionPassages(database, versionId) };
+  return { version, versions };
 }
 
 const selectMatches = (columnName) => `

@@ -1,18 +1,17 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { DetailQueryView } from '../../../components/DetailScreen';
-import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useTrackUsage } from '../../../hooks/useTrackUsage';
 import { addRecentItem } from '../../../store/historySlice';
 import { PdfOnlyReader } from '../components/reader/PdfOnlyReader';
 import { TextReader } from '../components/reader/TextReader';
-import { getReaderContent } from '../reader/readerRepository';
+import { useReaderContent } from '../hooks/useReaderContent';
 
 export function ReaderScreen({ route: { params } }) {
   const { versionId } = params;
   const dispatch = useDispatch();
   const trackUsage = useTrackUsage();
-  const contentQuery = useDatabaseQuery(getReaderContent, [versionId]);
+  const { query, content } = useReaderContent(versionId);
 
   useEffect(() => {
     dispatch(addRecentItem({ listName: 'versionIds', item: versionId }));
@@ -20,8 +19,8 @@ export function ReaderScreen({ route: { params } }) {
   }, [dispatch, trackUsage, versionId]);
 
   return (
-    <DetailQueryView query={contentQuery}>
-      {(content) => {
+    <DetailQueryView query={query}>
+      {() => {
         const Reader = content.passages.length > 0 ? TextReader : PdfOnlyReader;
         return <Reader {...content} params={params} />;
       }}

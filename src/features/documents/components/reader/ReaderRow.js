@@ -88,7 +88,6 @@ export const ReaderRow = memo(function ReaderRow({ isBookmarked, children, ...pr
     >
       <RowContent {...props} />
       {children}
-      {isSelected && <View style={styles.selectionBar} />}
       {isBookmarked && isFirstRow(row) && (
         <View accessible role="img" aria-label={t('documents.reader.bookmarked')} style={styles.bookmark}>
           <Icon name="bookmark" size={14} color={colors.star} />
@@ -99,18 +98,16 @@ export const ReaderRow = memo(function ReaderRow({ isBookmarked, children, ...pr
 });
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'center', paddingHorizontal: GUTTER_WIDTH },
+  row: {
+    alignSelf: 'center',
+    paddingLeft: GUTTER_WIDTH - sizes.selectionBar,
+    paddingRight: GUTTER_WIDTH,
+    borderLeftWidth: sizes.selectionBar,
+    borderLeftColor: colors.transparent,
+  },
   first: { paddingTop: 5, borderTopRightRadius: radii.dialog },
   last: { paddingBottom: 5, borderBottomRightRadius: radii.dialog },
-  selected: { backgroundColor: colors.selected },
-  selectionBar: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: sizes.selectionBar,
-    backgroundColor: colors.accent,
-  },
+  selected: { backgroundColor: colors.selected, borderLeftColor: colors.accent },
   bookmark: { position: 'absolute', top: 14, right: 2 },
   figure: { marginVertical: spacing.xs },
 });
