@@ -3,6 +3,7 @@ import { version } from '../../package.json';
 import { BaseMap } from '../../src/features/map/baseMap/BaseMap';
 import { usageTracker } from '../../src/services/usageTracker';
 import { fakeSourceFetcher } from '../sources/fakeSourceFetcher';
+import { registerBoldChineseFonts } from './boldChineseFonts';
 import { database } from './database';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
@@ -12,6 +13,8 @@ import { pdfPrinter } from './pdfPrinter';
 import { pdfTextExtractor } from './pdfTextExtractor';
 import { PdfView } from './PdfView';
 import { speechSynthesizer } from './speechSynthesizer';
+
+registerBoldChineseFonts();
 
 async function downloadFile({ uri, fileName }) {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
