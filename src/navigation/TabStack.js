@@ -39,7 +39,11 @@ export function TabStack({ tab }) {
     <Stack.Navigator
       layout={renderLayout}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false, cardStyle: styles.card, animation: isWide ? 'none' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        cardStyle: styles.card,
+        animation: isWide ? 'none' : 'slide_from_right',
+      }}
     >
       <Stack.Screen
         name={OVERVIEW_ROUTE_NAME}
