@@ -37,3 +37,12 @@ export async function importBytes(services, bytes, { name, tags, ...options } = 
   const file = await inspectPdfFile(services.fileStore, createPickedFile(services.fileStore, bytes, name));
   return importPdf(services, file, { ...IMPORT_TAGS, ...tags }, options);
 }
+
+export const NOTHING_STORED = { documents: 0, versions: 0, passages: 0, indexEntries: 0, files: 0 };
+
+export async function countStoredItems({ database, fileStore }) {
+  const counts = await database.getFirst(`
+    SELECT (SELECT count(*) FROM documents) AS documents, (SELECT count(*) FROM document_versions) AS versions,
+      (SELECT count(*) FROM passages) AS passages, (SELECT count(*) FROM passage_index) AS index_entries`);
+  return { ...counts, files: (await fileStore.listFiles('documents')).length };
+}

@@ -8,18 +8,17 @@ import {
   listVersionPassages,
 } from '../../src/database/passageQueries';
 import { searchDocuments } from '../../src/features/documents/search/searchDocuments';
-import { deleteImport, getDeletionImpact } from '../../src/features/imports/deleteImport';
+import { deleteImport } from '../../src/features/imports/deleteImport';
 import { findVersionByContent, updateImportTags } from '../../src/features/imports/importRepository';
 import { inspectPdfFile } from '../../src/features/imports/inspectPdfFile';
 import { removeOrphanedFiles } from '../../src/features/imports/removeOrphanedFiles';
-import { addBookmark } from '../../src/features/projects/bookmarkRepository';
-import { saveNote } from '../../src/features/projects/noteRepository';
-import { createProject } from '../../src/features/projects/projectRepository';
 import { createI18n } from '../../src/locales/createI18n';
 import { getErrorMessage } from '../../src/utils/AppError';
 import { createFakeFileStore } from '../fakes/fakeFileStore';
 import { createFakePdfTextExtractor } from '../fakes/fakePdfTextExtractor';
 import {
+  countStoredItems,
+  NOTHING_STORED,
   createPdf,
   createPickedFile,
   IMPORT_TAGS,
@@ -29,7 +28,6 @@ import {
 import { openEmptyDatabase } from '../helpers/testDatabase';
 
 const { t } = createI18n('en');
-const NOTHING_STORED = { documents: 0, versions: 0, passages: 0, indexEntries: 0, files: 0 };
 let services;
 let database;
 let pdfBytes;
@@ -40,13 +38,6 @@ beforeEach(async () => {
   services = { database, fileStore, pdfTextExtractor: createFakePdfTextExtractor(fileStore) };
   pdfBytes = await createPdf();
 });
-
-async function countStoredItems() {
-  const counts = await database.getFirst(`
-    SELECT (SELECT count(*) FROM documents) AS documents, (SELECT count(*) FROM document_versions) AS versions,
-      (SELECT count(*) FROM passages) AS passages, (SELECT count(*) FROM passage_index) AS index_entries`);
-  return { ...counts, files: (await services.fileStore.listFiles('documents')).length };
-}
 
 const findPages = async (queryText) =>
   (await searchDocuments(database, queryText)).hits.map(({ page }) => page);
@@ -163,7 +154,7 @@ describe('files that are refused', () => {
     ],
   ])('names the cause for %s, and leaves nothing', async (description, createBytes, expectedMessage) => {
     expect(await getFailureMessage(importBytes(services, createBytes()))).toMatch(expectedMessage);
-    expect(await countStoredItems()).toEqual(NOTHING_STORED);
+    expect(await countStoredItems(services)).toEqual(NOTHING_STORED);
   });
 });
 
@@ -189,7 +180,7 @@ describe('failures', () => {
       expect(await getFailureMessage(importBytes(failAtWrite(writeIndex), pdfBytes))).toMatch(
         /out of storage/,
       );
-      expect(await countStoredItems()).toEqual(NOTHING_STORED);
+      expect(await countStoredItems(services)).toEqual(NOTHING_STORED);
     },
   );
 
@@ -197,7 +188,7 @@ describe('failures', () => {
     await database.runOutsideTransaction((executor) => executor.executeScript('PRAGMA max_page_count = 1'));
     const contractBytes = fs.readFileSync(getSamplePdfPath('sample-contract-v1'));
     expect(await getFailureMessage(importBytes(services, contractBytes))).toMatch(/out of storage/);
-    expect(await countStoredItems()).toEqual(NOTHING_STORED);
+    expect(await countStoredItems(services)).toEqual(NOTHING_STORED);
   });
 
   test('deletes the partial copy when the disk fills', async () => {
@@ -206,13 +197,13 @@ describe('failures', () => {
       throw new Error('write failed: ENOSPC (No space left on device)');
     };
     expect(await getFailureMessage(importBytes(services, pdfBytes))).toMatch(/out of storage/);
-    expect(await countStoredItems()).toEqual(NOTHING_STORED);
+    expect(await countStoredItems(services)).toEqual(NOTHING_STORED);
   });
 
   test('leaves nothing when the extractor stops', async () => {
     services.pdfTextExtractor.extractPages.mockRejectedValue(createNamedError('ExtractorStoppedError'));
     expect(await getFailureMessage(importBytes(services, pdfBytes))).toMatch(/stopped before the last page/);
-    expect(await countStoredItems()).toEqual(NOTHING_STORED);
+    expect(await countStoredItems(services)).toEqual(NOTHING_STORED);
   });
 
   test.each([1, 3])('leaves nothing when cancelled after page %i of 3', async (cancelledPage) => {
@@ -221,7 +212,7 @@ describe('failures', () => {
     await expect(
       importBytes(services, pdfBytes, { signal: controller.signal, onProgress }),
     ).rejects.toMatchObject({ name: 'AbortError' });
-    expect(await countStoredItems()).toEqual(NOTHING_STORED);
+    expect(await countStoredItems(services)).toEqual(NOTHING_STORED);
   });
 
   test('refuses a new version of a deleted document', async () => {
@@ -232,78 +223,20 @@ describe('failures', () => {
 
   test('restores the previous state at the launch after the app is killed during an import', async () => {
     await importBytes(services, pdfBytes);
-    const previousCounts = await countStoredItems();
+    const previousCounts = await countStoredItems(services);
     await new Promise((onExtractionStart) => {
       services.pdfTextExtractor.extractPages.mockImplementation(() => new Promise(() => onExtractionStart()));
       importBytes(services, pdfBytes);
     });
-    expect((await countStoredItems()).files).toBe(2);
+    expect((await countStoredItems(services)).files).toBe(2);
     await removeOrphanedFiles(services);
-    expect(await countStoredItems()).toEqual(previousCounts);
+    expect(await countStoredItems(services)).toEqual(previousCounts);
   });
 
   test.each([0, 1, 2])('keeps the whole document when write %i of its deletion fails', async (writeIndex) => {
     const { documentId } = await importBytes(services, pdfBytes);
-    const previousCounts = await countStoredItems();
+    const previousCounts = await countStoredItems(services);
     await expect(deleteImport(failAtWrite(writeIndex), documentId)).rejects.toThrow('disk is full');
-    expect(await countStoredItems()).toEqual(previousCounts);
-  });
-});
-
-describe('deletion', () => {
-  let documentId;
-  let versionId;
-
-  beforeEach(async () => {
-    ({ documentId, versionId } = await importBytes(services, pdfBytes));
-    const { id: projectId } = await createProject(database, 'Kai Tak');
-    const [passage] = await listVersionPassages(database, versionId);
-    await addBookmark(database, { projectId, passage, label: 'Survey' });
-    await saveNote(database, {
-      projectId,
-      targetType: 'passage',
-      targetId: passage.id,
-      body: 'Book the surveyor.',
-    });
-    await database.runStatement(
-      "INSERT INTO places (id, document_id, label_json, lat, lng) VALUES ('site', ?, '{}', 22.3, 114.2)",
-      [documentId],
-    );
-  });
-
-  test('counts what it affects', async () => {
-    expect(await getDeletionImpact(database, documentId)).toMatchObject({
-      isWholeDocument: true,
-      bookmarkCount: 1,
-      projectCount: 1,
-      noteCount: 1,
-      placeCount: 1,
-    });
-  });
-
-  test('removes the rows, index entries, file and bookmarks', async () => {
-    await deleteImport(services, documentId);
-    expect(await countStoredItems()).toEqual(NOTHING_STORED);
-    expect(await database.getAll('SELECT id FROM bookmarks')).toEqual([]);
-  });
-
-  test('keeps notes as project notes, and places as user locations', async () => {
-    await deleteImport(services, documentId);
-    expect(await database.getAll('SELECT target_type FROM notes')).toEqual([{ targetType: 'project' }]);
-    expect(await database.getAll('SELECT document_id, is_user_added FROM places')).toEqual([
-      { documentId: null, isUserAdded: true },
-    ]);
-  });
-
-  test('keeps the other versions when one is deleted', async () => {
-    await importBytes(services, pdfBytes, { tags: { documentId, versionLabel: 'v2' } });
-    expect(await deleteImport(services, documentId, versionId)).toEqual({ isDocumentDeleted: false });
-    expect(await countStoredItems()).toMatchObject({ documents: 1, versions: 1, files: 1 });
-  });
-
-  test('deletes no included document', async () => {
-    await database.runStatement("UPDATE documents SET origin = 'included'");
-    await deleteImport(services, documentId);
-    expect(await countStoredItems()).toMatchObject({ documents: 1, versions: 1 });
+    expect(await countStoredItems(services)).toEqual(previousCounts);
   });
 });
