@@ -44,6 +44,7 @@ function listConditions(words, { trade, className, district, companyIds, hasReco
 
 // Holds for a name that starts with the words. For an English name it is a range of the index.
 function createNameStartCondition(words) {
+  if (words.length === 0) return ['true'];
   if (containsHan(words[0])) return ['search_key GLOB ?', `* ${words.join('')}*`];
   const sortKey = toSortKey(words);
   return ['sort_key BETWEEN ? AND ?', sortKey, `${sortKey}~`];
@@ -57,12 +58,13 @@ function toWhereClause(conditions) {
 }
 
 // Reads the index in name order, so the scan stops once `limit` companies have matched.
-function listMatches(database, conditions, limit) {
+function listMatches(database, conditions, [nameStartSql, ...nameStartValues], limit) {
   const { sql, values } = toWhereClause(conditions);
   return database.getAll(
-    `SELECT id, is_listed, name_en, name_zh, trades_json, classes_json, registrations_json
+    `SELECT id, is_listed, name_en, name_zh, trades_json, classes_json, registrations_json,
+       ${nameStartSql} AS is_name_start
      FROM companies WHERE ${sql} ORDER BY sort_key LIMIT ?`,
-    [...values, limit],
+    [...nameStartValues, ...values, limit],
   );
 }
 
@@ -84,14 +86,18 @@ export async function searchCompanies(database, queryText, filters, limit) {
   const words = getQueryWords(queryText);
   if (words.length === 0 && queryText.trim() !== '') return { queryText, companies: [], totalCount: 0 };
   const conditions = listConditions(words, filters);
-  const leadingMatches =
-    words.length > 0
-      ? await listMatches(database, [...conditions, createNameStartCondition(words)], limit)
-      : [];
-  const otherMatches = leadingMatches.length < limit ? await listMatches(database, conditions, limit) : [];
-  const companies = uniqueBy([...leadingMatches, ...otherMatches], (company) => company.id).slice(0, limit);
-  const totalCount = companies.length < limit ? companies.length : await countMatches(database, conditions);
-  return { queryText, companies, totalCount };
+  const nameStartCondition = createNameStartCondition(words);
+  const firstMatches = await listMatches(database, conditions, nameStartCondition, limit);
+  if (firstMatches.length < limit) {
+    const companies = firstMatches.sort((left, right) => right.isNameStart - left.isNameStart);
+    return { queryText, companies, totalCount: companies.length };
+  }
+  // Names that start with the query may come later in the alphabet than the first page.
+  const leadingMatches = firstMatches.every((company) => company.isNameStart)
+    ? []
+    : await listMatches(database, [...conditions, nameStartCondition], nameStartCondition, limit);
+  const companies = uniqueBy([...leadingMatches, ...firstMatches], (company) => company.id).slice(0, limit);
+  return { queryText, companies, totalCount: await countMatches(database, conditions) };
 }
 
 /** Returns the company's registration that the query names, else its first. */

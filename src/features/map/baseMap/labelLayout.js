@@ -7,7 +7,7 @@ export const LABEL_HEIGHT = 17;
 export const MAX_LABEL_WIDTH = 170;
 
 // A name that would be covered is tried just below and above its position.
-const NAME_OFFSETS = [0, 14, -14, 28, -28];
+const NAME_OFFSETS = [0, 10, -10, 20, -20];
 const PIN_LABEL_OFFSETS = [LABEL_HEIGHT / 2 + 1];
 
 // An estimate, since measuring text is asynchronous.
