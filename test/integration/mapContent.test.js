@@ -1,10 +1,7 @@
-import { createContentPack } from '../../scripts/lib/packDatabase';
-import { addIndexes } from '../../scripts/content/addIndexes';
-import { addPlaces } from '../../scripts/content/addPlaces';
-import { buildPack } from '../../scripts/content/buildPack';
 import { installContentPack } from '../../src/database/installation/installContentPack';
 import { findPlaceTitle, getPlaceDocument } from '../../src/features/map/placeDocuments';
 import { addPlace, listPlaces, movePlace, resetPlace } from '../../src/features/map/placeRepository';
+import { createChangedPack } from '../helpers/changedPack';
 import { openTestDatabase } from '../helpers/testDatabase';
 
 const NEW_POSITION = { lat: 22.4, lng: 114.1 };
@@ -60,14 +57,8 @@ it.each([
 
 describe('installing a newer pack', () => {
   async function installChangedPack(sql) {
-    const { bytes } = await buildPack(
-      [addIndexes, addPlaces, (transaction) => transaction.executeScript(sql)],
-      {},
-    );
-    await installContentPack(
-      database,
-      createContentPack('newer', () => bytes),
-    );
+    const pack = await createChangedPack('newer', (transaction) => transaction.executeScript(sql));
+    await installContentPack(database, pack);
   }
 
   it('corrects a site that the user has not moved', async () => {

@@ -1,12 +1,10 @@
-import { addCompanies } from '../../scripts/content/addCompanies';
-import { buildPack } from '../../scripts/content/buildPack';
-import { createContentPack } from '../../scripts/lib/packDatabase';
 import { installContentPack } from '../../src/database/installation/installContentPack';
 import { applyRegister } from '../../src/features/directory/applyRegister';
 import { getCompanyDetails } from '../../src/features/directory/companyRepository';
 import { searchCompanies } from '../../src/features/directory/companySearch';
 import { saveCollabNote } from '../../src/features/directory/recordRepository';
 import { parseRegister } from '../../src/features/directory/registerAdapter';
+import { createChangedPack } from '../helpers/changedPack';
 import { createRegisterFile, createRegisterRow } from '../helpers/registerFiles';
 import { openEmptyDatabase } from '../helpers/testDatabase';
 
@@ -23,13 +21,11 @@ const refreshRegister = (rows, date = '2027-02-01') =>
 const getAlpha = () => getCompanyDetails(database, ALPHA_ID);
 
 async function installRegister(rows, date) {
-  const { bytes } = await buildPack([addCompanies, (transaction) => applyRows(transaction, rows, date)], {
-    officialFilesDirectory: null,
+  const pack = await createChangedPack(date, async (transaction) => {
+    await transaction.executeScript('DELETE FROM companies');
+    await applyRows(transaction, rows, date);
   });
-  await installContentPack(
-    database,
-    createContentPack(date, () => bytes),
-  );
+  await installContentPack(database, pack);
 }
 
 beforeEach(async () => {
