@@ -12,6 +12,7 @@ jyutping:
   原則: jyun4 zak1
   準則: zeon2 zak1
   細則: sai3 zak1
+  則例: zak1 lai6
   平開: ping4 hoi1
   流平: lau4 ping4
   平: ping4
@@ -24,6 +25,8 @@ jyutping:
   辦事: baan6 si6
   辦公: baan6 gung1
   承辦: sing4 baan6
+  代辦: doi6 baan6
+  開辦: hoi1 baan6
   辦法: baan6 faat3
   訂明: ding3 ming4
   修訂: sau1 ding3
@@ -46,7 +49,7 @@ jyutping:
   叻架: lik1 gaa2
   力架: lik1 gaa2
   天拿水: tin1 naa4 seoi2
-  倒汗: dou2 hon6
+  倒汗: dou3 hon6
   發霉: faat3 mui4
   調光: tiu4 gwong1
   調壓: tiu4 aat3
@@ -61,8 +64,8 @@ jyutping:
   重鋪: cung4 pou1
   重收: cung4 sau1
   自重: zi6 cung5
-  彈性: taan4 sing3
-  回彈: wui4 taan4
+  彈性: daan6 sing3
+  回彈: wui4 daan6
   彈弓: daan6 gung1
   率: leot2
   覆蓋率: fuk1 koi3 leot2
@@ -88,7 +91,7 @@ jyutping:
   厭惡: jim3 wu3
   螺母: lo4 mou5
   虹吸: hung4 kap1
-  倒虹吸: dou2 hung4 kap1
+  倒虹吸: dou3 hung4 kap1
   反虹吸: faan2 hung4 kap1
   焊接: hon6 zip3
   燒焊: siu1 hon6

@@ -2914,7 +2914,7 @@
   zh: 凹槽
   zhSynonyms: [坑槽]
   definition: A long, narrow cut in a surface, made to take a seal, a tongue or a drip.
-  definitionZh: 在表面開出的狹長坑道，用以容納密封條、榫舌或作滴水之用。
+  definitionZh: 在表面開出的狹長槽口，用以容納密封條、榫舌或作滴水之用。
   related: [joint, sealant]
 - en: landscape
   zh: 園境

@@ -1710,7 +1710,7 @@
   zhSynonyms: [登記]
   definition: Entry on a statutory register, without which a professional, contractor or worker may not do certain work.
   definitionZh: 名列法定名冊；未經註冊的專業人士、承建商或工人不得進行某些工作。
-  related: [construction-workers-registration-card, construction-workers-registration-ordinance, slope-registration-number]
+  related: [construction-workers-registration-card, construction-workers-registration-ordinance, authorized-person]
 - en: alteration
   zh: 改動
   zhSynonyms: [改建]

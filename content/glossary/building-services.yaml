@@ -2521,7 +2521,7 @@
   related: [building-services, testing-and-commissioning]
 - en: lightning rod
   zh: 避雷針
-  synonyms: [air terminal, finial]
+  synonyms: [finial]
   definition: A pointed metal rod on a roof that takes a lightning strike and leads it to the down conductor.
   definitionZh: 裝於屋頂的尖頭金屬桿，用以接收雷擊並把電流導向引下線。
   related: [air-termination, down-conductor, earthing]
@@ -2533,7 +2533,7 @@
   related: [filter-layer, air-filter]
 - en: detector
   zh: 探測器
-  zhSynonyms: [偵測器, 感應器]
+  zhSynonyms: [偵測器]
   definition: A device that senses smoke, heat, gas or movement and sends a signal.
   definitionZh: 感應煙霧、熱力、氣體或移動並發出訊號的裝置。
   related: [smoke-detector, gas-detector, heat-detector]

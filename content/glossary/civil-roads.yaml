@@ -1842,8 +1842,8 @@
   zh: 屏障
   zhSynonyms: [圍欄, 欄障]
   definition: A fence, rail or block that keeps people or vehicles away from a hazard.
-  definitionZh: 阻止人或車輛接近危險的圍欄、欄杆或躉。
-  related: [barrier-free-access, noise-barrier, fire-barrier]
+  definitionZh: 阻止人或車輛接近危險的圍欄、欄杆或路障。
+  related: [fence, noise-barrier, fire-barrier]
 - en: harbour
   zh: 海港
   zhSynonyms: [港口]

@@ -2099,8 +2099,8 @@
 - en: certificate
   zh: 證明書
   zhSynonyms: [證書]
-  definition: A signed document in which an authorised person states that a fact or a stage of work has been reached.
-  definitionZh: 由獲授權人士簽署，證明某項事實或工程階段已達致的文件。
+  definition: A signed document in which someone with the authority to do so confirms a fact or that a stage of work has been reached.
+  definitionZh: 由有權簽發的人簽署，證明某項事實或工程已達某階段的文件。
   related: [certificate-of-compliance, work-completion-certificate, mill-certificate]
 - en: project
   zh: 工程項目
@@ -2159,7 +2159,7 @@
   related: [mandatory-building-inspection-scheme, prescribed-inspection, fire-services-inspection]
 - en: supervision
   zh: 監督
-  zhSynonyms: [監管, 監工]
+  zhSynonyms: [監管]
   mainland: [监理]
   definition: Watching over work on site to see that it follows the approved plans and is done safely.
   definitionZh: 在地盤監察施工，確保工程依照批准圖則安全進行。

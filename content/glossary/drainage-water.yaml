@@ -1948,8 +1948,9 @@
   definitionZh: 供傾倒水桶或便盆污物並設有沖水的深盆，接駁至便溺污水管。
   related: [soil-fitment, sink]
 - en: tank
-  zh: 水缸
-  zhSynonyms: [水箱, 貯槽]
+  zh: 缸
+  zhSynonyms: [貯存缸, 貯槽]
+  mainland: [储罐]
   definition: A container that stores water, fuel or sewage.
   definitionZh: 貯存水、燃料或污水的容器。
   related: [water-tank, septic-tank]
@@ -1958,7 +1959,7 @@
   zhSynonyms: [渠道, 排水槽]
   definition: An open drain that carries surface water along the ground.
   definitionZh: 沿地面輸送地面水的露天排水道。
-  related: [u-channel, strut-channel, stepped-channel]
+  related: [u-channel, stepped-channel, catchpit]
 - en: fitting
   zh: 配件
   zhSynonyms: [喉件]
@@ -1994,7 +1995,7 @@
   zh: 排放
   definition: The release of wastewater or stormwater into a drain, a river or the sea.
   definitionZh: 把廢水或雨水排入渠道、河流或海中。
-  related: [discharge-licence, discharge-value]
+  related: [discharge-licence, outfall]
 - en: water level
   zh: 水位
   definition: The height of the surface of water in the ground, a tank or a river.

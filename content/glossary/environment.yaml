@@ -1135,7 +1135,7 @@
   zhSynonyms: [排放]
   definition: Gas, smoke or dust released into the air.
   definitionZh: 釋放到空氣中的氣體、煙或塵埃。
-  related: [noise-emission-label, carbon-emission]
+  related: [carbon-emission, dark-smoke, air-quality]
 - en: air quality
   zh: 空氣質素
   mainland: [空气质量]

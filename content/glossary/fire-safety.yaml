@@ -1378,10 +1378,9 @@
   related: [fire-shutter, smoke-curtain]
 - en: smoke
   zh: 煙霧
-  zhSynonyms: [濃煙]
   definition: The hot gases and particles from a fire, which cause most fire deaths.
   definitionZh: 火警產生的熱氣體及微粒，是火警致命的主因。
-  related: [smoke-detector, smoke-extraction-system, dark-smoke]
+  related: [smoke-detector, smoke-extraction-system]
 - en: alarm
   zh: 警報
   zhSynonyms: [警報器, 警鐘]
@@ -1396,8 +1395,6 @@
   related: [fire-resistance-rating, fire-service-installation, sprinkler-system]
 - en: smoke extraction
   zh: 排煙
-  synonyms: [smoke control]
-  zhSynonyms: [抽煙]
   definition: Drawing smoke out of a building in a fire, to keep escape routes usable.
   definitionZh: 火警時把煙霧排出建築物，使逃生路線保持可用。
-  related: [smoke, ventilation]
+  related: [smoke-extraction-system, smoke, ventilation]

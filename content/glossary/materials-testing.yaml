@@ -821,9 +821,9 @@
   zh: 亞加力膠
   abbreviations: [PMMA]
   synonyms: [acrylic sheet, Perspex]
-  zhSynonyms: [亞加力, 有機玻璃, 亞加力膠板]
+  zhSynonyms: [有機玻璃, 亞加力膠板]
   site: [亞加力]
-  mainland: [亚克力, 亚克力板, 有机玻璃]
+  mainland: [亚克力, 亚克力板]
   definition: A clear rigid plastic, lighter than glass, used for signs, screens and noise barrier panels.
   definitionZh: 比玻璃輕的透明硬塑膠，用於招牌、屏板及隔音屏障面板。
   related: [polycarbonate, noise-barrier]
@@ -1768,11 +1768,12 @@
   definitionZh: 按既定程序量度物料、構件或系統是否符合規格。
   related: [cube-test, proof-load-test]
 - en: quality
-  zh: 質量
-  zhSynonyms: [品質, 質素]
+  zh: 質素
+  zhSynonyms: [品質, 質量]
+  mainland: [质量]
   definition: How far materials and workmanship meet the specification.
   definitionZh: 物料及手工符合規格的程度。
-  related: [quality-control, rock-quality-designation, quality-assurance]
+  related: [quality-control, quality-assurance, workmanship]
 - en: strength
   zh: 強度
   definition: The greatest stress that a material can carry before it fails.
@@ -1834,15 +1835,14 @@
   related: [powder-coating, fluorocarbon-coating]
 - en: membrane
   zh: 薄膜
-  mainland: [卷材]
   definition: A thin, continuous sheet or coat that keeps out water or vapour.
   definitionZh: 阻隔水或水汽的連續薄片或塗膜。
-  related: [waterproofing-membrane, liquid-applied-membrane, membrane-bioreactor]
+  related: [waterproofing-membrane, liquid-applied-membrane]
 - en: fibre
   zh: 纖維
   definition: Fine strands of glass, steel or polymer that reinforce a material or insulate.
   definitionZh: 玻璃、鋼或聚合物的幼絲，用以增強物料或隔熱。
-  related: [optical-fibre, fibre-reinforced-concrete, carbon-fibre-reinforced-polymer]
+  related: [fibre-reinforced-concrete, carbon-fibre-reinforced-polymer]
 - en: polyethylene
   zh: 聚乙烯
   synonyms: [polythene]
@@ -1868,7 +1868,7 @@
   zhSynonyms: [氯離子]
   definition: A salt, mainly from seawater, that makes reinforcement rust when it reaches the bars.
   definitionZh: 主要來自海水的鹽分，滲至鋼筋時會引致銹蝕。
-  related: [chloride-attack, chloride-content-test, polyvinyl-chloride]
+  related: [chloride-attack, chloride-content-test, corrosion]
 - en: sulphate
   zh: 硫酸鹽
   definition: A salt in some soils and waters that reacts with cement and makes concrete swell and crack.
@@ -1905,14 +1905,15 @@
   zh: 鍍鋅鋼
   abbreviations: [GMS, GI]
   synonyms: [galvanised mild steel, galvanised iron]
-  zhSynonyms: [鉛水鐵, 鍍鋅鐵]
+  zhSynonyms: [鍍鋅鐵]
+  site: [鉛水鐵]
   definition: Steel coated with zinc to protect it from rust.
   definitionZh: 表面鍍上鋅層以防銹蝕的鋼材。
   related: [galvanising, galvanised-steel-pipe, corrosion]
 - en: zinc
   zh: 鋅
   definition: A metal that corrodes in place of the steel it coats, used for galvanising and roof sheets.
-  definitionZh: 可代替所覆蓋的鋼材受蝕的金屬，用於鍍鋅及屋面板。
+  definitionZh: 比鋼先受腐蝕、因而能保護鋼材的金屬，用於鍍鋅及屋面板。
   related: [galvanising, zinc-rich-primer]
 - en: lead
   zh: 鉛

@@ -2081,7 +2081,6 @@
 - en: blowpipe
   zh: 吹管
   synonyms: [welding torch]
-  site: [風煤槍]
   mainland: [焊炬]
   chapter: 59AI
   definition: The hand-held burner that mixes oxygen and fuel gas for welding or flame cutting.
@@ -2093,7 +2092,7 @@
   zhSynonyms: [夾鉗]
   definition: A device that grips parts together or holds them in position.
   definitionZh: 把部件夾緊或固定位置的器具。
-  related: [g-clamp, clamp-meter, column-clamp]
+  related: [g-clamp, column-clamp]
 - en: chain
   zh: 鏈條
   zhSynonyms: [鐵鏈]
@@ -2101,11 +2100,11 @@
   definitionZh: 由鋼環連成，用以吊起、拉動或繫穩負荷物。
   related: [chain-sling, chain-block, electric-chain-hoist]
 - en: gauge
-  zh: 量規
-  zhSynonyms: [儀錶]
+  zh: 儀錶
+  zhSynonyms: [量錶, 量規]
   definition: An instrument that measures pressure, thickness or movement.
   definitionZh: 量度壓力、厚度或位移的儀器。
-  related: [pressure-gauge, track-gauge, strain-gauge]
+  related: [pressure-gauge, strain-gauge]
 - en: hopper
   zh: 料斗
   zhSynonyms: [漏斗]

@@ -646,7 +646,7 @@
 - en: cost overrun
   zh: 超支
   synonyms: [over budget, budget overrun]
-  site: [爆budget, 爆數]
+  site: [爆budget]
   mainland: [超概算]
   definition: The amount by which actual or forecast cost exceeds the budget.
   definitionZh: 實際或預計費用超出預算的款額。
@@ -1602,7 +1602,6 @@
   related: [labour, construction-worker]
 - en: floor area
   zh: 樓面面積
-  mainland: [楼面面积]
   definition: The area of a storey or a room, measured by rules that differ with the purpose.
   definitionZh: 樓層或房間的面積，量度方法視乎用途而定。
   related: [gross-floor-area, usable-floor-area, construction-floor-area]

@@ -102,7 +102,7 @@
 - en: notifiable work
   zh: 須呈報的建築工程
   synonyms: [notification of construction work]
-  zhSynonyms: [呈報建築工程, 應呈報工程]
+  zhSynonyms: [呈報建築工程]
   definition: Construction work that the contractor must report to the Labour Department because of its duration and workforce.
   definitionZh: 因工期及工人數目而須由承建商向勞工處呈報的建築工程。
   related: [labour-department, construction-sites-safety-regulations]
@@ -1820,14 +1820,14 @@
 - en: first action level
   zh: 初級措施聲級
   chapter: 59T
-  definition: The daily noise exposure at which an employer must assess noise and provide ear protectors on request.
-  definitionZh: 僱主須評估噪音並應要求提供聽覺保護器的每日噪音暴露量。
+  definition: A daily personal noise exposure of 85 dB(A), at which an employer must assess noise and provide ear protectors on request.
+  definitionZh: 達85分貝(A)的每日個人噪音暴露量；達此聲級時，僱主須評估噪音並應要求提供聽覺保護器。
   related: [second-action-level]
 - en: second action level
   zh: 二級措施聲級
   chapter: 59T
-  definition: The higher daily noise exposure at which ear protection zones and noise reduction become compulsory.
-  definitionZh: 須劃定聽覺保護區並減低噪音的較高每日噪音暴露量。
+  definition: A daily personal noise exposure of 90 dB(A), at which ear protection zones and noise reduction become compulsory.
+  definitionZh: 達90分貝(A)的每日個人噪音暴露量；達此聲級時，須劃定聽覺保護區並減低噪音。
   related: [first-action-level]
 - en: asbestos cement
   zh: 石棉水泥
@@ -1838,8 +1838,8 @@
 - en: certificate of competency
   zh: 合資格證明書
   chapter: 59R
-  definition: A certificate that a worker has been trained to use a cartridge-operated fixing tool.
-  definitionZh: 證明工人已受訓使用槍彈推動打釘工具的證明書。
+  definition: A certificate that its holder is trained or qualified for specified work, such as using a cartridge-operated fixing tool.
+  definitionZh: 證明持有人已受訓或合資格從事指明工作（例如使用槍彈推動打釘工具）的文件。
   related: [training, competent-person]
 - en: fume
   zh: 煙氣

@@ -1920,7 +1920,6 @@
   zh: 接縫
   zhSynonyms: [接口, 接頭]
   site: [駁口]
-  mainland: [节点]
   definition: The place where two members, pours or pipes meet.
   definitionZh: 兩個構件、兩次澆灌或兩段喉管相接之處。
   related: [construction-joint, movement-joint]
@@ -1929,7 +1928,7 @@
   zhSynonyms: [接駁, 節點]
   definition: The bolts, welds or bars that join structural members and pass force between them.
   definitionZh: 把結構構件接合並傳遞力的螺栓、焊縫或鋼筋。
-  related: [expedient-connection, inter-module-connection, drainage-connection]
+  related: [joint, bolt, welding]
 - en: anchor
   zh: 錨
   zhSynonyms: [錨固件]
@@ -1948,7 +1947,7 @@
   zhSynonyms: [撓曲]
   definition: The curving of a member under load, which stretches one face and compresses the other.
   definitionZh: 構件受荷載而變彎，一面受拉，另一面受壓。
-  related: [bending-moment, bar-bending-schedule, bending-moment-diagram]
+  related: [bending-moment, bending-moment-diagram, deflection]
 - en: vibration
   zh: 震動
   zhSynonyms: [振動]
@@ -1984,4 +1983,4 @@
   zhSynonyms: [摩擦]
   definition: The resistance to sliding between two surfaces in contact.
   definitionZh: 兩個接觸面之間抵抗滑動的力。
-  related: [friction-stay, shaft-friction, friction-pile]
+  related: [shaft-friction, friction-pile]

@@ -1553,7 +1553,6 @@
 - en: employee
   zh: 僱員
   zhSynonyms: [員工]
-  mainland: [雇员]
   definition: A person who works for an employer under a contract of employment.
   definitionZh: 根據僱傭合約為僱主工作的人。
   related: [construction-worker, labour]
@@ -1562,7 +1561,7 @@
   zhSynonyms: [培訓]
   definition: Instruction and practice that give a worker the skills or the safety knowledge for a job.
   definitionZh: 使工人掌握工作技能或安全知識的教導及實習。
-  related: [scheme-a-training, river-training, mandatory-basic-safety-training]
+  related: [mandatory-basic-safety-training, competent-person]
 - en: specialist contractor
   zh: 專門承建商
   zhSynonyms: [專業承建商]

@@ -52,7 +52,7 @@ HK$ per 100 pieces:
   name: [HK$ per 100 pieces, 港元／100件]
 percent of GDP:
   kind: percent
-  name: ['% of GDP', 佔本地生產總值百分比]
+  name: ['% of GDP', 佔本地生產總值的百分比]
 persons:
   kind: amount
   name: [Persons, 人]

@@ -27,9 +27,9 @@ sources:
           - 'Works performed by main contractors, at current prices.'
           - 主要承建商所完成的工程，以當時價格計算。
         series:
-          - { id: construction-output-private-sites, name: [Private sector sites, 私人地盤] }
-          - { id: construction-output-public-sites, name: [Public sector sites, 公營地盤] }
-          - { id: construction-output-other-locations, name: [Locations other than sites, 非地盤] }
+          - { id: construction-output-private-sites, name: [Private sector sites, 私人建築地盤] }
+          - { id: construction-output-public-sites, name: [Public sector sites, 公營建築地盤] }
+          - { id: construction-output-other-locations, name: [Locations other than sites, 非地盤建造工程] }
       - name: [Site works by end use, 按用途劃分的地盤工程總值]
         namePrefix: [Gross value of construction works, 建造工程總值]
         category: output_economy
@@ -42,7 +42,7 @@ sources:
           - 主要承建商所完成的工程，以當時價格計算。
         series:
           - { id: construction-output-buildings, name: [Buildings, 樓宇] }
-          - { id: construction-output-structures, name: [Structures and facilities, 構築物及設施] }
+          - { id: construction-output-structures, name: [Structures and facilities, 其他建築物及設施] }
   - id: censtatd-gdp
     name: [Construction in the national accounts, 本地生產總值中的建造業]
     institution: Census and Statistics Department
@@ -65,7 +65,7 @@ sources:
         fractionDigitCount: 1
         frequency: annual
         series:
-          - { id: construction-gdp-share, name: [Construction as a share of GDP, 建造業佔本地生產總值的比重] }
+          - { id: construction-gdp-share, name: [Construction as a share of GDP, 建造業佔本地生產總值的百分比] }
       - name: [Investment in building and construction, 樓宇及建造投資]
         namePrefix: [Investment in building and construction, 樓宇及建造投資]
         category: output_economy

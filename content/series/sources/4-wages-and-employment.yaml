@@ -50,7 +50,7 @@ sources:
         frequency: monthly
         note:
           - Average for workers on public sector construction projects.
-          - 公營建築工程工人的平均數。
+          - 公營建築工程工人的平均工資。
         series:
           - { id: daily-wage-asphalter-road-construction, name: [Asphalter (road construction), 瀝青工（道路建造）] }
           - { id: daily-wage-bamboo-scaffolder, name: [Bamboo scaffolder, 竹棚工] }

@@ -1,6 +1,6 @@
 sources:
   - id: bd-monthly-digest
-    name: [Monthly Digest of building statistics, 屋宇署每月摘要]
+    name: [Monthly Digest of building statistics, 屋宇署資料月報]
     institution: Buildings Department
     url: https://www.bd.gov.hk/doc/en/whats-new/monthly-digests/Md202605e.pdf
     isRefreshable: true
@@ -12,7 +12,7 @@ sources:
         frequency: monthly
         note:
           - Totals from the Monthly Digest. The individual cases are not included.
-          - 《每月摘要》的總數，不附個別紀錄。
+          - 《資料月報》的總數，不附個別紀錄。
         series:
           - { id: completed-domestic-units, name: [Domestic units completed, 落成的住宅單位] }
           - { id: consent-domestic-units, name: [Domestic units with consent to commence, 獲同意施工的住宅單位] }
@@ -24,7 +24,7 @@ sources:
         frequency: monthly
         note:
           - Totals from the Monthly Digest. The individual cases are not included.
-          - 《每月摘要》的總數，不附個別紀錄。
+          - 《資料月報》的總數，不附個別紀錄。
         series:
           - { id: building-plans-approved, name: [Building plans approved, 獲批准的建築圖則] }
           - { id: demolition-consents, name: [Demolition consents, 拆卸同意書] }

@@ -18,7 +18,7 @@ sources:
           - { id: land-sales, name: [Land sales, 賣地] }
           - { id: land-exchanges, name: [Land exchanges, 換地] }
           - { id: lease-modifications, name: [Lease modifications, 契約修訂] }
-          - { id: private-treaty-grants, name: [Private treaty grants, 私人協約批地] }
+          - { id: private-treaty-grants, name: [Private treaty grants, 私人協約方式批地] }
   - id: censtatd-land-area
     name: [Disposals of government land, 政府土地的批租]
     institution: Census and Statistics Department
@@ -35,4 +35,4 @@ sources:
           - 市區及新界合計。
         series:
           - { id: land-area-sold, name: [Land sold by auction or tender, 以拍賣或招標出售的土地] }
-          - { id: land-area-granted, name: [Land granted by private treaty, 以私人協約批出的土地] }
+          - { id: land-area-granted, name: [Land granted by private treaty, 以私人協約方式批出的土地] }
