@@ -48,6 +48,7 @@ test('imports', async ({ app, page }) => {
   await app.captureScreen('import-no-text');
 
   await app.pressControl(t('common.back'));
+  await page.getByText(t('imports.staysOnDevice')).waitFor({ state: 'detached' });
   await app.pressControl(t('common.documentTabs.library'), 'tab');
   await app.pressControl(/Kai Tak main contract/);
   await app.pressControl(t('documents.editTags'));
