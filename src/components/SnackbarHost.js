@@ -49,7 +49,8 @@ export function SnackbarHost({ children }) {
 
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center' },
-  aboveTabBar: { bottom: 64 },
-  aboveFooter: { bottom: 48 },
-  snackbar: { width: '92%', maxWidth: 520, borderRadius: radii.dialog, backgroundColor: colors.primary },
+  // Clear of a screen's footer too, which can hold its main button.
+  aboveTabBar: { bottom: 120 },
+  aboveFooter: { bottom: 60 },
+  snackbar: { width: '92%', maxWidth: 440, borderRadius: radii.dialog, backgroundColor: colors.primary },
 });

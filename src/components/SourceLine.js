@@ -8,11 +8,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// Keeps "Cap. 59I", "Page 14" and "28 Apr" on one line, and a separator off the start of one.
+const UNBREAKABLE_SPACE_PATTERN = /(?<=[A-Za-z.]) (?=\d)|(?<=\b\d{1,2}) (?=[A-Z])| (?=·)/g;
+
 /** Source name, version and date. `parts` are formatted texts; empty ones are skipped. */
 export function SourceLine({ parts, ...props }) {
   return (
     <AppText variant="caption" color={colors.textSecondary} {...props}>
-      {joinDetails(parts)}
+      {joinDetails(parts).replace(UNBREAKABLE_SPACE_PATTERN, '\u00a0')}
     </AppText>
   );
 }
