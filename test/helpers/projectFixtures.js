@@ -1,6 +1,6 @@
 import { listVersionPassages } from '../../src/database/passageQueries';
 import { compareVersions } from '../../src/features/comparisons/compareVersions';
-import { saveComparison } from '../../src/features/comparisons/comparisonRepository';
+import { saveComparison } from '../../src/features/projects/savedComparisonRepository';
 import { addBookmark } from '../../src/features/projects/bookmarkRepository';
 import { saveNote } from '../../src/features/projects/noteRepository';
 import { createProject } from '../../src/features/projects/projectRepository';

@@ -2,7 +2,7 @@ import { insertRows } from '../../src/database/insertRows';
 import { listVersionPassages } from '../../src/database/passageQueries';
 import { createIndexTexts, insertVersion } from '../../src/database/versionWriter';
 import { compareVersions } from '../../src/features/comparisons/compareVersions';
-import { saveComparison } from '../../src/features/comparisons/comparisonRepository';
+import { saveComparison } from '../../src/features/projects/savedComparisonRepository';
 import { addBookmark } from '../../src/features/projects/bookmarkRepository';
 import { saveNote } from '../../src/features/projects/noteRepository';
 import { createProject } from '../../src/features/projects/projectRepository';

@@ -4,7 +4,8 @@ import { listPinnedVersions } from '../projects/pinnedVersionRepository';
 import { createProject } from '../projects/projectRepository';
 import { compareVersions } from './compareVersions';
 import { abridgeParagraphs } from './comparisonFormatting';
-import { getComparison, listComparableVersions } from './comparisonRepository';
+import { getComparison } from '../projects/savedComparisonRepository';
+import { listComparableVersions } from './comparisonRepository';
 import { chooseDefaultDocumentId, chooseDefaultVersions } from './defaultSelection';
 
 const [FIRST_VERSION_ID, SECOND_VERSION_ID] = SAMPLE_VERSION_IDS;

@@ -1,8 +1,8 @@
 import { toLocalDate } from '../../utils/formatting';
 import { throwIfAborted } from '../../utils/timeSlicing';
-import { listComparisonDetails } from '../comparisons/comparisonRepository';
+import { listComparisonDetails } from '../projects/savedComparisonRepository';
 import { ITEM_KINDS } from './exportRepository';
-import { shareExportFile } from './files/shareExportFile';
+import { shareExportFile } from '../sharing/shareExportFile';
 import { buildReport } from './report/buildReport';
 
 // Each renderer, with its library, loads on first use.

@@ -1,4 +1,4 @@
-import { listComparisons } from '../comparisons/comparisonRepository';
+import { listComparisons } from '../projects/savedComparisonRepository';
 import { listBookmarks } from '../projects/bookmarkRepository';
 import { listNotes } from '../projects/noteRepository';
 import { getProject } from '../projects/projectRepository';

@@ -1,4 +1,4 @@
-import { TEMPORARY_DIRECTORY } from '../../../constants/directories';
+import { TEMPORARY_DIRECTORY } from '../../constants/directories';
 
 const EXPORTS_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
 const DEFAULT_BASE_NAME = 'Plumbline';

@@ -1,4 +1,4 @@
-import { createFakeFileStore } from '../../../../test/fakes/fakeFileStore';
+import { createFakeFileStore } from '../../../test/fakes/fakeFileStore';
 import { createFileName, shareExportFile } from './shareExportFile';
 
 test.each([

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { colors } from '../../../constants/theme';
+import { colors } from '../../constants/theme';
 
 // Indexes into the cellXfs element below.
 const STYLE_INDEXES = { line: 0, title: 1, header: 2, body: 3 };

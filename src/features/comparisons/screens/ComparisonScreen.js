@@ -9,7 +9,7 @@ import { useShowSnackbar } from '../../../contexts/SnackbarContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { deleteProjectItem } from '../../projects/projectRepository';
-import { getComparison } from '../comparisonRepository';
+import { getComparison } from '../../projects/savedComparisonRepository';
 import { ComparisonView } from '../components/ComparisonView';
 
 function SavedComparison({ comparison }) {

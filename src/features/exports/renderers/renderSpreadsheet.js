@@ -1,5 +1,5 @@
 import { selectSideSegments } from '../../comparisons/comparisonFormatting';
-import { createSpreadsheet } from '../files/spreadsheet';
+import { createSpreadsheet } from '../../sharing/spreadsheet';
 
 const joinSegments = (segments) => segments.map((segment) => segment.text).join('');
 

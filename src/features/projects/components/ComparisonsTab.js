@@ -3,7 +3,7 @@ import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatDocumentName, formatVersion } from '../../../utils/citations';
-import { listComparisons } from '../../comparisons/comparisonRepository';
+import { listComparisons } from '../savedComparisonRepository';
 import { useItemDeletion } from '../hooks/useItemDeletion';
 import { ProjectItemCard } from './ProjectItemCard';
 import { ProjectItemList } from './ProjectItemList';

@@ -3,8 +3,8 @@ import { Button } from '../../../components/Button';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useShowSnackbar } from '../../../contexts/SnackbarContext';
 import { useAction } from '../../../hooks/useAction';
-import { shareExportFile } from '../../exports/files/shareExportFile';
-import { createSpreadsheet } from '../../exports/files/spreadsheet';
+import { shareExportFile } from '../../sharing/shareExportFile';
+import { createSpreadsheet } from '../../sharing/spreadsheet';
 
 /** Shares the `{baseName, sheets}` that `createWorkbook()` returns as an xlsx file. */
 export function ExportButton({ createWorkbook, style }) {
