@@ -51,7 +51,8 @@
 - thickness; thick; how thick; 厚度; 幾厚; 多厚; 厚
 - size; dimension; how big; how large; 尺寸; 大小; 幾大; 多大; 呎吋 > area; diameter; 面積
 - area; square metre; sqm; m2; sq ft; 面積; 平方米; 平方呎
-- distance; how far; how close; spacing; apart; 距離; 幾遠; 多遠; 間距; 相距
+- distance; how far; how close; apart; 距離; 幾遠; 多遠; 相距 > interval; metres
+- 間距; 間隔 > spacing; interval; distance; 距離
 - diameter; dia; bore; 直徑; 管徑; 口徑; 內徑; 幾粗
 - weight; heavy; weigh; 重量; 幾重; 多重; 重物
 - tonne; ton; 公噸; 噸; 每噸

@@ -8,6 +8,10 @@ import { retrievePassages } from './retrieval/retrievePassages';
 
 const ENGLISH_EXCERPT_LENGTH = 170;
 const CHINESE_EXCERPT_LENGTH = 80;
+// The best passage is the one that is read, so its excerpt should reach the figure or condition.
+const BEST_EXCERPT_LENGTH_FACTOR = 2;
+// A common word inside a longer term, such as "work" in "working platform", is not worth highlighting.
+const MIN_HIGHLIGHTED_PART_WEIGHT = 1.2;
 const MAX_EXPANSION_COUNT = 6;
 const MAX_SEARCH_WORD_COUNT = 2;
 const SENTENCE_END_PATTERN = /[。！？]\s*|(?<=[a-z)]{2}|\d)(?<!\b(?:Cap|No|reg|ss))[.!?]\s+(?=[A-Z(])/g;
@@ -33,7 +37,7 @@ function findBestSentence(text, terms) {
   return sentences[scores.indexOf(Math.max(...scores))];
 }
 
-function addExcerpt(passage, terms) {
+function addExcerpt(passage, terms, lengthFactor) {
   const { text } = passage;
   const occurringTerms = selectOccurringTerms(text, terms);
   const highlightTerms = occurringTerms.map(toQueryTerm);
@@ -47,7 +51,7 @@ function addExcerpt(passage, terms) {
     excerpt: createSnippet(
       text.slice(start, end).trimEnd(),
       sliceHighlights(highlights, start, end),
-      maxLength,
+      maxLength * lengthFactor,
     ),
     excerptPage: getPageAtOffset(passage, start),
   };
@@ -96,7 +100,9 @@ export async function answerQuestion(database, question, projectId) {
   );
   const concepts = terms.filter((term) => term.role === 'concept');
   const shownTerms = terms
-    .filter((term) => term.role !== 'wording')
+    .filter(
+      ({ role, weight }) => role === 'concept' || (role === 'part' && weight >= MIN_HIGHLIGHTED_PART_WEIGHT),
+    )
     .map((term) => ({
       ...term,
       phrases: term.phrases.filter((phrase) => phrase.length > 1 || !containsHan(phrase)),
@@ -104,7 +110,9 @@ export async function answerQuestion(database, question, projectId) {
   return {
     hasEvidence,
     hasDocuments,
-    passages: passages.map((passage) => addExcerpt(passage, shownTerms)),
+    passages: passages.map((passage, index) =>
+      addExcerpt(passage, shownTerms, index === 0 && hasEvidence ? BEST_EXCERPT_LENGTH_FACTOR : 1),
+    ),
     expansions: listExpansions(concepts, passages),
     searchText: createSearchText(concepts) || question,
   };

@@ -52,8 +52,7 @@ function getTextFrequency({ passageIds, headingIds }, bestPassage, passages) {
 
 /**
  * The second stage of the ranking: BM25F over a provision's keywords, heading, text and document topic.
- * `confidence` is comparable between questions: it grows with the score and with the share of the
- * concepts' weight that is matched, and discounts the advantage of a long question.
+ * `matchedWeight` includes parts, because a text seldom spells out a long term as the question does.
  */
 export function scoreProvision(
   terms,
@@ -71,7 +70,6 @@ export function scoreProvision(
 
   let score =
     RANKING.bestKeywordWeight * (hasSubjects ? scoreBestKeyword(terms, subjectId) : bestPassage.score);
-  let conceptWeight = 0;
   let matchedWeight = 0;
   terms.forEach((term, index) => {
     const keywordIds = term.keywordIdsBySubject.get(subjectId);
@@ -82,10 +80,7 @@ export function scoreProvision(
     const documentScore =
       (topicMatches[index] ? RANKING.topicWeight : 0) + RANKING.affinityWeight * affinities[index];
     score += term.weight * (saturateFrequency(frequency) + documentScore);
-    if (term.role === 'concept') conceptWeight += term.weight;
     if (term.role !== 'wording' && frequency > 0) matchedWeight += term.weight;
   });
-  // Parts count too, because a text seldom spells out a long term as the question does.
-  const coveredWeight = Math.min(matchedWeight, conceptWeight);
-  return { score, confidence: (score * Math.sqrt(coveredWeight)) / conceptWeight, passages: scoredPassages };
+  return { score, matchedWeight, passages: scoredPassages };
 }

@@ -104,9 +104,10 @@ export async function analyzeQuestion(database, question) {
     database,
     runSpans.flat().map((span) => span.phrase),
   );
+  // Two synonyms in one question are one concept.
   const terms = uniqueBy(
     runSpans.flatMap((spans) => listRunTerms(spans, entries)),
-    ({ role, phrases }) => `${role} ${phrases[0]}`,
+    ({ role, phrases }) => `${role} ${[...phrases].sort()}`,
   );
   const firstExcessConcept = terms.filter((term) => term.role === 'concept')[MAX_CONCEPT_COUNT];
   return firstExcessConcept ? terms.slice(0, terms.indexOf(firstExcessConcept)) : terms;

@@ -30,7 +30,7 @@ export const RANKING = {
   openingPassageFactor: 1.35,
 
   // Below this, the answer is "no clear answer", in a scope of at least that many passages.
-  minConfidence: 1.7,
+  minConfidence: 5.6,
   largeScopePassageCount: 10000,
   minScopeFactor: 0.65,
 };

@@ -2,6 +2,7 @@ import { ANSWER_PASSAGE_COUNT } from '../../../constants/limits';
 import { containsHan } from '../../../search/normalization';
 import { validateQueryLength } from '../../../search/queryParsing';
 import { groupBy, uniqueBy } from '../../../utils/collections';
+import { hasClearAnswer } from './abstention';
 import { selectCandidates } from './candidateSelection';
 import { describeDocumentTopic } from './documentTopics';
 import { scoreProvision } from './provisionScoring';
@@ -44,16 +45,6 @@ async function rankProvisions(database, terms, versions) {
     .slice(0, RANKED_PROVISION_COUNT);
 }
 
-// Chance matches are rarer in a small scope, such as one imported PDF, so less evidence is needed there.
-function computeMinConfidence(versions) {
-  const passageCount = versions.reduce(
-    (sum, version) => sum + version.lastIndexId + 1 - version.firstIndexId,
-    0,
-  );
-  const scopeFactor = Math.log1p(passageCount) / Math.log1p(RANKING.largeScopePassageCount);
-  return RANKING.minConfidence * Math.min(1, Math.max(RANKING.minScopeFactor, scopeFactor));
-}
-
 // The question's language comes first, then the better match, then the newer version.
 function choosePassageId(passages, versions, isChineseQuestion) {
   const choices = [...groupBy(passages, (passage) => passage.versionId)].flatMap(
@@ -91,12 +82,11 @@ export async function retrievePassages(database, question, projectId = null) {
   const indexIds = provisions.map(({ passages }) =>
     choosePassageId(passages, versions, containsHan(question)),
   );
-  const minConfidence = computeMinConfidence(versions);
   const passages = await listIndexedPassages(database, indexIds);
   return {
     passages: uniqueBy(passages, getProvisionKey).slice(0, ANSWER_PASSAGE_COUNT),
     terms: terms.map(({ role, text, phrases, weight }) => ({ role, text, phrases, weight })),
     hasDocuments: versions.length > 0,
-    hasEvidence: provisions.some((provision) => provision.confidence >= minConfidence),
+    hasEvidence: hasClearAnswer(terms, provisions, versions),
   };
 }
