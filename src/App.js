@@ -45,5 +45,5 @@ export function App({ services }) {
 
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: colors.rail },
-  content: { flex: 1, backgroundColor: colors.surface },
+  content: { flex: 1, backgroundColor: colors.listPane },
 });

@@ -35,7 +35,7 @@ function RailItem({ tab, isActive, onPress }) {
   );
 }
 
-/** The wide layout's navigation. It scrolls on a phone held sideways. */
+/** The wide layout's navigation. It starts below the dark-lettered status bar, and scrolls on a phone. */
 export function SideRail({ tabs, activeName, topInset, bottomInset, onSelect }) {
   const renderItem = (tab) => (
     <RailItem
@@ -49,11 +49,8 @@ export function SideRail({ tabs, activeName, topInset, bottomInset, onSelect }) 
     <ScrollView
       role="tablist"
       showsVerticalScrollIndicator={false}
-      style={styles.rail}
-      contentContainerStyle={[
-        styles.content,
-        { paddingTop: topInset, paddingBottom: bottomInset + spacing.md },
-      ]}
+      style={[styles.rail, { marginTop: topInset }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}
     >
       <View style={styles.brand}>
         <BrandMark height={40} />

@@ -19,7 +19,11 @@ const QUERY_DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinit
 
 function createQueryClient(database) {
   const queryClient = new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } });
-  database.subscribeToChanges(() => queryClient.invalidateQueries());
+  database.subscribeToChanges(async () => {
+    // A first load that is under way may have read rows from before the commit, and would be kept.
+    await queryClient.cancelQueries();
+    queryClient.invalidateQueries();
+  });
   return queryClient;
 }
 
