@@ -113,7 +113,7 @@ const USER_DATA_QUERIES = {
   contacts: 'SELECT contacts.*, name_en FROM contacts JOIN companies ON companies.id = company_id',
   collabNotes: 'SELECT * FROM collab_notes',
   places:
-    'SELECT id, document_id, label_json, lat, lng, orig_lat FROM places WHERE is_user_added OR orig_lat ORDER BY id',
+    'SELECT id, document_id, label_json, lat, lng, orig_lat NOT NULL AS is_moved FROM places WHERE is_user_added OR orig_lat ORDER BY id',
   imports: "SELECT id, title_json, version_label, page_count FROM version_details WHERE origin = 'imported'",
   searchHits: "SELECT id FROM passages WHERE index_id IN (SELECT rowid FROM passage_index('caisson'))",
 };
