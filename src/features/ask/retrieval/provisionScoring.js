@@ -1,3 +1,4 @@
+import { toIndexText } from '../../../search/tokenization';
 import { RANKING } from './rankingParameters';
 
 const TYPICAL_KEYWORD_COUNT = 12;
@@ -40,10 +41,12 @@ function scoreBestKeyword(terms, subjectId) {
   return Math.max(0, ...keywordScores.values());
 }
 
-function getTextFrequency({ passageIds, headingIds }, bestPassage, passages) {
+function getTextFrequency({ passageIds, phrases }, { headingText, bestPassage, passages }) {
   if (passageIds.size === 0) return 0;
   if (passageIds.has(bestPassage.indexId)) {
-    const headingFrequency = headingIds.has(bestPassage.indexId) ? RANKING.headingFieldWeight : 0;
+    // Matched here, because a second index query for the heading column would cost as much as the first.
+    const isInHeading = phrases.some((phrase) => headingText.includes(` ${phrase} `));
+    const headingFrequency = isInHeading ? RANKING.headingFieldWeight : 0;
     return headingFrequency + RANKING.bestPassageFieldWeight * bestPassage.lengthFactor;
   }
   const isInOtherPassage = passages.some((passage) => passageIds.has(passage.indexId));
@@ -56,11 +59,16 @@ function getTextFrequency({ passageIds, headingIds }, bestPassage, passages) {
  */
 export function scoreProvision(
   terms,
-  { subjectId, keywordCount, passages },
+  { subjectId, keywordCount, heading, passages },
   { hasSubjects, topicMatches, affinities },
 ) {
   const scoredPassages = scorePassages(terms, passages);
   const bestPassage = scoredPassages.reduce((best, passage) => (passage.score > best.score ? passage : best));
+  const provisionText = {
+    headingText: ` ${toIndexText(heading ?? '')} `,
+    bestPassage,
+    passages: scoredPassages,
+  };
   const subjectFactor = getLengthFactor(
     keywordCount,
     TYPICAL_KEYWORD_COUNT,
@@ -75,7 +83,7 @@ export function scoreProvision(
     const keywordIds = term.keywordIdsBySubject.get(subjectId);
     const frequency =
       (keywordIds ? RANKING.subjectFieldWeight * subjectFactor * Math.sqrt(keywordIds.length) : 0) +
-      textFactor * getTextFrequency(term, bestPassage, scoredPassages) +
+      textFactor * getTextFrequency(term, provisionText) +
       (topicMatches[index] ? RANKING.topicFieldWeight : 0);
     const documentScore =
       (topicMatches[index] ? RANKING.topicWeight : 0) + RANKING.affinityWeight * affinities[index];

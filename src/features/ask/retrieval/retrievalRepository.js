@@ -1,6 +1,11 @@
 import { PASSAGE_DETAILS_SQL } from '../../../database/passageQueries';
 import { toTermExpression } from '../../../search/queryParsing';
 
+const PROVISION_TEXT_SQL = `json_object(
+  'heading', group_concat(DISTINCT heading),
+  'passages', json_group_array(json_array(index_id, octet_length(text), version_id))
+)`;
+
 /** Returns a Map from each known phrase to `{isQuestionWord, phrases}`, the phrases of all its concepts. */
 export async function lookUpPhrases(database, phrases) {
   const rows = await database.getAll(
@@ -62,21 +67,20 @@ export function getIndexSizes(database) {
     SELECT (SELECT count(*) FROM passages) AS passage_count, (SELECT count(*) FROM subjects) AS subject_count`);
 }
 
-/** Returns, for each QuestionTerm, the ascending ids of the passages, headings and keywords that match it. */
+/** Returns, for each QuestionTerm, the ascending ids of the keywords and passages that match it. */
 export function listPostings(database, terms) {
   const selectIds = (tableName, expression) =>
     `(SELECT json_group_array(rowid) FROM ${tableName} WHERE ${tableName} MATCH ${expression})`;
   return database.getAll(
     `SELECT ${selectIds('subject_index', 'value ->> 0')} AS keyword_ids_json,
-       iif(value ->> 1, ${selectIds('passage_index', 'value ->> 0')}, '[]') AS passage_ids_json,
-       iif(value ->> 1, ${selectIds('passage_index', "'heading:' || (value ->> 0)")}, '[]') AS heading_ids_json
+       iif(value ->> 1, ${selectIds('passage_index', 'value ->> 0')}, '[]') AS passage_ids_json
      FROM json_each(?) ORDER BY key`,
     [JSON.stringify(terms.map((term) => [toTermExpression(toQueryTerm(term)), term.role !== 'wording']))],
   );
 }
 
 /**
- * Returns the provisions of the given subjects and passages, each with its subject and its passages in the
+ * Returns the provisions of the given subjects and passages, each with its subject, heading and passages in the
  * given versions as `[indexId, byteLength, versionId]`. A passage outside any provision stands for itself,
  * and a container has the passages of its sections.
  */
@@ -93,22 +97,24 @@ export async function listCandidateProvisions(database, { subjectIds, passageIds
      scope AS MATERIALIZED (SELECT value FROM json_each(?3))
      SELECT json_group_array(json_object(
        'documentId', candidates.document_id, 'subjectId', subjects.id, 'keywordCount', keyword_count,
-       'passages', iif(candidates.index_id IS NULL, (
-         SELECT json_group_array(json_array(index_id, octet_length(text), version_id))
+       'text', iif(candidates.index_id IS NULL, (
+         SELECT ${PROVISION_TEXT_SQL}
          FROM document_versions AS versions CROSS JOIN passages ON version_id = versions.id
          WHERE versions.document_id = candidates.document_id AND +versions.id IN scope
            AND kind = 'clause' AND provision_id
              BETWEEN candidates.provision_id || iif(is_container, '_', '')
              AND candidates.provision_id || iif(is_container, '_~', '')
        ), (
-         SELECT json_group_array(json_array(index_id, octet_length(text), version_id))
+         SELECT ${PROVISION_TEXT_SQL}
          FROM passages WHERE index_id = candidates.index_id
        ))
      )) AS provisions_json
      FROM candidates LEFT JOIN subjects USING (document_id, provision_id)`,
     [subjectIds, passageIds, versionIds].map((ids) => JSON.stringify(ids)),
   );
-  return provisions.filter((provision) => provision.passages.length > 0);
+  return provisions
+    .map(({ text, ...provision }) => ({ ...provision, ...text }))
+    .filter((provision) => provision.passages.length > 0);
 }
 
 /** Returns passages with their version and document, in the order of `indexIds`. */

@@ -7,7 +7,6 @@ import { RANKING } from './rankingParameters';
  * @property {number} passageFrequency The share of all passages that match.
  * @property {number[]} sortedPassageIds
  * @property {Set<number>} passageIds
- * @property {Set<number>} headingIds Passages whose provision's heading matches.
  * @property {Map<number, number[]>} keywordIdsBySubject
  */
 
@@ -34,11 +33,7 @@ function getRoleWeight({ role, phrases }) {
 }
 
 /** A concept has one weight however many phrases it has, so that aliases do not outweigh other concepts. */
-export function createTermEvidence(
-  term,
-  { passageIds, headingIds, keywordIds },
-  { passageCount, subjectCount },
-) {
+export function createTermEvidence(term, { passageIds, keywordIds }, { passageCount, subjectCount }) {
   const keywordIdsBySubject = groupKeywordIds(keywordIds);
   const passageFrequency = passageIds.length / Math.max(passageCount, MIN_COLLECTION_SIZE);
   const subjectFrequency = keywordIdsBySubject.size / Math.max(subjectCount, MIN_COLLECTION_SIZE);
@@ -49,7 +44,6 @@ export function createTermEvidence(
     passageFrequency,
     sortedPassageIds: passageIds,
     passageIds: new Set(passageIds),
-    headingIds: new Set(headingIds),
     keywordIdsBySubject,
   };
 }
