@@ -10,7 +10,7 @@ const SAMPLE_DATE = '2027-01-04';
 export async function addSampleCompanies(transaction) {
   if (await transaction.getFirst('SELECT id FROM companies LIMIT 1')) return;
   const csvText = fs.readFileSync(path.join(__dirname, 'sample-register.csv'), 'utf8');
-  await applyRegister(transaction, parseRegister(csvText), SAMPLE_DATE);
+  await applyRegister(transaction, await parseRegister(csvText), SAMPLE_DATE);
   await transaction.runStatement(
     "UPDATE sources SET name_json = ?, institution = 'Sample register', source_date = ? WHERE id = ?",
     [

@@ -26,5 +26,5 @@ export async function addCompanies(transaction, { officialFilesDirectory }) {
       isRefreshable: true,
     },
   ]);
-  if (hasFile) await applyRegister(transaction, parseRegister(fs.readFileSync(filePath, 'utf8')), sourceDate);
+  if (hasFile) await applyRegister(transaction, await parseRegister(fs.readFileSync(filePath, 'utf8')), sourceDate);
 }

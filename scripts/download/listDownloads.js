@@ -31,8 +31,8 @@ async function fetchStatisticsFile(httpClient, { id, definitions }) {
 }
 
 async function fetchRegisterFile({ fetchText }) {
-  const content = removePersonalData(await fetchText(REGISTER_URL));
-  if (parseRegister(content).length === 0) throw new Error('The register has no companies');
+  const content = await removePersonalData(await fetchText(REGISTER_URL));
+  if ((await parseRegister(content)).length === 0) throw new Error('The register has no companies');
   return { relativePath: REGISTER_FILE_PATH, content };
 }
 

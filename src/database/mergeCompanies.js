@@ -1,3 +1,4 @@
+import { REBUILD_COMPANY_INDEX_SQL } from './companyIndex';
 import { listColumnNames } from './insertRows';
 
 /** The temporary table that `addIncomingRows` of mergeCompanies fills. */
@@ -50,6 +51,7 @@ export async function mergeCompanies(transaction, addIncomingRows) {
     UPDATE main.companies SET is_listed = 0 WHERE ${HAS_LEFT_REGISTER};
     INSERT INTO main.companies SELECT * FROM incoming_companies WHERE true
     ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')};
-    DROP TABLE incoming_companies`);
+    DROP TABLE incoming_companies;
+    ${REBUILD_COMPANY_INDEX_SQL}`);
   return counts;
 }

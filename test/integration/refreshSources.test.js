@@ -20,7 +20,11 @@ const NEWER_DATA = createSourceData([
   [SERIES_ID, '2026-Q2', 1],
   [SERIES_ID, '2026-Q3', 2],
 ]);
-const REGISTER_DATA = { ...createSourceData(), companies: parseRegister(REGISTER_FILE) };
+const REGISTER_DATA = createSourceData();
+
+beforeAll(async () => {
+  REGISTER_DATA.companies = await parseRegister(REGISTER_FILE);
+});
 
 let database;
 let beforeWrite;

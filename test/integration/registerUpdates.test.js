@@ -14,8 +14,8 @@ const BETA_ROW = createRegisterRow('MWC 2/2020', 'BETA CO');
 
 let database;
 
-const applyRows = (transaction, rows, date) =>
-  applyRegister(transaction, parseRegister(createRegisterFile(rows)), date);
+const applyRows = async (transaction, rows, date) =>
+  applyRegister(transaction, await parseRegister(createRegisterFile(rows)), date);
 const refreshRegister = (rows, date = '2027-02-01') =>
   database.runTransaction((transaction) => applyRows(transaction, rows, date));
 const getAlpha = () => getCompanyDetails(database, ALPHA_ID);

@@ -1,5 +1,5 @@
 // A company is never deleted, because favourites, which are outside the database, store its id.
-// Its search key and filter values are columns of its own row, so a copied row is searchable at once.
+// Its search keys and filter values are columns of its own row, which ../companyIndex.js indexes.
 export const DIRECTORY_SCHEMA = `
 CREATE TABLE companies (
   id TEXT PRIMARY KEY,

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { DOCUMENTS_DIRECTORY } from '../../constants/directories';
+import { REBUILD_COMPANY_INDEX_SQL } from '../../database/companyIndex';
 import { insertRows } from '../../database/insertRows';
 import { createIndexTexts, insertVersion } from '../../database/versionWriter';
 import { createTimeSlicer } from '../../utils/timeSlicing';
@@ -70,6 +71,7 @@ async function replaceUserData(transaction, { fileStore, uri, filePaths, signal 
   await transaction.executeScript(CLEAR_USER_DATA_SQL);
   const manifest = await readBackup(fileStore, uri, handlers, { signal, stopsAtFiles: true });
   await transaction.executeScript(ALIGN_SERIES_VERSIONS_SQL);
+  await transaction.executeScript(REBUILD_COMPANY_INDEX_SQL);
   await setPendingPreferences(transaction, manifest.preferences);
 }
 

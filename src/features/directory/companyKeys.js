@@ -2,6 +2,7 @@ import { containsHan, normalizeText, toSearchKey } from '../../search/normalizat
 
 const WORD_PATTERN = /\p{Script=Han}+|(?:(?!\p{Script=Han})\p{L})+|\p{N}+/gu;
 const SPECIALIST_PREFIX_PATTERN = /\bsc ?\((d|f|sf|gi|v)\b/g;
+const JOINED_WORD_COUNT = 3;
 const FULL_WORDS = new Map([
   ['co', 'company'],
   ['ltd', 'limited'],
@@ -31,21 +32,21 @@ export function toFullWords(name) {
 // "H.K." and "A. B. C." are also typed as "HK" and "ABC".
 const listInitialisms = (name) => (name.match(/\b(?:[a-z]\. ?)+[a-z]\b/gi) ?? []).map(toSearchKey);
 
+/** Each Han character is a token, so that a phrase matches anywhere in a Chinese name. */
+export const toTokens = (word) => (containsHan(word) ? [...word] : [word]);
+
 /**
- * The text that a search scans. Each word has a space before and after it, so that a pattern can match
- * the start of a word or a whole word. The name is repeated without spaces, so "WINGHING" finds "WING HING".
+ * The indexed text besides the words of the sort key. It starts with the Chinese name, and repeats the
+ * start of the English name without spaces, so that "WINGHING" finds "WING HING".
  */
 export function createSearchKey({ nameEn, nameZh, registrations }) {
-  const englishWords = toFullWords(nameEn);
-  const words = [
-    ...englishWords,
-    englishWords.slice(0, 3).join(''),
+  const tokens = [
+    ...splitNameWords(nameZh ?? '').flatMap(toTokens),
+    toFullWords(nameEn).slice(0, JOINED_WORD_COUNT).join(''),
     ...listInitialisms(nameEn ?? ''),
-    toSearchKey(nameZh ?? ''),
-    ...splitNameWords(nameZh ?? '').filter((word) => !containsHan(word)),
     ...registrations.flatMap((registration) => splitNameWords(registration.number)),
   ];
-  return ` ${words.filter(Boolean).join(' ')} `;
+  return tokens.filter(Boolean).join(' ');
 }
 
 /** Sorts by English name from A to Z, then the names that start with a digit or are Chinese only. */

@@ -1,11 +1,12 @@
-import { containsHan } from '../../search/normalization';
 import { validateQueryLength } from '../../search/queryParsing';
 import { uniqueBy } from '../../utils/collections';
-import { expandAbbreviation, splitNameWords, toSortKey } from './companyKeys';
+import { expandAbbreviation, splitNameWords, toTokens } from './companyKeys';
 import { TRADES_BY_REGISTRATION_TYPE } from './trades';
 
 const NUMBER_PREFIXES = [...TRADES_BY_REGISTRATION_TYPE.keys()].flatMap(splitNameWords);
-const HAS_RECORDS = 'id IN (SELECT company_id FROM contacts UNION ALL SELECT company_id FROM collab_notes)';
+const NAME_COLUMNS = '{sort_key search_key}';
+const HAS_RECORDS_SQL =
+  'id IN (SELECT company_id FROM contacts UNION ALL SELECT company_id FROM collab_notes)';
 
 const isNumber = (word) => /^\d+$/.test(word);
 
@@ -17,61 +18,65 @@ function getQueryWords(queryText) {
   );
 }
 
-/** Chinese matches anywhere, a word matches the start of a word, and a registration number is one phrase. */
-function toPatterns(words) {
-  const patterns = [];
+// Words hold only letters and digits, so quoting them cannot form FTS syntax.
+const toPrefixPhrase = (words) => `"${words.flatMap(toTokens).join(' ')}"*`;
+
+/** Each word is a phrase of its own, except that the words of a registration number form one. */
+function listPhrases(words) {
+  const wordGroups = [];
   words.forEach((word, index) => {
     const previousWord = words[index - 1];
     const continuesNumber =
       isNumber(word) && (isNumber(previousWord) || NUMBER_PREFIXES.includes(previousWord));
-    if (continuesNumber) patterns.push(`${patterns.pop()} ${word}`);
-    else patterns.push(containsHan(word) ? word : ` ${word}`);
+    if (continuesNumber) wordGroups.at(-1).push(word);
+    else wordGroups.push([word]);
   });
-  return [...new Set(patterns)];
+  return [...new Set(wordGroups.map(toPrefixPhrase))];
 }
 
-/** Each is `[sql, ...values]`. Words hold only letters and digits, so user text is never GLOB syntax. */
-function listConditions(words, { trade, className, district, companyIds, hasRecords }) {
+/** The FTS expressions that a company must all match. */
+function listExpressions(words, { trade, className, district }) {
   return [
-    ...toPatterns(words).map((pattern) => ['search_key GLOB ?', `*${pattern}*`]),
-    trade && ['trades_json GLOB ?', `*"${trade}"*`],
-    className && ['classes_json GLOB ?', `*"${className}"*`],
-    district && ['district = ?', district],
-    companyIds && ['id IN (SELECT value FROM json_each(?))', JSON.stringify(companyIds)],
-    hasRecords && [HAS_RECORDS],
+    ...listPhrases(words).map((phrase) => `${NAME_COLUMNS}: ${phrase}`),
+    trade && `trades_json: "${trade}"`,
+    className && `classes_json: "${className}"`,
+    district && `district: "${district}"`,
   ].filter(Boolean);
 }
 
-// Holds for a name that starts with the words. For an English name it is a range of the index.
-function createNameStartCondition(words) {
-  if (words.length === 0) return ['true'];
-  if (containsHan(words[0])) return ['search_key GLOB ?', `* ${words.join('')}*`];
-  const sortKey = toSortKey(words);
-  return ['sort_key BETWEEN ? AND ?', sortKey, `${sortKey}~`];
-}
-
-function toWhereClause(conditions) {
+/** The FROM and WHERE clauses of the matching ids, with their values and the column of name order. */
+function createSelection(expressions, { companyIds, hasRecords }) {
+  const usesIndex = expressions.length > 0;
+  const conditions = [
+    usesIndex ? ['company_index MATCH ?', expressions.join(' AND ')] : ['true'],
+    companyIds && ['id IN (SELECT value FROM json_each(?))', JSON.stringify(companyIds)],
+    hasRecords && [HAS_RECORDS_SQL],
+  ].filter(Boolean);
+  const whereClause = conditions.map(([sql]) => sql).join(' AND ');
   return {
-    sql: ['true', ...conditions.map(([sql]) => sql)].join(' AND '),
+    sql: `FROM ${usesIndex ? 'company_index' : 'companies'} WHERE ${whereClause}`,
     values: conditions.flatMap(([, ...values]) => values),
+    orderColumn: usesIndex ? 'rowid' : 'sort_key',
   };
 }
 
-// Reads the index in name order, so the scan stops once `limit` companies have matched.
-function listMatches(database, conditions, [nameStartSql, ...nameStartValues], limit) {
-  const { sql, values } = toWhereClause(conditions);
+function listMatches(database, { sql, values, orderColumn }, limit) {
   return database.getAll(
-    `SELECT id, is_listed, name_en, name_zh, trades_json, classes_json, registrations_json,
-       ${nameStartSql} AS is_name_start
-     FROM companies WHERE ${sql} ORDER BY sort_key LIMIT ?`,
-    [...nameStartValues, ...values, limit],
+    `SELECT id, is_listed, name_en, name_zh, trades_json, classes_json, registrations_json FROM companies
+     WHERE id IN (SELECT id ${sql} ORDER BY ${orderColumn} LIMIT ?) ORDER BY sort_key, id`,
+    [...values, limit],
   );
 }
 
-async function countMatches(database, conditions) {
-  const { sql, values } = toWhereClause(conditions);
-  const row = await database.getFirst(`SELECT count(*) AS match_count FROM companies WHERE ${sql}`, values);
-  return row.matchCount;
+async function countMatches(database, { sql, values }) {
+  const { matchCount } = await database.getFirst(`SELECT count(*) AS match_count ${sql}`, values);
+  return matchCount;
+}
+
+function listNameStartMatches(database, words, filters, limit) {
+  if (words.length === 0) return [];
+  const expressions = [`${NAME_COLUMNS}: ^${toPrefixPhrase(words)}`, ...listExpressions([], filters)];
+  return listMatches(database, createSelection(expressions, filters), limit);
 }
 
 /**
@@ -85,19 +90,12 @@ export async function searchCompanies(database, queryText, filters, limit) {
   validateQueryLength(queryText);
   const words = getQueryWords(queryText);
   if (words.length === 0 && queryText.trim() !== '') return { queryText, companies: [], totalCount: 0 };
-  const conditions = listConditions(words, filters);
-  const nameStartCondition = createNameStartCondition(words);
-  const firstMatches = await listMatches(database, conditions, nameStartCondition, limit);
-  if (firstMatches.length < limit) {
-    const companies = firstMatches.sort((left, right) => right.isNameStart - left.isNameStart);
-    return { queryText, companies, totalCount: companies.length };
-  }
-  // Names that start with the query may come later in the alphabet than the first page.
-  const leadingMatches = firstMatches.every((company) => company.isNameStart)
-    ? []
-    : await listMatches(database, [...conditions, nameStartCondition], nameStartCondition, limit);
-  const companies = uniqueBy([...leadingMatches, ...firstMatches], (company) => company.id).slice(0, limit);
-  return { queryText, companies, totalCount: await countMatches(database, conditions) };
+  const selection = createSelection(listExpressions(words, filters), filters);
+  const nameStartMatches = await listNameStartMatches(database, words, filters, limit);
+  const otherMatches = nameStartMatches.length < limit ? await listMatches(database, selection, limit) : [];
+  const companies = uniqueBy([...nameStartMatches, ...otherMatches], (company) => company.id).slice(0, limit);
+  const totalCount = companies.length < limit ? companies.length : await countMatches(database, selection);
+  return { queryText, companies, totalCount };
 }
 
 /** Returns the company's registration that the query names, else its first. */

@@ -12,7 +12,7 @@ const WING_HING = 'WING HING ENGINEERING CO.';
 let database;
 beforeAll(async () => {
   database = await openEmptyDatabase();
-  const companies = parseRegister(
+  const companies = await parseRegister(
     createRegisterFile([
       createRegisterRow('GBC 13/2024', ACE, '一流永興建築有限公司'),
       createRegisterRow('SC(SF) 7/99', OREILLY, '奧利(香港)有限公司'),
@@ -23,7 +23,10 @@ beforeAll(async () => {
     ]),
   );
   await database.runTransaction((transaction) => applyRegister(transaction, companies));
-  await saveCollabNote(database, { companyId: companies[1].id, body: 'Quoted in May' });
+  await saveCollabNote(database, {
+    companyId: companies.find(({ nameEn }) => nameEn === OREILLY).id,
+    body: 'Quoted in May',
+  });
 });
 
 async function searchNames(queryText, filters = {}) {
@@ -49,7 +52,9 @@ it.each([
   ['13/2024', [ACE]],
   ['SC(SF) 7/99', [OREILLY]],
   ['sc (sf) 7', [OREILLY]],
+  ['興建', [ACE]],
   ['ing', []],
+  ['minor', []],
   ['永興 地基', []],
 ])('searches for "%s"', async (queryText, expectedNames) => {
   expect(await searchNames(queryText)).toEqual(expectedNames);
@@ -79,6 +84,15 @@ it('counts the matches beyond the limit', async () => {
     companies: [{ nameEn: WING_HING }],
     totalCount: 2,
   });
+});
+
+it('lists a name that starts with the query before an earlier page of other matches', async () => {
+  expect((await searchCompanies(database, '永興', {}, 1)).companies).toMatchObject([{ nameEn: WING_HING }]);
+});
+
+it('combines words, an indexed filter and favourites', async () => {
+  const filters = { trade: 'minorWorks', companyIds: ['bd-mwc-2024-2013'] };
+  expect(await searchNames('hing', filters)).toEqual([WING_HING]);
 });
 
 it('refuses an overlong query', async () => {

@@ -39,13 +39,20 @@ function separateNamesakes(entries) {
   return isOneCompany ? [entries] : entries.map((entry) => [entry]);
 }
 
-/** Returns one company per name, in name order. Each of `entries` is a registration with its names. */
-export function groupRegistrations(entries) {
-  const identifiedEntries = entries
-    .map((entry) => ({ ...entry, identity: getIdentity(entry) }))
-    .sort(compareEntries);
-  return [...groupBy(identifiedEntries, (entry) => entry.identity.key).values()]
-    .flatMap(separateNamesakes)
-    .map(createCompany)
-    .sort((left, right) => compareText(left.sortKey, right.sortKey));
+/**
+ * Returns one company per name. Each of `entries` is a registration with its names, and `yieldIfDue` is
+ * the result of createTimeSlicer.
+ */
+export async function groupRegistrations(entries, yieldIfDue) {
+  const identifiedEntries = [];
+  for (const entry of entries) {
+    identifiedEntries.push({ ...entry, identity: getIdentity(entry) });
+    await yieldIfDue();
+  }
+  const companies = [];
+  for (const namesakes of groupBy(identifiedEntries, (entry) => entry.identity.key).values()) {
+    companies.push(...separateNamesakes(namesakes.sort(compareEntries)).map(createCompany));
+    await yieldIfDue();
+  }
+  return companies;
 }

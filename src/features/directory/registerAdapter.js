@@ -1,6 +1,7 @@
 import { findDistrictId } from '../../constants/districts';
 import { AppError } from '../../utils/AppError';
 import { uniqueBy } from '../../utils/collections';
+import { createTimeSlicer } from '../../utils/timeSlicing';
 import { groupRegistrations } from './groupRegistrations';
 import { MINOR_WORKS_CLASSES, TRADES_BY_REGISTRATION_TYPE } from './trades';
 
@@ -24,22 +25,58 @@ const COMPANY_COLUMNS = [
 const DATE_PATTERN = /^(0[1-9]|[12]\d|3[01])\/(0[1-9]|1[0-2])\/(\d{4})$/;
 const NO_ENGLISH_NAME_PATTERN = /^CHINESE COMPANY NAME ONLY\s*/i;
 const RENEWAL_FLAG = '@';
+const CHUNK_CHARACTER_COUNT = 50000;
 
 const createFormatError = (message) => new AppError('directory.invalidRegister', message);
 const toName = (text) => text.replace(/\s+/g, ' ').trim() || null;
 
-function readCompanyRows(csvText) {
-  const { data, errors, meta } = require('papaparse').parse(csvText, {
-    header: true,
-    delimiter: ',',
-    skipEmptyLines: 'greedy',
+/** Calls `onRows` with the rows of each chunk, as arrays of cells, and awaits `yieldIfDue` between chunks. */
+function parseCsvChunks(csvText, onRows, yieldIfDue) {
+  return new Promise((resolve, reject) => {
+    async function readChunk({ data, errors }, parser) {
+      // An error in the incomplete last row is ignored, since that row is parsed again with the next chunk.
+      const error = errors.find(({ row }) => row < data.length);
+      parser.pause();
+      if (error) throw createFormatError(`Invalid CSV in the register: ${error.message}`);
+      onRows(data.filter((cells) => cells.some((cell) => cell.trim() !== '')));
+      await yieldIfDue();
+      parser.resume();
+    }
+    require('papaparse').parse(csvText, {
+      delimiter: ',',
+      chunkSize: CHUNK_CHARACTER_COUNT,
+      chunk: (result, parser) => readChunk(result, parser).catch(reject),
+      complete: resolve,
+    });
   });
-  const missingColumn = COMPANY_COLUMNS.find((column) => !meta.fields.includes(column));
+}
+
+function validateHeader(header) {
+  const missingColumn = COMPANY_COLUMNS.find((column) => !header.includes(column));
   if (missingColumn) throw createFormatError(`Register has no column "${missingColumn}"`);
-  if (errors.length > 0) {
-    throw createFormatError(`Invalid register row ${errors[0].row}: ${errors[0].message}`);
+  return header;
+}
+
+/** Returns `mapRow(row)` for each row of a company. A row has the keys COMPANY_COLUMNS. */
+async function mapCompanyRows(csvText, mapRow, yieldIfDue) {
+  const results = [];
+  let header = null;
+  function addRow(cells) {
+    if (cells.length !== header.length) {
+      throw createFormatError(`Register row has ${cells.length} cells: expected ${header.length}`);
+    }
+    const row = Object.fromEntries(COMPANY_COLUMNS.map((column) => [column, cells[header.indexOf(column)]]));
+    if (TRADES_BY_REGISTRATION_TYPE.has(row.REGISTRATION_TYPE)) results.push(mapRow(row));
   }
-  return data.filter((row) => TRADES_BY_REGISTRATION_TYPE.has(row.REGISTRATION_TYPE));
+  function addRows(rows) {
+    for (const cells of rows) {
+      if (header) addRow(cells);
+      else header = validateHeader(cells);
+    }
+  }
+  await parseCsvChunks(csvText, addRows, yieldIfDue);
+  if (!header) throw createFormatError('Register has no header row');
+  return results;
 }
 
 function parseExpiryDate(text) {
@@ -67,13 +104,19 @@ function parseEntry(row) {
   };
 }
 
-/** Returns the companies of the Buildings Department's register file, with nothing about individuals. */
-export function parseRegister(csvText) {
-  const entries = uniqueBy(readCompanyRows(csvText).map(parseEntry), (entry) => entry.number);
-  return groupRegistrations(entries.filter((entry) => entry.number && (entry.nameEn || entry.nameZh)));
+/**
+ * Returns the companies of the Buildings Department's register file, with nothing about individuals. The
+ * file has several megabytes, so it is parsed in time slices.
+ */
+export async function parseRegister(csvText) {
+  const yieldIfDue = createTimeSlicer();
+  const entries = uniqueBy(await mapCompanyRows(csvText, parseEntry, yieldIfDue), (entry) => entry.number);
+  const namedEntries = entries.filter((entry) => entry.number && (entry.nameEn || entry.nameZh));
+  return groupRegistrations(namedEntries, yieldIfDue);
 }
 
 /** Returns the register file without the rows and columns about individuals, fit to be stored. */
-export function removePersonalData(csvText) {
-  return require('papaparse').unparse(readCompanyRows(csvText), { columns: COMPANY_COLUMNS });
+export async function removePersonalData(csvText) {
+  const rows = await mapCompanyRows(csvText, (row) => row, createTimeSlicer());
+  return require('papaparse').unparse(rows, { columns: COMPANY_COLUMNS });
 }

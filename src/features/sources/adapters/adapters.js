@@ -26,7 +26,7 @@ const ADAPTERS = {
   'rvd-completions': fetchDomesticCompletions,
   'landsd-transactions': fetchLandTransactions,
   [REGISTER_SOURCE_ID]: async ({ fetchText }) => ({
-    companies: parseRegister(await fetchText(REGISTER_URL)),
+    companies: await parseRegister(await fetchText(REGISTER_URL)),
   }),
 };
 
