@@ -8,9 +8,11 @@ export function toPropertyName(columnName) {
   return baseName.replace(/_(\w)/g, (match, letter) => letter.toUpperCase());
 }
 
+const isBooleanColumn = (columnName) => /^(is|has)_/.test(columnName);
+
 function getValueParser(columnName) {
   if (isJsonColumn(columnName)) return JSON.parse;
-  return /^(is|has)_/.test(columnName) ? Boolean : null;
+  return isBooleanColumn(columnName) ? Boolean : null;
 }
 
 export function mapRows(rows) {
@@ -28,4 +30,23 @@ export function mapRows(rows) {
     }
     return record;
   });
+}
+
+function toJsonValueSql(columnName) {
+  if (isJsonColumn(columnName)) return `json(${columnName})`;
+  if (!isBooleanColumn(columnName)) return columnName;
+  return `json(iif(${columnName}, 'true', iif(NOT ${columnName}, 'false', NULL)))`;
+}
+
+/**
+ * Returns the `columnNames` of the rows of `sql`, as getAll would. They leave SQLite as one JSON value,
+ * which is several times faster for many or wide rows than converting each cell.
+ */
+export async function getAllAsJson(executor, columnNames, sql, parameters) {
+  const properties = columnNames.map((name) => `'${toPropertyName(name)}', ${toJsonValueSql(name)}`);
+  const { records } = await executor.getFirst(
+    `SELECT json_group_array(json_object(${properties.join(', ')})) AS records_json FROM (${sql})`,
+    parameters,
+  );
+  return records;
 }
