@@ -90,9 +90,9 @@ export function DetailScrollView({ style, children, ...props }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
-  wideHeader: { minHeight: 68, paddingVertical: 10 },
+  wideHeader: { minHeight: 68 },
   dividedHeader: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  titles: { flex: 1, paddingRight: spacing.sm },
+  titles: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.xs },
   body: { flex: 1 },
   scrollContent: { paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   column: { width: '100%', maxWidth: sizes.readingWidth, alignSelf: 'center', gap: spacing.xl },
