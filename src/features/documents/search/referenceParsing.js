@@ -12,6 +12,11 @@ const CLAUSE = String.raw`(${CLAUSE_KEYWORD})?\s*(${CLAUSE_NUMBER})\.?\s*([Ê¢ùÊù
 const PROVISION_PATTERN = new RegExp(
   `^${SEPARATOR}(?:${SCHEDULE})?${SEPARATOR}(?:${CLAUSE})?${SEPARATOR}(?:OF\\s*)?$`,
 );
+// A whole number needs its full stop, since "14 days" is a quantity.
+const NUMBERED_HEADING_PATTERN = new RegExp(
+  String.raw`^(?!\d+\s)(${CLAUSE_NUMBER})\.?\s+((?:[A-Z]{3}|\p{Script=Han}{2}).*)$`,
+  'u',
+);
 
 /**
  * @typedef {object} Reference
@@ -19,6 +24,7 @@ const PROVISION_PATTERN = new RegExp(
  * @property {string} [scheduleNumber]
  * @property {string} [clauseNumber] Such as "38F" or "12.3".
  * @property {string} [clauseRef] The clause number with its subdivisions, such as "38F(1)(a)".
+ * @property {string} [headingText] The words with which the provision's heading must start.
  */
 
 function parseProvision(text, chapter) {
@@ -29,6 +35,12 @@ function parseProvision(text, chapter) {
   const clauseRef = clauseNumber && clauseNumber + (subdivisionText.match(/\(\w+\)/g) ?? []).join('');
   const isPlainNumber = /^\d+$/.test(clauseRef) && !(chapter || scheduleNumber || keyword || suffix);
   return isPlainNumber ? null : { chapter, scheduleNumber, clauseNumber, clauseRef };
+}
+
+// A heading's number is not indexed, so the text search misses a copied "38F. Inspection of scaffolds".
+function parseNumberedHeading(text) {
+  const [, clauseNumber, headingText] = NUMBERED_HEADING_PATTERN.exec(text) ?? [];
+  return clauseNumber ? { clauseNumber, clauseRef: clauseNumber, headingText } : null;
 }
 
 /**
@@ -46,5 +58,5 @@ export function parseCitation(queryText) {
   const leadingChapter = LEADING_CHAPTER_PATTERN.exec(text);
   const chapterReference =
     leadingChapter && parseProvision(text.slice(leadingChapter[0].length), leadingChapter[1]);
-  return { reference: chapterReference ?? parseProvision(text) };
+  return { reference: chapterReference ?? parseProvision(text) ?? parseNumberedHeading(text) };
 }

@@ -1,8 +1,9 @@
+import { toSearchKey } from '../../../search/normalization';
 import { groupBy } from '../../../utils/collections';
 import { FILTERED_VERSIONS_SQL } from './searchFilters';
 
 const CANDIDATES_SQL = `
-  SELECT passages.id, version_id, kind, upper(clause_ref) AS clause_ref, language
+  SELECT passages.id, version_id, kind, upper(clause_ref) AS clause_ref, heading, language
   FROM passages CROSS JOIN document_versions ON document_versions.id = version_id
   WHERE +version_id IN (${FILTERED_VERSIONS_SQL})`;
 const ORDER_SQL = 'ORDER BY document_id, issued DESC, position';
@@ -27,13 +28,15 @@ function selectClosestPassage(candidates, clauseRef = '') {
 
 /** Returns the id of the passage that a Reference names in each version, `preferredLanguage` first. */
 export async function findReferencedPassageIds(database, reference, filters, preferredLanguage) {
-  const { chapter, scheduleNumber = null, clauseNumber, clauseRef } = reference;
+  const { chapter, scheduleNumber = null, clauseNumber, clauseRef, headingText } = reference;
   const filtersJson = JSON.stringify({ ...filters, chapter });
   const candidates = clauseNumber
     ? await database.getAll(CLAUSE_SQL, [filtersJson, clauseNumber, scheduleNumber])
     : await database.getAll(SCHEDULE_SQL, [filtersJson, scheduleNumber]);
+  const hasHeading = ({ heading }) => toSearchKey(heading ?? '').startsWith(toSearchKey(headingText));
+  const matches = headingText ? candidates.filter(hasHeading) : candidates;
   const isPreferred = (passage) => passage.language.slice(0, 2) === preferredLanguage.slice(0, 2);
-  return [...groupBy(candidates, (candidate) => candidate.versionId).values()]
+  return [...groupBy(matches, (candidate) => candidate.versionId).values()]
     .map((versionCandidates) => selectClosestPassage(versionCandidates, clauseRef))
     .sort((left, right) => isPreferred(right) - isPreferred(left))
     .map((passage) => passage.id);

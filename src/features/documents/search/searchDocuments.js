@@ -1,13 +1,13 @@
 import { listPassageDetails } from '../../../database/passageQueries';
 import { containsHan } from '../../../search/normalization';
 import { validateQueryLength } from '../../../search/queryParsing';
-import { listDocumentsByIds } from '../documentRepository';
 import { createHit } from './passageHits';
 import { createQueryPlans, listHighlightTerms } from './queryPlans';
 import { parseCitation } from './referenceParsing';
 import { findReferencedPassageIds } from './referenceSearch';
 import { DEFAULT_FILTERS } from './searchFilters';
-import { findTitleMatchIds, rankProvisions } from './textSearch';
+import { rankProvisions } from './textSearch';
+import { searchTitles } from './titleSearch';
 
 export const RESULT_PAGE_SIZE = 20;
 
@@ -33,14 +33,6 @@ async function searchText(database, plans, { filters, queryLength, offset }) {
     };
   }
   return { plan: null, totalCount: 0, hits: [] };
-}
-
-async function searchTitles(database, plans, filters) {
-  for (const plan of plans) {
-    const documentIds = await findTitleMatchIds(database, plan, filters);
-    if (documentIds.length > 0) return listDocumentsByIds(database, documentIds);
-  }
-  return [];
 }
 
 async function searchReference(database, reference, filters, language) {

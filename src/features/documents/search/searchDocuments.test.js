@@ -137,6 +137,10 @@ describe('citations', () => {
     ['900a 5(2)(b)', ['5(2)']],
     ['Cap 900A s5(9)', ['5(1)']],
     ['s5A', ['5A(1)']],
+    ['4. Inspection of scaffolds', ['4(1)']],
+    ['5a excav', ['5A(1)']],
+    ['4. 棚架', ['4(1)']],
+    ['4. weekly', []],
     ['Cap 900A s99', []],
     ['Cap 900 s5', []],
   ])('%s goes to %j', async (queryText, expectedClauseRefs) => {
@@ -186,6 +190,29 @@ describe('filters', () => {
   ])('%j leaves %j', async (filters, expectedVersionIds) => {
     const { hits } = await search('jib', filters);
     expect(hits.map((hit) => hit.passage.versionId).sort()).toEqual(expectedVersionIds);
+  });
+});
+
+describe('the title of an import', () => {
+  const findTitleIds = async (queryText, filters) =>
+    (await search(queryText, filters)).titleMatches.map((document) => document.id);
+
+  beforeEach(() =>
+    storeDocument(database, [], {
+      document: { id: 'scan', origin: 'imported', title: { en: 'Kai Tak sub-contract 總合約' } },
+    }),
+  );
+
+  test.each(['kai tak', 'subcontracts', 'tak subcon', '总合约'])('is found by "%s"', async (queryText) => {
+    expect(await findTitleIds(queryText)).toEqual(['scan']);
+  });
+
+  test('must have every word', async () => {
+    expect(await findTitleIds('kai tak tunnel')).toEqual([]);
+  });
+
+  test('must pass the filters', async () => {
+    expect(await findTitleIds('kai tak', { origin: 'included' })).toEqual([]);
   });
 });
 

@@ -1,34 +1,34 @@
 import { toMatchExpression, toTermExpression } from '../../../search/queryParsing';
-import { DOCUMENT_FILTER_SQL, FILTERED_VERSIONS_SQL } from './searchFilters';
-
-const MAX_TITLE_MATCH_COUNT = 50;
+import { FILTERED_VERSIONS_SQL } from './searchFilters';
 
 const isMatchOf = (expressionSql) => `index_id IN (SELECT rowid FROM passage_index(${expressionSql}))`;
 
-const IS_HEADING_MATCH_SQL = isMatchOf(`'heading: (' || ?2 || ')'`);
-
 // Each boost is a share of the bm25 score: for the whole query as a phrase, for the definition of exactly
 // those words, and for a heading that has all of them, the more so the more of the heading they are.
-const BOOST_SQL = `1
-  + iif(?8 > 0 AND ${isMatchOf('?3')}, ?8, 0)
-  + iif(${isMatchOf(`'body: ' || ?7`)} AND layout_json ->> '$[0].termLength' = ?4, 0.5, 0)
-  + iif(${IS_HEADING_MATCH_SQL}, 0.5 + min(1, 1.0 * ?4 / length(passages.heading)), 0)`;
+const TEXT_BOOST_SQL = `
+  iif(?8 > 0 AND ${isMatchOf('?3')}, ?8, 0)
+  + iif(${isMatchOf(`'body: ' || ?7`)} AND layout_json ->> '$[0].termLength' = ?4, 0.5, 0)`;
+const HEADING_BOOST_SQL = `
+  iif(${isMatchOf(`'heading: (' || ?2 || ')'`)}, 0.5 + min(1, 1.0 * ?4 / length(passages.heading)), 0)`;
+const HAS_PHRASE_ONLY_IN_BODY_SQL = `?8 > 0 AND ${isMatchOf(`'body: ' || ?3 || ' NOT heading: ' || ?3`)}`;
 
 // bm25 is negative, and SQLite takes a group's other columns from the row that has its minimum.
 // A provision gains a little for each passage that matches. A matching heading shows the first clause,
-// unless only a later clause has the whole phrase.
+// unless only a later clause has the whole phrase. MATERIALIZED keeps each index lookup to one run.
 const RANKED_PROVISIONS_SQL = `
   WITH hits AS MATERIALIZED (
-    SELECT index_id, index_id - clause_index AS first_index_id, bm25(passage_index, 2, 1) * (${BOOST_SQL}) AS score
+    SELECT index_id, index_id - clause_index AS first_index_id, bm25(passage_index, 2, 1) AS base_score,
+      ${TEXT_BOOST_SQL} AS text_boost, ${HEADING_BOOST_SQL} AS heading_boost
     FROM passage_index(?2) CROSS JOIN passages ON index_id = passage_index.rowid
     WHERE +version_id IN (${FILTERED_VERSIONS_SQL})
   ),
   provisions AS MATERIALIZED (
-    SELECT index_id, first_index_id, min(score) * (1 + 0.05 * min(count(*), 5)) AS score
+    SELECT index_id, first_index_id, heading_boost,
+      min(base_score * (1 + text_boost + heading_boost)) * (1 + 0.05 * min(count(*), 5)) AS score
     FROM hits GROUP BY first_index_id
   ),
-  result_page AS (
-    SELECT *, ${IS_HEADING_MATCH_SQL} AND NOT (?8 > 0 AND ${isMatchOf(`'body: ' || ?3 || ' NOT heading: ' || ?3`)}) AS is_heading_match
+  result_page AS MATERIALIZED (
+    SELECT *, iif(heading_boost > 0, NOT (${HAS_PHRASE_ONLY_IN_BODY_SQL}), false) AS is_heading_match
     FROM (SELECT * FROM provisions ORDER BY score, index_id LIMIT ?5 OFFSET ?6)
   )
   SELECT (SELECT count(*) FROM provisions) AS total_count, shown.id AS passage_id,
@@ -62,15 +62,4 @@ export function rankProvisions(database, { terms, phrase }, { filters, queryLeng
     `^"${phrase.alternatives[0].join(' ')}"`,
     getPhraseBoost({ terms, phrase }),
   ]);
-}
-
-/** Returns the ids of the included documents whose title or number matches a QueryPlan, best first. */
-export async function findTitleMatchIds(database, { terms }, filters) {
-  const rows = await database.getAll(
-    `SELECT id FROM title_index JOIN documents ON documents.id = title_index.document_id
-     WHERE title_index MATCH ?2 AND ${DOCUMENT_FILTER_SQL}
-     ORDER BY is_restricted, rank LIMIT ${MAX_TITLE_MATCH_COUNT}`,
-    [JSON.stringify(filters), toMatchExpression(terms)],
-  );
-  return rows.map((row) => row.id);
 }
