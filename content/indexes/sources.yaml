@@ -10,7 +10,7 @@ committees:
     id: housing-panel-papers
     en: Panel on Housing papers
     zhHant: 房屋事務委員會文件
-    url: https://www.legco.gov.hk
+    url: https://www.legco.gov.hk/general/english/panels/yr16-20/hg.htm
 linkLists:
   - id: standard-contract-links
     en: Links to standard contracts
