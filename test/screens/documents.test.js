@@ -81,7 +81,7 @@ test('steps through the matches of Find, and lists the terms of the selected cla
   await openFirstHit('davit monthly', /Section 2\(1\)/);
 
   await pressControl('Find');
-  await typeText('Find in this document', 'davit');
+  await typeText('Find in text', 'davit');
   await screen.findByText('Passage 2 of 3');
   await pressControl('Next match');
   await screen.findByText('Passage 3 of 3');

@@ -93,7 +93,7 @@ test('points out a duplicate, and still imports it as a new version', async () =
 test('edits the tags of an import', async () => {
   await renderWithBookmarkedImport();
   await openDocumentDetails();
-  await pressControl('Edit tags');
+  await pressControl('Edit details');
   await typeText('Version label', 'Rev. B');
   await pressControl('Save');
   expect(await screen.findAllByText(/^Rev\. B · Imported/)).not.toHaveLength(0);

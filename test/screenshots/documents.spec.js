@@ -16,6 +16,7 @@ test('document search', async ({ app }) => {
   await app.openTab('Documents');
   await app.captureScreen('documents-start');
   await searchDocuments(app, app.language === 'en' ? 'scaffold competent person' : '棚架檢查');
+  await app.findControl(new RegExp(t('documents.groups.included'))).waitFor();
   await app.captureScreen('documents-results');
   await searchDocuments(app, '天秤 安全帶');
   await app.findControl(t('documents.search.clearSearch')).waitFor();
@@ -28,6 +29,7 @@ test('document search', async ({ app }) => {
   await app.pressControl(t('documents.filters.docType'));
   await app.captureScreen('documents-filter');
   await app.pressControl(t('documents.types.guidance'), 'radio');
+  await app.findControl(t('common.clearFilters')).waitFor();
   await app.captureScreen('documents-no-match');
 });
 
@@ -56,7 +58,7 @@ test('reader', async ({ app }) => {
 
 test('reader structure and versions', async ({ app }) => {
   const { t } = app;
-  await openLegislation(app, 'Cap 123F Sch 1', /123F/);
+  await openLegislation(app, 'Cap 123F Sch 1', /Percentage site coverages/i);
   await app.captureScreen('reader-table');
   await searchDocuments(app, 'Cap 123F "Figure No. 6" staircases');
   await app.pressControl(/staircases/);
@@ -83,7 +85,7 @@ test('library', async ({ app }) => {
   await app.captureScreen('library-no-imports');
   await app.pressControl(t('common.all'));
   await app.typeText(t('documents.library.placeholder'), 'Cap 123F');
-  await app.pressControl(new RegExp(t('documents.detailsOf', { title: '.*' })));
+  await app.pressControl(new RegExp(t('documents.detailsOf', { title: '.*(Planning|規劃|规划).*' })));
   await app.captureScreen('document-versions');
   await app.typeText(t('documents.library.placeholder'), 'APP-156');
   await app.pressControl(/APP-156/);
@@ -95,13 +97,16 @@ test('indexes', async ({ app, context }) => {
   await app.openTab('Documents');
   await app.pressControl(t('common.documentTabs.indexes'), 'tab');
   await app.captureScreen('indexes-papers');
+  await app.pressControl(t('indexes.names.housing_panel'), 'radio');
+  await app.captureScreen('indexes-housing');
   await app.pressControl(t('indexes.names.contracts'), 'radio');
   await app.captureScreen('indexes-contracts');
   await app.pressControl(t('indexes.names.public_works'), 'radio');
   await app.typeText(t('indexes.placeholder'), 'helipad on Mars');
+  await app.findControl(t('common.clearFilters')).waitFor();
   await app.captureScreen('indexes-no-match');
   await app.typeText(t('indexes.placeholder'), '58TF');
-  await app.pressControl(new RegExp(t('indexes.detailsOf', { title: '.*' })));
+  await app.pressControl(new RegExp(t('indexes.detailsOf', { title: '.*(Kau Sai|滘西).*' })));
   await app.captureScreen('paper');
   await context.setOffline(true);
   await app.pressControl(t('common.officialSource'), 'link');

@@ -17,6 +17,7 @@ test('imports', async ({ app, page }) => {
 
   await app.openTab('Documents');
   await chooseFile(t('imports.importPdf'), 'Minutes.pdf', Buffer.from('PK not a PDF'));
+  await page.getByText(t('imports.refusedTitle')).waitFor();
   await app.captureScreen('import-refused');
   await chooseFile(t('imports.choosePdf'), 'Kai Tak main contract.pdf', readContract('v1'));
   await app.captureScreen('import-form');
@@ -51,7 +52,8 @@ test('imports', async ({ app, page }) => {
   await page.getByText(t('imports.staysOnDevice')).waitFor({ state: 'detached' });
   await app.pressControl(t('common.documentTabs.library'), 'tab');
   await app.pressControl(/Kai Tak main contract/);
-  await app.pressControl(t('documents.editTags'));
+  await app.captureScreen('import-versions');
+  await app.pressControl(t('imports.editDetails'));
   await app.captureScreen('import-edit');
   await app.pressControl(t('common.cancel'));
   await app.pressControl(t('documents.deleteDocument'));

@@ -1,21 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { SourceLine } from '../../../components/SourceLine';
-import { usePaneNavigation } from '../../../contexts/PaneContext';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { clearRecentItems } from '../../../store/historySlice';
-import { formatDocumentReference, formatVersionSource } from '../../../utils/citations';
 import { useRecentVersions } from '../hooks/useRecentVersions';
+import { VersionLinks } from './VersionLinks';
 
 /** Shows nothing until a document has been read. */
 export function RecentVersions() {
-  const formatter = useFormatter();
-  const { t } = formatter;
+  const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { openScreen } = usePaneNavigation();
   const versions = useRecentVersions();
   if (versions.length === 0) return null;
   return (
@@ -29,22 +23,7 @@ export function RecentVersions() {
         />
       }
     >
-      <Card>
-        {versions.map((version, index) => (
-          <ListRow
-            key={version.id}
-            hasChevron
-            icon="time-outline"
-            title={formatter.localize(version.title)}
-            isLast={index === versions.length - 1}
-            onPress={() => openScreen('Reader', { versionId: version.id })}
-          >
-            <SourceLine
-              parts={[formatDocumentReference(formatter, version), formatVersionSource(formatter, version)]}
-            />
-          </ListRow>
-        ))}
-      </Card>
+      <VersionLinks versions={versions} icon="time-outline" />
     </Section>
   );
 }

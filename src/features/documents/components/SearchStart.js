@@ -5,11 +5,12 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { spacing } from '../../../constants/theme';
 import { useLayout } from '../../../hooks/useLayout';
+import { KeyLegislation } from './KeyLegislation';
 import { RecentVersions } from './RecentVersions';
 
 const EXAMPLE_ICONS = { words: 'search-outline', phrase: 'chatbox-outline', reference: 'locate-outline' };
 
-/** What the Search tab shows before anything is typed. A wide layout has recent documents in its overview. */
+/** What the Search tab shows before anything is typed. A wide layout lists the documents in its overview. */
 export function SearchStart({ onSearch }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
@@ -35,6 +36,7 @@ export function SearchStart({ onSearch }) {
           ))}
         </Card>
       </Section>
+      {!isWide && <KeyLegislation />}
     </ScrollView>
   );
 }

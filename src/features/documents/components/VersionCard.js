@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button, ButtonRow } from '../../../components/Button';
@@ -17,31 +17,23 @@ export function VersionCard({ version, canDelete, onOpenDialog }) {
   const { openScreen } = usePaneNavigation();
   return (
     <Card isPadded>
-      <ButtonRow>
-        <AppText weight="semibold" style={styles.title}>
-          {formatVersion(formatter, version)}
-        </AppText>
-        {!version.isNewest && <Badge tone="warning" label={t('documents.olderVersion')} />}
-        {!version.isTextIndexed && <Badge tone="warning" label={t('documents.noText')} />}
-      </ButtonRow>
-      <AppText variant="caption" color={colors.textSecondary} style={styles.details}>
-        {formatVersionDetails(formatter, version)}
-      </AppText>
-      <ButtonRow>
-        <Button
-          icon="reader-outline"
-          label={t('documents.read')}
-          onPress={() => openScreen('Reader', { versionId: version.id })}
-        />
-        <Button
-          icon="briefcase-outline"
-          label={t('documents.addToProject')}
-          onPress={() => onOpenDialog('pin')}
-        />
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <ButtonRow>
+            <AppText weight="semibold" style={styles.title}>
+              {formatVersion(formatter, version)}
+            </AppText>
+            {!version.isNewest && <Badge tone="warning" label={t('documents.olderVersion')} />}
+            {!version.isTextIndexed && <Badge tone="warning" label={t('documents.noText')} />}
+          </ButtonRow>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {formatVersionDetails(formatter, version)}
+          </AppText>
+        </View>
         {version.origin === 'imported' && (
           <IconButton
-            icon="pricetags-outline"
-            label={t('documents.editTags')}
+            icon="create-outline"
+            label={t('imports.editDetails')}
             onPress={() => onOpenDialog('edit')}
           />
         )}
@@ -53,12 +45,25 @@ export function VersionCard({ version, canDelete, onOpenDialog }) {
             onPress={() => onOpenDialog('delete')}
           />
         )}
+      </View>
+      <ButtonRow>
+        <Button
+          icon="reader-outline"
+          label={t('documents.read')}
+          onPress={() => openScreen('Reader', { versionId: version.id })}
+        />
+        <Button
+          icon="briefcase-outline"
+          label={t('documents.addToProject')}
+          onPress={() => onOpenDialog('pin')}
+        />
       </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  summary: { flex: 1, gap: spacing.xs },
   title: { flexShrink: 1 },
-  details: { marginTop: -spacing.xs },
 });

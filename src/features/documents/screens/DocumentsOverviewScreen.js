@@ -10,6 +10,7 @@ import { colors } from '../../../constants/theme';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { selectDocumentsTab } from '../../../store/documentsPaneSlice';
 import { formatNumber } from '../../../utils/formatting';
+import { KeyLegislation } from '../components/KeyLegislation';
 import { RecentVersions } from '../components/RecentVersions';
 import { getDocumentCounts } from '../documentRepository';
 
@@ -30,6 +31,7 @@ export function DocumentsOverviewScreen() {
         {(counts) => (
           <DetailScrollView>
             <RecentVersions />
+            <KeyLegislation />
             <Section title={t('documents.overview.collections')}>
               <Card>
                 {COLLECTIONS.map(({ name, icon, tab }) => (

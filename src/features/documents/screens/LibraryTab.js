@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { DebouncedSearchField } from '../../../components/DebouncedSearchField';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListControls, ListSurface } from '../../../components/ListPane';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
-import { SearchField } from '../../../components/SearchField';
 import { ListSectionHeader } from '../../../components/Section';
 import { VirtualList } from '../../../components/VirtualList';
 import { getInstitutionName } from '../../../constants/institutions';
@@ -107,7 +107,7 @@ export function LibraryTab() {
   return (
     <>
       <ListControls>
-        <SearchField
+        <DebouncedSearchField
           placeholder={t('documents.library.placeholder')}
           value={queryText}
           onChangeText={setQueryText}

@@ -13,7 +13,7 @@ export function DestinationField({ documents, document, onChange }) {
   const { t, localize, formatInstitution } = useFormatter();
   const [isChoosing, setIsChoosing] = useState(false);
   const describeDocument = ({ institution, versionCount }) =>
-    joinDetails([formatInstitution(institution), t('imports.versionCount', { count: versionCount })]);
+    joinDetails([formatInstitution(institution), t('documents.versionCount', { count: versionCount })]);
 
   function changeMode(mode) {
     if (mode === 'document') onChange(null);

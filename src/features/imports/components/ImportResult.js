@@ -41,7 +41,7 @@ export function ImportResult({ result, onImportAnother }) {
               <SourceLine parts={[formatVersionSource(formatter, version)]} />
               <SourceLine
                 parts={[
-                  pageCount > 0 && t('imports.pageCount', { count: pageCount }),
+                  pageCount > 0 && t('documents.pageCount', { count: pageCount }),
                   formatFileSize(version.fileSize),
                 ]}
               />

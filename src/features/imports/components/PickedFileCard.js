@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { spacing } from '../../../constants/theme';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -18,16 +16,18 @@ export function PickedFileCard({ file, isPicking, onChange }) {
   const { openScreen } = usePaneNavigation();
   const { data: duplicate } = useDatabaseQuery(findVersionByContent, [file.contentHash]);
   return (
-    <Card>
-      <ListRow
-        isLast
-        icon="document-text-outline"
-        title={file.name}
-        subtitle={formatFileSize(file.size)}
-        actions={
-          <Button variant="link" label={t('imports.changeFile')} isBusy={isPicking} onPress={onChange} />
-        }
-      />
+    <>
+      <Card>
+        <ListRow
+          isLast
+          icon="document-text-outline"
+          title={file.name}
+          subtitle={formatFileSize(file.size)}
+          actions={
+            <Button variant="link" label={t('imports.changeFile')} isBusy={isPicking} onPress={onChange} />
+          }
+        />
+      </Card>
       {duplicate && (
         <Banner
           message={t('imports.duplicate', {
@@ -41,13 +41,8 @@ export function PickedFileCard({ file, isPicking, onChange }) {
               onPress={() => openScreen('Reader', { versionId: duplicate.id })}
             />
           }
-          style={styles.banner}
         />
       )}
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { margin: spacing.md, marginTop: 0 },
-});

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipRow } from '../../../components/Chip';
+import { DebouncedSearchField } from '../../../components/DebouncedSearchField';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterChip } from '../../../components/FilterChip';
 import { ListControls, ListSurface } from '../../../components/ListPane';
 import { QueryView } from '../../../components/QueryView';
-import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { VirtualList } from '../../../components/VirtualList';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
@@ -92,7 +92,11 @@ export function IndexesTab() {
           value={indexName}
           onChange={selectIndex}
         />
-        <SearchField placeholder={t('indexes.placeholder')} value={queryText} onChangeText={setQueryText} />
+        <DebouncedSearchField
+          placeholder={t('indexes.placeholder')}
+          value={queryText}
+          onChangeText={setQueryText}
+        />
         <IndexFilters
           entries={indexQuery.data?.entries ?? []}
           isCommittee={isCommittee}

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
+import { DebouncedSearchField } from '../../../../components/DebouncedSearchField';
 import { Dialog } from '../../../../components/Dialog';
 import { EmptyState } from '../../../../components/EmptyState';
 import { ListRow } from '../../../../components/ListRow';
-import { SearchField } from '../../../../components/SearchField';
 import { VirtualList } from '../../../../components/VirtualList';
 import { colors, spacing } from '../../../../constants/theme';
 import { useFormatter } from '../../../../hooks/useFormatter';
@@ -29,7 +29,7 @@ export function ContentsDialog({ rows, currentRowIndex, onSelect, onClose }) {
         aria-selected={isCurrent}
         isSelected={isCurrent}
         trailing={
-          entry.title && (
+          Boolean(entry.title) && (
             <AppText isNumeric variant="caption" color={colors.textSecondary}>
               {entry.page}
             </AppText>
@@ -55,7 +55,7 @@ export function ContentsDialog({ rows, currentRowIndex, onSelect, onClose }) {
   return (
     <Dialog title={t('documents.reader.contents')} icon="list-outline" body="list" onClose={onClose}>
       <View style={styles.filter}>
-        <SearchField
+        <DebouncedSearchField
           placeholder={t('documents.reader.filterContents')}
           value={queryText}
           onChangeText={setQueryText}

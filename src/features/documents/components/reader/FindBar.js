@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import { DebouncedSearchField } from '../../../../components/DebouncedSearchField';
 import { IconButton } from '../../../../components/IconButton';
-import { SearchField } from '../../../../components/SearchField';
 import { colors, spacing } from '../../../../constants/theme';
 import { useBackHandler } from '../../../../hooks/useBackHandler';
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
 import { getErrorMessage } from '../../../../utils/AppError';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { findInVersion } from '../../reader/readerRepository';
 
 /**
@@ -18,8 +18,7 @@ import { findInVersion } from '../../reader/readerRepository';
 export function FindBar({ versionId, initialText = '', startPosition, onMatch, onClose }) {
   const { t } = useTranslation();
   const [queryText, setQueryText] = useState(initialText);
-  const searchedText = useDebouncedValue(queryText);
-  const { data: result, error } = useDatabaseQuery(findInVersion, [versionId, searchedText], {
+  const { data: result, error } = useDatabaseQuery(findInVersion, [versionId, queryText], {
     keepsPreviousData: true,
   });
   const [fromPosition, setFromPosition] = useState(startPosition);
@@ -49,7 +48,7 @@ export function FindBar({ versionId, initialText = '', startPosition, onMatch, o
   return (
     <View style={styles.bar}>
       <View style={styles.controls}>
-        <SearchField
+        <DebouncedSearchField
           autoFocus={initialText === ''}
           placeholder={t('documents.reader.find')}
           value={queryText}
@@ -69,9 +68,9 @@ export function FindBar({ versionId, initialText = '', startPosition, onMatch, o
           isDisabled={positions.length < 2}
           onPress={() => stepMatch(1)}
         />
-        <IconButton icon="close" label={t('documents.reader.closeFind')} onPress={onClose} />
+        <Button variant="link" label={t('common.done')} onPress={onClose} />
       </View>
-      {searchedText.trim() !== '' && (result || error) && (
+      {queryText.trim() !== '' && (result || error) && (
         <AppText isNumeric aria-live="polite" variant="caption" color={colors.textSecondary}>
           {formatStatus()}
         </AppText>

@@ -19,9 +19,13 @@ import { PinVersionDialog } from '../../../projects/components/AddToProjectDialo
 import { canCompareVersions, formatVersionDetails, selectTranslation } from '../../documentDescriptions';
 import { ReaderOptionsDialog } from './ReaderOptionsDialog';
 
-function VersionButton({ version, prefix, style, onPress }) {
+function VersionButton({ version, prefix, isCompact = false, style, onPress }) {
   const formatter = useFormatter();
   const versionText = formatVersion(formatter, version);
+  const compactText = joinDetails([
+    version.versionLabel,
+    formatter.formatDate(version.issued ?? version.importedAt),
+  ]);
   return (
     <Touchable
       aria-label={formatter.t('documents.reader.switchVersion', { version: versionText })}
@@ -36,7 +40,7 @@ function VersionButton({ version, prefix, style, onPress }) {
         style={styles.versionText}
       >
         {Boolean(prefix) && <AppText variant="caption" color={colors.textMuted}>{`${prefix} · `}</AppText>}
-        {versionText}
+        {isCompact ? compactText : versionText}
       </AppText>
       <Icon name="chevron-down" size={14} color={colors.accent} />
     </Touchable>
@@ -81,7 +85,7 @@ export function ReaderFrame({ version, versions, page, tools, onOpenVersion, chi
     version,
   );
   const newestVersion = versions.find((option) => option.isNewest && option.language === version.language);
-  const versionButtonProps = { version, onPress: () => setDialogName('versions') };
+  const versionButtonProps = { version, prefix: reference, onPress: () => setDialogName('versions') };
 
   const allTools = (
     <>
@@ -104,11 +108,7 @@ export function ReaderFrame({ version, versions, page, tools, onOpenVersion, chi
   return (
     <DetailScreen
       title={formatter.localize(version.title)}
-      subtitle={
-        isDetailWide ? (
-          <VersionButton {...versionButtonProps} prefix={reference} style={styles.subtitleButton} />
-        ) : null
-      }
+      subtitle={isDetailWide ? <VersionButton {...versionButtonProps} style={styles.subtitleButton} /> : null}
       hasDivider={isDetailWide}
       actions={
         <>
@@ -125,7 +125,7 @@ export function ReaderFrame({ version, versions, page, tools, onOpenVersion, chi
     >
       {!isDetailWide && (
         <View style={styles.toolbar}>
-          <VersionButton {...versionButtonProps} prefix={reference} style={styles.toolbarButton} />
+          <VersionButton {...versionButtonProps} isCompact style={styles.toolbarButton} />
           {allTools}
         </View>
       )}
@@ -172,7 +172,7 @@ const styles = StyleSheet.create({
   toolbarButton: { flex: 1 },
   toolbar: {
     flexDirection: 'row',
-    marginTop: -6,
+    marginTop: -spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderBottomWidth: 1,
