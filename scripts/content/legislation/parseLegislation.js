@@ -57,7 +57,18 @@ function splitIntoRuns(elements, isOwnRun) {
   return runs;
 }
 
+// Some sections of a schedule have no heading, and the publisher marks up their one sentence as one.
+function moveSentenceOutOfHeading(section) {
+  const heading = findChild(section, 'heading');
+  const hasBody = listBodyElements(section).some((element) => element.localName !== 'sourceNote');
+  if (!heading || hasBody || !/\bno_header\b/.test(section.getAttribute('class'))) return;
+  const content = section.ownerDocument.createElementNS(section.namespaceURI, 'content');
+  for (const node of Array.from(heading.childNodes)) content.appendChild(node);
+  section.replaceChild(content, heading);
+}
+
 function parseSection(section, parent) {
+  moveSentenceOutOfHeading(section);
   const provisionNumber = getChildText(section, 'num').replace(/^[*#†]+|[.*#†\s]+$/g, '');
   const provision = {
     provisionId: section.getAttribute('temporalId') || parent.provisionId,

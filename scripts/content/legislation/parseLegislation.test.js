@@ -27,6 +27,11 @@ test('keeps the note of a repealed section', () => {
   expect(parseBlocks('<sourceNote>(Repealed)</sourceNote>')).toMatchObject([{ type: 'note', text: '(Repealed)' }]);
 });
 
+test('makes a clause of a sentence that is marked up as a heading', () => {
+  const passages = parseMain('<section class="no_header"><num>2.</num><heading>Works include repairs.</heading></section>');
+  expect(passages).toMatchObject([{ kind: 'heading', text: '2.' }, { kind: 'clause', text: 'Works include repairs.' }]);
+});
+
 test('makes a passage of a definition, with its terms', () => {
   const passages = parseSectionBody('<leadIn>Here—</leadIn><def><term>gate</term> (<term>閘</term>) means a door;</def>');
   expect(passages[1]).toMatchObject({ definedTerms: ['gate', '閘'], layout: [{ termLength: 4 }] });
