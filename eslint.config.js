@@ -64,7 +64,8 @@ module.exports = [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default-member': 'off',
       // The resolver does not read the "exports" field; the bundler checks package imports.
-      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      // The vendor directory is filled when the dev server starts.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]', '/vendor/'] }],
     },
   },
   {

@@ -21,6 +21,6 @@ test('acceptance 7: a word of an imported PDF opens its page, also after a resta
   await app.pressControl(/Insurance.*Kai Tak main contract.*v1.*Page 5/);
   await app.pressControl('PDF');
 
-  await expect(page.getByText(/Page 5 of 5/)).toBeVisible();
+  await expect(page.getByText('Page 5 of 5')).toBeVisible();
   await expect(page.frameLocator('iframe[title="PDF"]').getByText(/full reinstatement/)).toBeInViewport();
 });
