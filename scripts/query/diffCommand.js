@@ -1,6 +1,6 @@
 import path from 'node:path';
+import { COUNTED_TYPES } from '../../src/constants/redline';
 import { listVersionPassages } from '../../src/database/passageQueries';
-import { COUNTED_TYPES } from '../../src/features/comparisons/comparisonFormatting';
 import { comparePassages } from '../../src/features/comparisons/diff/comparePassages';
 import { importPdfFile } from '../lib/importPdfFile';
 import { openPackDatabase } from '../lib/packDatabase';

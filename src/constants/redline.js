@@ -13,3 +13,6 @@ export const changeStyles = {
   changed: { tone: 'info', icon: 'create-outline' },
   moved: { tone: 'neutral', icon: 'swap-vertical' },
 };
+
+/** The types of change that a comparison's summary always counts. */
+export const COUNTED_TYPES = ['added', 'removed', 'changed'];

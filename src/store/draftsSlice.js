@@ -14,7 +14,13 @@ export const draftsSlice = createSlice({
     discardDraft(drafts, { payload: draftKey }) {
       delete drafts[draftKey];
     },
+    /** Discards each draft that has one of `ownerIds` among the colon-separated parts of its key. */
+    discardOwnedDrafts(drafts, { payload: ownerIds }) {
+      for (const draftKey of Object.keys(drafts)) {
+        if (draftKey.split(':').some((part) => ownerIds.includes(part))) delete drafts[draftKey];
+      }
+    },
   },
 });
 
-export const { saveDraft, discardDraft } = draftsSlice.actions;
+export const { saveDraft, discardDraft, discardOwnedDrafts } = draftsSlice.actions;

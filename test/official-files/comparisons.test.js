@@ -57,6 +57,10 @@ describe('the PNAP APP-96 PDFs', () => {
     expect(diff.filter(({ type }) => type === 'added').map(({ clauseRef }) => clauseRef)).toEqual(['12']);
   });
 
+  test('have the same letterhead, although its middle cell wraps differently', () => {
+    expect(diff.filter(isChange).map(({ clauseRef }) => clauseRef)).not.toContain(null);
+  });
+
   test('pair the renumbered paragraphs with their old numbers', () => {
     const renumberings = diff
       .filter(({ previous }) => previous)

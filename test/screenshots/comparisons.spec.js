@@ -1,6 +1,7 @@
 import { test } from '../helpers/browserFixtures';
+import { runWithPausedDatabase } from '../helpers/pauseBrowserDatabase';
 
-test('comparison and export', async ({ app }) => {
+test('comparison and export', async ({ app, page }) => {
   const { t } = app;
   await app.openTab('Projects');
   await app.pressControl(t('projects.newProject'));
@@ -20,7 +21,10 @@ test('comparison and export', async ({ app }) => {
   await app.captureScreen('comparison-document-picker');
   await app.pressControl(/Sample Building Contract|建[築筑]合[約约]/, 'radio');
   await app.captureScreen('comparison-new');
-  await app.pressControl(t('comparisons.compare'));
+  await runWithPausedDatabase(page, async () => {
+    await app.pressControl(t('comparisons.compare'));
+    await app.captureScreen('comparison-progress');
+  });
   await app.captureScreen('comparison-result');
   await app.pressControl(t('comparisons.nextChange'));
   await app.pressControl(t('comparisons.nextChange'));
@@ -32,9 +36,18 @@ test('comparison and export', async ({ app }) => {
   await app.pressControl(/^\d+ (changes|項改動|项改动)$/);
   await app.captureScreen('comparison-change-list');
   await app.pressControl(t('common.close'));
-  await app.pressControl(t('comparisons.delete'));
+  await app.pressControl(t('projects.deleteItem.comparisons.title'));
   await app.captureScreen('comparison-delete');
   await app.pressControl(t('common.cancel'));
   await app.pressControl(t('common.export'));
   await app.captureScreen('export-selection');
+  await runWithPausedDatabase(page, async () => {
+    await app.pressControl(t('common.export'));
+    await app.captureScreen('export-progress');
+    await app.pressControl(t('common.cancel'));
+  });
+  await app.openTab('Projects');
+  await app.pressControl(/^Kai Tak Area 2B/);
+  await app.pressControl(new RegExp(t('projects.tabs.comparisons')), 'tab');
+  await app.captureScreen('project-comparisons-saved');
 });

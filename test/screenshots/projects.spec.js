@@ -21,7 +21,7 @@ async function bookmarkClause(app) {
   await app.openTab('Documents');
   await app.typeText(app.t('documents.search.placeholder'), 'scaffold inspected competent person');
   await app.pressControl(/38F|Scaffold/);
-  await app.pressControl(app.t('projects.addTo.bookmarks'));
+  await app.pressControl(app.t('documents.actions.bookmark'));
   await app.captureScreen('project-picker');
   await app.pressControl(PROJECT_NAME);
 }
@@ -30,7 +30,7 @@ async function takeSnapshot(app) {
   await app.openTab('Data');
   await app.pressControl(new RegExp(app.t('statistics.categories.tender_index')));
   await app.pressControl(/1989/);
-  await app.pressControl(app.t('projects.addTo.snapshots'));
+  await app.pressControl(app.t('statistics.snapshot.take'));
   await app.pressControl(PROJECT_NAME);
 }
 
@@ -40,6 +40,8 @@ test('projects', async ({ app, page }) => {
   await createProject(app);
 
   await app.pressControl(t('projects.addDocuments'));
+  await app.typeText(t('projects.findDocument'), 'zzz');
+  await app.captureScreen('project-add-documents-no-match');
   await app.typeText(t('projects.findDocument'), 'sample contract');
   await page.getByRole('checkbox').nth(1).click();
   await app.captureScreen('project-add-documents');
@@ -51,7 +53,10 @@ test('projects', async ({ app, page }) => {
   await app.captureScreen('project-documents');
   await openProjectTab('bookmarks');
   await app.captureScreen('project-bookmarks');
-  await app.pressControl(t('projects.noteOnBookmark'));
+  await app.pressControl(t('common.rename'));
+  await app.captureScreen('project-bookmark-rename');
+  await app.pressControl(t('common.cancel'));
+  await app.pressControl(t('projects.addNote'));
   await app.typeText(t('common.noteLabel'), NOTE_TEXTS[app.language]);
   await app.captureScreen('project-note-editor');
   await app.pressControl(t('common.save'));

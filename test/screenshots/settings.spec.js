@@ -1,4 +1,5 @@
 import { expect, test } from '../helpers/browserFixtures';
+import { runWithPausedDatabase } from '../helpers/pauseBrowserDatabase';
 
 test('settings and backup', async ({ app, page }) => {
   const { t } = app;
@@ -22,7 +23,10 @@ test('settings and backup', async ({ app, page }) => {
   await app.captureScreen('settings-backup-error');
 
   const downloadPromise = page.waitForEvent('download');
-  await app.pressControl(t('backup.backUp'));
+  await runWithPausedDatabase(page, async () => {
+    await app.pressControl(t('backup.backUp'));
+    await app.captureScreen('settings-backup-progress');
+  });
   await chooseBackupFile(await (await downloadPromise).path());
   await expect(page.getByText(t('backup.confirmTitle'))).toBeVisible();
   await app.captureScreen('settings-backup-confirm');

@@ -1,7 +1,7 @@
+import { COUNTED_TYPES } from '../../constants/redline';
 import { formatPassageTitle, formatProvision } from '../../utils/citations';
 import { joinDetails } from '../../utils/formatting';
 
-export const COUNTED_TYPES = ['added', 'removed', 'changed'];
 export const SIDES = ['left', 'right'];
 
 // Unchanged paragraphs this near to an amended one are shown with it.

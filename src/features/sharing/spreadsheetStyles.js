@@ -42,12 +42,13 @@ export function applyCellStyles(workbookBytes, sheets) {
   sheets.forEach(({ rows }, index) => {
     const headerRowIndex = rows.findIndex((row) => row.length > 1);
     const path = `xl/worksheets/sheet${index + 1}.xml`;
-    const styledXml = strFromU8(files[path]).replace(
+    // The pattern is ASCII, so the bytes pass through as Latin-1: TextDecoder is a slow polyfill on Hermes.
+    const styledXml = strFromU8(files[path], true).replace(
       /<c r="[A-Z]+(\d+)"/g,
       (cellStart, rowNumber) =>
         `${cellStart} s="${STYLE_INDEXES[getStyleName(rows, rowNumber - 1, headerRowIndex)]}"`,
     );
-    files[path] = strToU8(styledXml);
+    files[path] = strToU8(styledXml, true);
   });
   return btoa(strFromU8(zipSync(files, { level: 3 }), true));
 }

@@ -14,7 +14,7 @@ import { restoreBackup } from '../restoreBackup';
  * backup that waits for the user's consent, and `error` the last failure.
  */
 export function useBackupTasks() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const services = useServices();
   const { filePicker, fileStore, shareSheet } = services;
   const store = useStore();
@@ -55,7 +55,8 @@ export function useBackupTasks() {
       const manifest = await runTask('checking', (options) => validateBackup(fileStore, file.uri, options));
       if (!(await requestConsent(manifest))) return;
       await runTask('restoring', (options) => restoreBackup(services, store, file.uri, options));
-      showSnackbar(t('backup.restored'));
+      // `t` is bound to the language from before the restore, which the backup may have changed.
+      showSnackbar(i18n.t('backup.restored'));
     } finally {
       await filePicker.releaseFile(file.uri);
     }

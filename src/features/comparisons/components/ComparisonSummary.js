@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { SourceLine } from '../../../components/SourceLine';
-import { changeStyles } from '../../../constants/redline';
+import { changeStyles, COUNTED_TYPES } from '../../../constants/redline';
 import { colors, radii, spacing, tones } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatVersion } from '../../../utils/citations';
-import { COUNTED_TYPES, SIDES } from '../comparisonFormatting';
+import { SIDES } from '../comparisonFormatting';
 
 function CountTile({ type, clauseCount }) {
   const { t } = useFormatter();

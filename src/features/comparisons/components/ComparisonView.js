@@ -17,14 +17,16 @@ import { ComparisonList } from './ComparisonList';
 export function ComparisonView({ comparison: { summary, diff }, statusText, actions, mainAction }) {
   const formatter = useFormatter();
   const { t } = formatter;
-  const { isDetailWide, detailWidth, detailPadding } = useLayout();
+  const { isWide, isDetailWide, detailWidth, detailPadding } = useLayout();
   const listRef = useRef(null);
   const [scope, setScope] = useState('changes');
   const [columnLayout, setColumnLayout] = useState('sideBySide');
   const [changeIndex, setChangeIndex] = useState(-1);
-  const isSideBySide = isDetailWide && columnLayout === 'sideBySide';
+  const canShowColumns = isWide || isDetailWide;
+  const isSideBySide = canShowColumns && columnLayout === 'sideBySide';
   const changes = useMemo(() => diff.filter(isChange), [diff]);
   const rows = useMemo(() => buildComparisonRows(diff, scope === 'fullText'), [diff, scope]);
+  const controlStyle = !isDetailWide && styles.stretchedControl;
   const createOptions = (values) =>
     values.map((value) => ({ value, label: t(`comparisons.views.${value}`) }));
 
@@ -53,13 +55,14 @@ export function ComparisonView({ comparison: { summary, diff }, statusText, acti
           options={createOptions(['changes', 'fullText'])}
           value={scope}
           onChange={setScope}
-          style={!isDetailWide && styles.onlyControl}
+          style={controlStyle}
         />
-        {isDetailWide && (
+        {canShowColumns && (
           <SegmentedControl
             options={createOptions(['sideBySide', 'inline'])}
             value={columnLayout}
             onChange={setColumnLayout}
+            style={controlStyle}
           />
         )}
       </ButtonRow>
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  onlyControl: { flex: 1 },
+  stretchedControl: { flexGrow: 1 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

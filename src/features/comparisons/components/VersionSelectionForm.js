@@ -30,7 +30,7 @@ function createDocumentOption(formatter, version) {
 function createVersionOption(formatter, version) {
   const { t } = formatter;
   const textDescription = version.isTextIndexed
-    ? t(`comparisons.languages.${version.language}`)
+    ? t(`common.languages.${version.language}`)
     : t('comparisons.noText');
   return {
     value: version.id,

@@ -4,6 +4,7 @@ import { buildClauses, getBodyTokens, getClauseTokens, getReferenceKey } from '.
 import { diffTokens } from './diffTokens';
 import { createRedlineParagraphs, createUniformParagraphs } from './paragraphs';
 import { joinTokenKeys } from './tokens';
+import { differsOnlyInCellWrapping } from './wrappedCells';
 
 /**
  * @typedef {object} ComparedClause One element of a comparison's frozen diff. It also has the
@@ -50,7 +51,7 @@ async function compareClausePair({ left, right, isMoved }, yieldIfDue) {
   if (!left) return { type: 'added', paragraphs: createUniformParagraphs(right, 'added') };
   if (!right) return { type: 'removed', paragraphs: createUniformParagraphs(left, 'removed') };
   const unchangedType = isMoved ? 'moved' : 'unchanged';
-  if (left.text === right.text)
+  if (left.text === right.text || differsOnlyInCellWrapping(left, right))
     return { type: unchangedType, paragraphs: createUniformParagraphs(right, 'unchanged') };
   const bodySpans = await diffTokens(getBodyTokens(left), getBodyTokens(right), yieldIfDue);
   const isChanged = left.key !== right.key && bodySpans.some((span) => !span.isMatched);

@@ -11,6 +11,7 @@ import { useShowSnackbar } from '../../../contexts/SnackbarContext';
 import { useAction } from '../../../hooks/useAction';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { ProjectPickerDialog } from '../../projects/components/ProjectPickerDialog';
+import { getProject } from '../../projects/projectRepository';
 import { saveComparison } from '../../projects/savedComparisonRepository';
 import { listComparableVersions } from '../comparisonRepository';
 import { ComparisonView } from '../components/ComparisonView';
@@ -23,6 +24,9 @@ function UnsavedComparison({ comparison, projectId, onChangeVersions }) {
   const { database } = useServices();
   const { replaceScreen } = usePaneNavigation();
   const showSnackbar = useShowSnackbar();
+  // The project can be deleted in another tab, or by a restore, while this screen is open.
+  const projectQuery = useDatabaseQuery(getProject, [projectId ?? null]);
+  const hasProject = Boolean(projectId) && projectQuery.data !== null;
   const [isPickingProject, setIsPickingProject] = useState(false);
 
   async function saveInProject(targetProjectId) {
@@ -50,13 +54,12 @@ function UnsavedComparison({ comparison, projectId, onChangeVersions }) {
             icon="checkmark"
             label={t('common.save')}
             isBusy={isSaving}
-            onPress={projectId ? saveInOwnProject : () => setIsPickingProject(true)}
+            onPress={hasProject ? saveInOwnProject : () => setIsPickingProject(true)}
           />
         }
       />
       {isPickingProject && (
         <ProjectPickerDialog
-          title={t('comparisons.saveToProject')}
           icon="git-compare-outline"
           onSelect={(project) => saveInProject(project.id)}
           onClose={() => setIsPickingProject(false)}

@@ -23,14 +23,7 @@ function AddToProjectDialog({ tab, icon, addItem, onClose }) {
     });
   }
 
-  return (
-    <ProjectPickerDialog
-      title={t(`projects.addTo.${tab}`)}
-      icon={icon}
-      onSelect={addToProject}
-      onClose={onClose}
-    />
-  );
+  return <ProjectPickerDialog icon={icon} onSelect={addToProject} onClose={onClose} />;
 }
 
 /** `passage` is a row of `passages`. */

@@ -1,8 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { FormDialog } from '../../../components/FormDialog';
-import { FormField } from '../../../components/FormField';
 import { MAX_LABEL_LENGTH } from '../../../constants/limits';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -17,41 +13,15 @@ import {
 import { joinDetails } from '../../../utils/formatting';
 import { listBookmarks, renameBookmark } from '../bookmarkRepository';
 import { useItemDeletion } from '../hooks/useItemDeletion';
-import { bookmarkSchema } from '../projectSchemas';
+import { NameDialog } from './NameDialog';
 import { NoteDialog } from './NoteDialog';
 import { ProjectItemCard } from './ProjectItemCard';
 import { ProjectItemList } from './ProjectItemList';
 
-function BookmarkLabelDialog({ bookmark, onClose }) {
-  const { t } = useFormatter();
-  const { database } = useServices();
-  const form = useForm({ resolver: zodResolver(bookmarkSchema), defaultValues: { label: bookmark.label } });
-  return (
-    <FormDialog
-      form={form}
-      icon="bookmark-outline"
-      title={t('projects.renameBookmark')}
-      onSubmit={({ label }) => renameBookmark(database, bookmark, label)}
-      onClose={onClose}
-    >
-      {(submitForm) => (
-        <FormField
-          control={form.control}
-          name="label"
-          label={t('projects.bookmarkLabel')}
-          errorValues={{ limit: MAX_LABEL_LENGTH }}
-          autoFocus
-          returnKeyType="done"
-          onSubmitEditing={submitForm}
-        />
-      )}
-    </FormDialog>
-  );
-}
-
 export function BookmarksTab({ projectId }) {
   const formatter = useFormatter();
   const { t } = formatter;
+  const { database } = useServices();
   const { openScreen, openTab } = usePaneNavigation();
   const bookmarksQuery = useDatabaseQuery(listBookmarks, [projectId]);
   const { deletionDialog, getDeleteAction } = useItemDeletion('bookmarks');
@@ -71,18 +41,10 @@ export function BookmarksTab({ projectId }) {
         excerpt={passage.text.replace(/\s+/g, ' ')}
         sourceParts={[formatVersionSource(formatter, passage), formatPage(formatter, passage)]}
         actions={[
-          {
-            icon: 'create-outline',
-            label: t('projects.noteOnBookmark'),
-            onPress: () => setNotedBookmark(bookmark),
-          },
-          {
-            icon: 'pencil-outline',
-            label: t('projects.renameBookmark'),
-            onPress: () => setRenamedBookmark(bookmark),
-          },
-          getDeleteAction(bookmark),
+          { icon: 'add', label: t('projects.addNote'), onPress: () => setNotedBookmark(bookmark) },
+          { icon: 'pencil-outline', label: t('common.rename'), onPress: () => setRenamedBookmark(bookmark) },
         ]}
+        removalAction={getDeleteAction(bookmark)}
         onPress={() => openScreen('Reader', { versionId: passage.versionId, passageId: passage.id })}
       />
     );
@@ -102,7 +64,15 @@ export function BookmarksTab({ projectId }) {
       />
       {deletionDialog}
       {renamedBookmark && (
-        <BookmarkLabelDialog bookmark={renamedBookmark} onClose={() => setRenamedBookmark(null)} />
+        <NameDialog
+          icon="bookmark-outline"
+          title={t('projects.renameBookmark')}
+          label={t('projects.bookmarkLabel')}
+          currentName={renamedBookmark.label}
+          maxLength={MAX_LABEL_LENGTH}
+          onSubmit={(label) => renameBookmark(database, renamedBookmark, label)}
+          onClose={() => setRenamedBookmark(null)}
+        />
       )}
       {notedBookmark && (
         <NoteDialog

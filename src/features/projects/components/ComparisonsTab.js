@@ -1,14 +1,13 @@
 import { Badge } from '../../../components/Badge';
+import { changeStyles, COUNTED_TYPES } from '../../../constants/redline';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatDocumentName, formatVersion } from '../../../utils/citations';
-import { listComparisons } from '../savedComparisonRepository';
 import { useItemDeletion } from '../hooks/useItemDeletion';
+import { listComparisons } from '../savedComparisonRepository';
 import { ProjectItemCard } from './ProjectItemCard';
 import { ProjectItemList } from './ProjectItemList';
-
-const CHANGE_TONES = { added: 'success', removed: 'error', changed: 'info' };
 
 export function ComparisonsTab({ projectId }) {
   const formatter = useFormatter();
@@ -23,18 +22,25 @@ export function ComparisonsTab({ projectId }) {
       <ProjectItemCard
         title={formatDocumentName(formatter, summary.right)}
         subtitle={`${formatVersion(formatter, summary.left)} → ${formatVersion(formatter, summary.right)}`}
-        badges={Object.entries(CHANGE_TONES).map(([type, tone]) => (
+        badges={COUNTED_TYPES.map((type) => (
           <Badge
             key={type}
-            tone={tone}
-            label={t(`projects.changes.${type}`, { number: summary[`${type}Count`] })}
+            tone={changeStyles[type].tone}
+            label={t(`comparisons.counts.${type}`, { clauseCount: summary[`${type}Count`] })}
           />
         ))}
         sourceParts={[
           formatInstitution(summary.right.institution),
           t('projects.comparedOn', { date: formatDate(comparison.created) }),
         ]}
-        actions={[getDeleteAction(comparison)]}
+        actions={[
+          {
+            icon: 'share-outline',
+            label: t('common.export'),
+            onPress: () => openScreen('ProjectExport', { projectId, itemId: comparison.id }),
+          },
+        ]}
+        removalAction={getDeleteAction(comparison)}
         onPress={() => openScreen('Comparison', { comparisonId: comparison.id })}
       />
     );

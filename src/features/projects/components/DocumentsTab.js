@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Badge } from '../../../components/Badge';
-import { colors } from '../../../constants/theme';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useShowSnackbar } from '../../../contexts/SnackbarContext';
@@ -32,19 +31,19 @@ export function DocumentsTab({ projectId }) {
 
   function renderVersion(version) {
     const canAddNewest = !pinnedIds.has(version.newestVersionId);
+    const openVersion = () => openScreen('Reader', { versionId: version.id });
     const actions = [
       canAddNewest && {
-        icon: 'add-circle-outline',
-        color: colors.accent,
+        icon: 'add',
         label: t('projects.addNewest'),
         onPress: () => addVersion(version.newestVersionId),
       },
       version.hasOtherVersion && {
         icon: 'git-compare-outline',
-        label: t('projects.compareVersions'),
+        label: t('comparisons.compare'),
         onPress: () => openScreen('NewComparison', { projectId, documentId: version.documentId }),
       },
-      { icon: 'remove-circle-outline', label: t('projects.unpin'), onPress: () => removeVersion(version.id) },
+      !version.hasOtherVersion && { icon: 'book-outline', label: t('common.open'), onPress: openVersion },
     ];
     return (
       <ProjectItemCard
@@ -57,8 +56,13 @@ export function DocumentsTab({ projectId }) {
           !version.isNewest && <Badge tone="warning" icon="time-outline" label={t('projects.newerVersion')} />
         }
         sourceParts={[formatVersionSource(formatter, version)]}
-        actions={actions.filter(Boolean)}
-        onPress={() => openScreen('Reader', { versionId: version.id })}
+        actions={actions}
+        removalAction={{
+          icon: 'remove-circle-outline',
+          label: t('projects.unpin'),
+          onPress: () => removeVersion(version.id),
+        }}
+        onPress={openVersion}
       />
     );
   }

@@ -32,14 +32,7 @@ export function NoteDialog({ note, subject, onClose }) {
   if (!projectId) {
     // The picker closes itself after a choice, which here leads on to the editor.
     const closeUnlessPicked = () => hasPickedRef.current || onClose();
-    return (
-      <ProjectPickerDialog
-        title={t('projects.addTo.notes')}
-        icon="create-outline"
-        onSelect={pickProject}
-        onClose={closeUnlessPicked}
-      />
-    );
+    return <ProjectPickerDialog icon="create-outline" onSelect={pickProject} onClose={closeUnlessPicked} />;
   }
   return (
     <DraftEditorDialog

@@ -18,6 +18,7 @@ function describeTarget(formatter, { passage, series, bookmarkLabel }) {
       subtitle: formatDocumentName(formatter, passage),
       source: formatVersionSource(formatter, passage),
       icon: 'document-text-outline',
+      openLabel: formatter.t('projects.openClause'),
       route: ['Reader', { versionId: passage.versionId, passageId: passage.id }],
     };
   }
@@ -26,6 +27,7 @@ function describeTarget(formatter, { passage, series, bookmarkLabel }) {
     title: formatter.localize(series.name),
     source: formatter.formatSource(series),
     icon: 'stats-chart-outline',
+    openLabel: formatter.t('projects.openSeries'),
     route: ['Series', { seriesId: series.id }],
   };
 }
@@ -43,7 +45,7 @@ export function NotesTab({ projectId }) {
     const target = describeTarget(formatter, note);
     const openAction = target.route && {
       icon: target.icon,
-      label: t('projects.openNoteTarget'),
+      label: target.openLabel,
       onPress: () => openScreen(...target.route),
     };
     return (
@@ -53,7 +55,11 @@ export function NotesTab({ projectId }) {
         excerpt={note.body}
         badges={<Badge icon="create-outline" label={formatDateTime(note.updated)} />}
         sourceParts={[target.source ?? t('projects.projectNote')]}
-        actions={[openAction, getDeleteAction(note)].filter(Boolean)}
+        actions={[
+          { icon: 'pencil-outline', label: t('common.edit'), onPress: () => setEditedNote(note) },
+          openAction,
+        ]}
+        removalAction={getDeleteAction(note)}
         onPress={() => setEditedNote(note)}
       />
     );

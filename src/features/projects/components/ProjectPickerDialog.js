@@ -10,7 +10,7 @@ import { createProject, listProjects } from '../projectRepository';
 import { ProjectNameDialog } from './ProjectNameDialog';
 
 /** Chooses or creates a project, awaits `onSelect(project)`, then closes. A failure shows in a snackbar. */
-export function ProjectPickerDialog({ title, icon = 'briefcase-outline', onSelect, onClose }) {
+export function ProjectPickerDialog({ icon, onSelect, onClose }) {
   const { t, formatDate } = useFormatter();
   const { database } = useServices();
   const projectsQuery = useDatabaseQuery(listProjects);
@@ -25,15 +25,16 @@ export function ProjectPickerDialog({ title, icon = 'briefcase-outline', onSelec
     return (
       <ProjectNameDialog
         onSubmit={async (name) => {
+          // Keeps this dialog open once the first project exists.
           setIsCreating(true);
-          await onSelect(await createProject(database, name));
+          await selectProject(await createProject(database, name));
         }}
         onClose={onClose}
       />
     );
   }
   return (
-    <Dialog title={title} icon={icon} body="rows" onClose={onClose}>
+    <Dialog title={t('projects.chooseProject')} icon={icon} body="rows" onClose={onClose}>
       <QueryView query={projectsQuery}>
         {(projects) =>
           projects.map((project) => (

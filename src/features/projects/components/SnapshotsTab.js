@@ -35,7 +35,14 @@ export function SnapshotsTab({ projectId }) {
           )
         }
         sourceParts={[formatSource(series)]}
-        actions={[getDeleteAction(snapshot)]}
+        actions={[
+          {
+            icon: 'share-outline',
+            label: t('common.export'),
+            onPress: () => openScreen('ProjectExport', { projectId, itemId: snapshot.id }),
+          },
+        ]}
+        removalAction={getDeleteAction(snapshot)}
         onPress={() => openScreen('Snapshot', { snapshotId: snapshot.id })}
       />
     );
