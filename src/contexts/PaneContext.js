@@ -7,6 +7,7 @@ import { createContext, useContext } from 'react';
  * @property {(name: string, params?: object) => void} replaceScreen
  * @property {() => void} goBack
  * @property {(tabName: string) => void} openTab Shows a tab's list.
+ * @property {() => void} resetOtherTabs Closes the screens that are open in the other tabs.
  */
 export const PaneContext = createContext(null);
 

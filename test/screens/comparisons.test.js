@@ -4,7 +4,7 @@ import {
   SAMPLE_VERSION_IDS,
   saveSampleComparison,
 } from '../helpers/projectFixtures';
-import { openTab, pressControl, renderApp, resizeWindow, TABLET } from '../helpers/renderApp';
+import { openTab, pressControl, renderApp, resizeWindow, TABLET, typeText } from '../helpers/renderApp';
 
 async function openProject({ changeDatabase = async () => {} } = {}) {
   const services = await renderApp({
@@ -18,6 +18,22 @@ async function openProject({ changeDatabase = async () => {} } = {}) {
   await pressControl(/^Kai Tak Area 2B/);
   await pressControl(/Comparisons/, 'tab');
   return services;
+}
+
+async function openSampleDocument() {
+  await openTab('Documents');
+  await pressControl('Library', 'tab');
+  await pressControl(/^Details.*Sample Building Contract/);
+}
+
+async function deleteProjectInDocumentsTab() {
+  await openSampleDocument();
+  await pressControl('Add to project');
+  await pressControl('Kai Tak Area 2B');
+  await pressControl('Open');
+  await pressControl('Delete project');
+  await pressControl('Delete');
+  await screen.findByText('Project deleted');
 }
 
 const deleteLaterVersion = (database) =>
@@ -56,10 +72,42 @@ test('opens a saved comparison after a version is deleted, and steps through its
   expect(screen.getByRole('button', { name: /Clause 5\.1/ })).toBeSelected();
 });
 
-test('shows the full text of both versions side by side on a tablet', async () => {
+test('saves a comparison that was started from a document in the project that the user picks', async () => {
+  await renderApp({ prepareDatabase: createBookmarkedProject });
+  await openSampleDocument();
+  await pressControl('Compare versions');
+  await pressControl('Compare');
+
+  await pressControl('Save');
+  await pressControl('Kai Tak Area 2B');
+  await screen.findByText('Comparison saved');
+  await openTab('Projects');
+
+  expect(await screen.findByText(/1 comparison/)).toBeOnTheScreen();
+});
+
+test('asks for a project if the one that the comparison was started from has been deleted', async () => {
+  await openProject();
+  await pressControl('Compare versions');
+  await pressControl('Compare');
+  await screen.findByText(/not saved yet/);
+  await deleteProjectInDocumentsTab();
+  await openTab('Projects');
+
+  await pressControl('Save');
+  await typeText('Project name', 'Tung Chung');
+  await pressControl('Create');
+
+  expect(await screen.findByText('Comparison saved')).toBeOnTheScreen();
+});
+
+test.each([
+  ['landscape', TABLET],
+  ['portrait', { width: TABLET.height, height: TABLET.width }],
+])('shows the full text of both versions side by side on a %s tablet', async (orientation, size) => {
   await openProject();
   await pressControl(/Sample Building Contract/);
-  resizeWindow(TABLET);
+  resizeWindow(size);
 
   await pressControl('Full text', 'radio');
 

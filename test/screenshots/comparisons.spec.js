@@ -1,12 +1,17 @@
 import { test } from '../helpers/browserFixtures';
+import { createPdf } from '../helpers/importFixtures';
 import { runWithPausedDatabase } from '../helpers/pauseBrowserDatabase';
+
+async function createProject(app) {
+  await app.openTab('Projects');
+  await app.pressControl(app.t('projects.newProject'));
+  await app.typeText(app.t('projects.nameLabel'), 'Kai Tak Area 2B');
+  await app.pressControl(app.t('projects.create'));
+}
 
 test('comparison and export', async ({ app, page }) => {
   const { t } = app;
-  await app.openTab('Projects');
-  await app.pressControl(t('projects.newProject'));
-  await app.typeText(t('projects.nameLabel'), 'Kai Tak Area 2B');
-  await app.pressControl(t('projects.create'));
+  await createProject(app);
   await app.pressControl(t('common.export'));
   await app.captureScreen('export-empty');
   await app.pressControl(t('exports.backToProject'));
@@ -50,4 +55,53 @@ test('comparison and export', async ({ app, page }) => {
   await app.pressControl(/^Kai Tak Area 2B/);
   await app.pressControl(new RegExp(t('projects.tabs.comparisons')), 'tab');
   await app.captureScreen('project-comparisons-saved');
+});
+
+test('versions that cannot be compared', async ({ app, page }) => {
+  const { t } = app;
+
+  async function choosePdf(buttonName, pages) {
+    const file = {
+      name: 'Piling specification.pdf',
+      mimeType: 'application/pdf',
+      buffer: await createPdf(pages),
+    };
+    const chooserPromise = page.waitForEvent('filechooser');
+    await app.pressControl(buttonName);
+    await (await chooserPromise).setFiles(file);
+  }
+
+  async function submitImport(versionLabel) {
+    await app.typeText(t('imports.versionLabel'), versionLabel);
+    await app.pressControl(t('imports.import'));
+    await app.findControl(t('imports.importAnother')).waitFor();
+  }
+
+  await app.openTab('Documents');
+  await choosePdf(t('imports.importPdf'));
+  await app.typeText(t('imports.institution'), 'Harbour Builders Ltd');
+  await app.pressControl(t('documents.types.contract'), 'radio');
+  await submitImport('Tender');
+  await choosePdf(t('imports.importAnother'), [[], []]);
+  await app.pressControl(t('imports.newVersion'), 'radio');
+  await submitImport('Signed copy');
+
+  await createProject(app);
+  await app.pressControl(t('projects.addDocuments'));
+  await app.typeText(t('projects.findDocument'), 'piling tender');
+  await app.pressControl(/Piling specification.*Tender/, 'checkbox');
+  await app.pressControl(t('common.done'));
+  await app.pressControl(t('comparisons.compare'));
+  await page.getByText(t('comparisons.errors.noText')).waitFor();
+  await app.captureScreen('comparison-no-text');
+
+  await app.openTab('Documents');
+  await app.openTab('Documents');
+  await app.pressControl(t('common.documentTabs.library'), 'tab');
+  await app.pressControl(t('documents.detailsOf', { title: 'Piling specification' }));
+  await app.pressControl(t('documents.deleteVersion'));
+  await app.pressControl(t('common.delete'));
+  await app.openTab('Projects');
+  await page.getByText(t('comparisons.emptyTitle')).waitFor();
+  await app.captureScreen('comparison-one-version');
 });

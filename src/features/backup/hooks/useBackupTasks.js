@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useShowSnackbar } from '../../../contexts/SnackbarContext';
 import { selectPreferences } from '../../../store/createStore';
@@ -18,6 +19,7 @@ export function useBackupTasks() {
   const services = useServices();
   const { filePicker, fileStore, shareSheet } = services;
   const store = useStore();
+  const { resetOtherTabs } = usePaneNavigation();
   const showSnackbar = useShowSnackbar();
   const [task, setTask] = useState(null);
   const [confirmation, setConfirmation] = useState(null);
@@ -55,6 +57,7 @@ export function useBackupTasks() {
       const manifest = await runTask('checking', (options) => validateBackup(fileStore, file.uri, options));
       if (!(await requestConsent(manifest))) return;
       await runTask('restoring', (options) => restoreBackup(services, store, file.uri, options));
+      resetOtherTabs();
       // `t` is bound to the language from before the restore, which the backup may have changed.
       showSnackbar(i18n.t('backup.restored'));
     } finally {

@@ -191,3 +191,23 @@ test('lets a timer cancel the comparison of two long, unrelated versions', async
   });
   await expect(comparison).rejects.toMatchObject({ name: 'AbortError' });
 });
+
+describe('a table row with a wrapped cell', () => {
+  const createTable = (...lines) => [
+    {
+      ...createPassage(''),
+      ...packBlocks(lines.map((text) => ({ type: text.includes('\t') ? 'row' : 'paragraph', text }))),
+    },
+  ];
+  const letterhead = createTable('Works Office\tGuidance for Site Agents and Foremen\tG-12');
+
+  test('is unchanged if the first line of the cell is read before the row', async () => {
+    const wrappedLetterhead = createTable('Guidance for Site', 'Works Office\tAgents and Foremen\tG-12');
+    expect(await listChanges(letterhead, wrappedLetterhead)).toEqual([]);
+  });
+
+  test('is changed if another cell also differs', async () => {
+    const amendedLetterhead = createTable('Guidance for Site', 'Works Office\tAgents and Foremen\tG-13');
+    expect(await listChanges(letterhead, amendedLetterhead)).toEqual(['changed']);
+  });
+});
