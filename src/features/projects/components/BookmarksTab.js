@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { MAX_LABEL_LENGTH } from '../../../constants/limits';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { selectDocumentsTab } from '../../../store/documentsPaneSlice';
 import {
   formatDocumentName,
   formatPage,
@@ -23,10 +25,16 @@ export function BookmarksTab({ projectId }) {
   const { t } = formatter;
   const { database } = useServices();
   const { openScreen, openTab } = usePaneNavigation();
+  const dispatch = useDispatch();
   const bookmarksQuery = useDatabaseQuery(listBookmarks, [projectId]);
   const { deletionDialog, getDeleteAction } = useItemDeletion('bookmarks');
   const [renamedBookmark, setRenamedBookmark] = useState(null);
   const [notedBookmark, setNotedBookmark] = useState(null);
+
+  function openDocumentSearch() {
+    dispatch(selectDocumentsTab('search'));
+    openTab('Documents');
+  }
 
   function renderBookmark(bookmark) {
     const { passage } = bookmark;
@@ -58,7 +66,7 @@ export function BookmarksTab({ projectId }) {
         addButton={{
           icon: 'search-outline',
           label: t('projects.findClause'),
-          onPress: () => openTab('Documents'),
+          onPress: openDocumentSearch,
         }}
         renderItem={renderBookmark}
       />
