@@ -24,7 +24,7 @@ export function UnderlineTabs({ options, value, onChange }) {
   const selectedOffset = tabOffsets[value] ?? 0;
   useEffect(() => {
     scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+  }, [selectedOffset, rowWidth]);
 
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>

@@ -7,9 +7,11 @@ export const PROJECT_TABS = [
   { name: 'comparisons', icon: 'git-compare-outline', countProperty: 'comparisonCount' },
 ];
 
-/** Returns texts such as "2 bookmarks", for each kind of item that the project has. */
+/** Returns texts such as "2 bookmarks", with a no-break space, for each kind of item that the project has. */
 export function formatProjectCounts(t, project, tabs = PROJECT_TABS) {
   return tabs
     .filter((tab) => project[tab.countProperty] > 0)
-    .map((tab) => t(`projects.counts.${tab.name}`, { count: project[tab.countProperty] }));
+    .map((tab) =>
+      t(`projects.counts.${tab.name}`, { count: project[tab.countProperty] }).replace(' ', '\u00a0'),
+    );
 }

@@ -21,7 +21,7 @@ export function ComparisonsTab({ projectId }) {
     return (
       <ProjectItemCard
         title={formatDocumentName(formatter, summary.right)}
-        subtitle={`${formatVersion(formatter, summary.left)} → ${formatVersion(formatter, summary.right)}`}
+        subtitle={`${formatVersion(formatter, summary.left)}\n→ ${formatVersion(formatter, summary.right)}`}
         badges={COUNTED_TYPES.map((type) => (
           <Badge
             key={type}
