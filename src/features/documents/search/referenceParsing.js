@@ -12,9 +12,9 @@ const CLAUSE = String.raw`(${CLAUSE_KEYWORD})?\s*(${CLAUSE_NUMBER})\.?\s*([Ê¢ùÊù
 const PROVISION_PATTERN = new RegExp(
   `^${SEPARATOR}(?:${SCHEDULE})?${SEPARATOR}(?:${CLAUSE})?${SEPARATOR}(?:OF\\s*)?$`,
 );
-// A whole number needs its full stop, since "14 days" is a quantity.
+// A whole number needs a keyword or its full stop, since "14 days" is a quantity.
 const NUMBERED_HEADING_PATTERN = new RegExp(
-  String.raw`^(?!\d+\s)(${CLAUSE_NUMBER})\.?\s+((?:[A-Z]{3}|\p{Script=Han}{2}).*)$`,
+  String.raw`^(?:(?:${CLAUSE_KEYWORD})\s+|(?!\d+\s))(${CLAUSE_NUMBER})\.?\s+((?:[A-Z]{3}|\p{Script=Han}{2}).*)$`,
   'u',
 );
 
@@ -24,7 +24,7 @@ const NUMBERED_HEADING_PATTERN = new RegExp(
  * @property {string} [scheduleNumber]
  * @property {string} [clauseNumber] Such as "38F" or "12.3".
  * @property {string} [clauseRef] The clause number with its subdivisions, such as "38F(1)(a)".
- * @property {string} [headingText] The words with which the provision's heading must start.
+ * @property {string} [openingText] The words with which the provision's heading or text must start.
  */
 
 function parseProvision(text, chapter) {
@@ -39,8 +39,8 @@ function parseProvision(text, chapter) {
 
 // A heading's number is not indexed, so the text search misses a copied "38F. Inspection of scaffolds".
 function parseNumberedHeading(text) {
-  const [, clauseNumber, headingText] = NUMBERED_HEADING_PATTERN.exec(text) ?? [];
-  return clauseNumber ? { clauseNumber, clauseRef: clauseNumber, headingText } : null;
+  const [, clauseNumber, openingText] = NUMBERED_HEADING_PATTERN.exec(text) ?? [];
+  return clauseNumber ? { clauseNumber, clauseRef: clauseNumber, openingText } : null;
 }
 
 /**

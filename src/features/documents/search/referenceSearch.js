@@ -1,9 +1,11 @@
+import { MAX_QUERY_LENGTH } from '../../../constants/limits';
 import { toSearchKey } from '../../../search/normalization';
 import { groupBy } from '../../../utils/collections';
 import { FILTERED_VERSIONS_SQL } from './searchFilters';
 
 const CANDIDATES_SQL = `
-  SELECT passages.id, version_id, kind, upper(clause_ref) AS clause_ref, heading, language
+  SELECT passages.id, version_id, kind, upper(clause_ref) AS clause_ref, language,
+    heading, substr(text, 1, ${MAX_QUERY_LENGTH}) AS text
   FROM passages CROSS JOIN document_versions ON document_versions.id = version_id
   WHERE +version_id IN (${FILTERED_VERSIONS_SQL})`;
 const ORDER_SQL = 'ORDER BY document_id, issued DESC, position';
@@ -26,15 +28,21 @@ function selectClosestPassage(candidates, clauseRef = '') {
   return (isWholeProvision ? clauses[0] : enclosingClauses[0]) ?? clauses[0] ?? candidates[0];
 }
 
+function opensWith({ heading, text }, openingText) {
+  const openingKey = toSearchKey(openingText);
+  return [heading ?? '', text].some((candidateText) => toSearchKey(candidateText).startsWith(openingKey));
+}
+
 /** Returns the id of the passage that a Reference names in each version, `preferredLanguage` first. */
 export async function findReferencedPassageIds(database, reference, filters, preferredLanguage) {
-  const { chapter, scheduleNumber = null, clauseNumber, clauseRef, headingText } = reference;
+  const { chapter, scheduleNumber = null, clauseNumber, clauseRef, openingText } = reference;
   const filtersJson = JSON.stringify({ ...filters, chapter });
   const candidates = clauseNumber
     ? await database.getAll(CLAUSE_SQL, [filtersJson, clauseNumber, scheduleNumber])
     : await database.getAll(SCHEDULE_SQL, [filtersJson, scheduleNumber]);
-  const hasHeading = ({ heading }) => toSearchKey(heading ?? '').startsWith(toSearchKey(headingText));
-  const matches = headingText ? candidates.filter(hasHeading) : candidates;
+  const matches = openingText
+    ? candidates.filter((candidate) => opensWith(candidate, openingText))
+    : candidates;
   const isPreferred = (passage) => passage.language.slice(0, 2) === preferredLanguage.slice(0, 2);
   return [...groupBy(matches, (candidate) => candidate.versionId).values()]
     .map((versionCandidates) => selectClosestPassage(versionCandidates, clauseRef))

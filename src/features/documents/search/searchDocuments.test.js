@@ -140,6 +140,7 @@ describe('citations', () => {
     ['4. Inspection of scaffolds', ['4(1)']],
     ['5a excav', ['5A(1)']],
     ['4. 棚架', ['4(1)']],
+    ['Section 4 Each scaffold', ['4(2)']],
     ['4. weekly', []],
     ['Cap 900A s99', []],
     ['Cap 900 s5', []],

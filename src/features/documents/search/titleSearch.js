@@ -1,3 +1,4 @@
+import { getAllAsJson } from '../../../database/rowMapping';
 import { findHighlights } from '../../../search/highlighting';
 import { toMatchExpression } from '../../../search/queryParsing';
 import { listDocumentsByIds } from '../documentRepository';
@@ -19,7 +20,9 @@ const hasEveryTerm = (text, terms) => terms.every((term) => findHighlights(text,
 /** Returns the documents whose title or number matches the first QueryPlan that has a match, imports first. */
 export async function searchTitles(database, plans, filters) {
   const filtersJson = JSON.stringify(filters);
-  const importedDocuments = await database.getAll(IMPORTED_TITLES_SQL, [filtersJson]);
+  const importedDocuments = await getAllAsJson(database, ['id', 'title_json'], IMPORTED_TITLES_SQL, [
+    filtersJson,
+  ]);
   for (const { terms } of plans) {
     const matches = [
       ...importedDocuments.filter(({ title }) => hasEveryTerm(title.en, terms)),
