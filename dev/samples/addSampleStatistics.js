@@ -2,14 +2,12 @@ import path from 'node:path';
 import { createLocalizedText } from '../../scripts/content/contentFiles';
 import { addSeriesSource } from '../../scripts/content/statistics/addSeriesSource';
 import { readCatalogue } from '../../scripts/content/statistics/seriesCatalogue';
-import { listMonthPeriods } from '../../src/features/sources/adapters/parsing';
 import { countRecordsByMonth, createFields } from '../../src/features/sources/adapters/records';
+import { listPeriods } from '../../src/utils/periods';
 
 const RETRIEVAL_DATE = '2026-07-15';
-const MONTHS = listMonthPeriods('2019-01', '2026-06');
-const QUARTERS = listMonthPeriods('2012-01', '2026-06')
-  .filter((month, index) => index % 3 === 0)
-  .map((month, index) => `${month.slice(0, 4)}-Q${(index % 4) + 1}`);
+const MONTHS = listPeriods({ from: '2019-01', to: '2026-06' }, 'monthly');
+const QUARTERS = listPeriods({ from: '2012-Q1', to: '2026-Q2' }, 'quarterly');
 const MISSING_PERIOD = '2020-Q2';
 
 const FIRST_VALUES = {

@@ -11,6 +11,7 @@ import {
 } from '../../src/features/sources/sourceRepository';
 import { createFakeSourceFetcher, createSourceData, waitUntilAborted } from '../fakes/fakeSourceFetcher';
 import { REGISTER_FILE } from '../fixtures/publisherFiles';
+import { createFaultInjector } from '../helpers/faultInjection';
 import { getSeries, getSource, getValue, readStatisticsState } from '../helpers/statisticsState';
 import { createTestDatabaseService } from '../helpers/testDatabase';
 
@@ -27,7 +28,7 @@ beforeAll(async () => {
 });
 
 let database;
-let beforeWrite;
+let faultInjector;
 
 function createServices(replies) {
   return {
@@ -55,33 +56,9 @@ function createLandData(titles) {
   };
 }
 
-/** Fails the write whose zero-based index, counted from now, is `failingIndex`. */
-function failWrite(failingIndex) {
-  let writeIndex = -1;
-  beforeWrite = () => {
-    writeIndex += 1;
-    if (writeIndex === failingIndex) throw new Error('database or disk is full');
-  };
-}
-
 beforeEach(async () => {
-  beforeWrite = () => {};
-  const service = await createTestDatabaseService();
-  const connection = await service.openConnection();
-  const interceptWrite =
-    (write) =>
-    async (...writeArguments) => {
-      beforeWrite();
-      return write(...writeArguments);
-    };
-  database = await openDatabase({
-    ...service,
-    openConnection: async () => ({
-      ...connection,
-      executeScript: interceptWrite(connection.executeScript),
-      runStatement: interceptWrite(connection.runStatement),
-    }),
-  });
+  faultInjector = createFaultInjector();
+  database = await openDatabase(faultInjector.wrapDatabaseService(await createTestDatabaseService()));
 });
 
 afterEach(() => database.close());
@@ -214,9 +191,9 @@ describe('a failed refresh', () => {
     [REGISTER_SOURCE_ID, REGISTER_DATA],
   ])('leaves the data of %s unchanged, whichever write fails', async (sourceId, sourceData) => {
     const state = await readStatisticsState(database);
-    let failingIndex = 0;
-    for (; ; failingIndex += 1) {
-      failWrite(failingIndex);
+    let writeNumber = 1;
+    for (; ; writeNumber += 1) {
+      faultInjector.failAtWrite(writeNumber);
       const error = await applySourceData(database, sourceId, sourceData).then(
         () => null,
         (reason) => reason,
@@ -226,13 +203,13 @@ describe('a failed refresh', () => {
       expect(await readStatisticsState(database)).toEqual(state);
     }
 
-    expect(failingIndex).toBeGreaterThan(5);
+    expect(writeNumber).toBeGreaterThan(5);
     expect((await getSource(database, sourceId)).addedCount).toBe(1);
   });
 
   test('records a full disk as the cause', async () => {
     await refreshWith(() => {
-      failWrite(2);
+      faultInjector.failAtWrite(3);
       return NEWER_DATA;
     });
 

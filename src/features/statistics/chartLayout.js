@@ -1,5 +1,5 @@
 import { formatNumber } from '../../utils/formatting';
-import { PERIODS_PER_YEAR, toPeriodIndex } from './periods';
+import { PERIODS_PER_YEAR, toPeriodIndex } from '../../utils/periods';
 
 const TARGET_VALUE_INTERVAL_COUNT = 5;
 const ROUND_MULTIPLES = [1, 2, 5, 10];

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createSeries } from '../../../test/helpers/createSeries';
+import { listPeriods } from '../../utils/periods';
 import { createChartLayout, createPeriodTicks, createSparklinePath, createValueTicks } from './chartLayout';
-import { listPeriods } from './periods';
 import { createTimeline } from './seriesViews';
 
 const listLabels = (values, includesZero) => createValueTicks(values, includesZero).map((tick) => tick.label);

@@ -1,4 +1,4 @@
-import { listPeriods, PERIODS_PER_YEAR, toPeriodIndex } from './periods';
+import { listPeriods, PERIODS_PER_YEAR, toPeriodIndex } from '../../utils/periods';
 
 /**
  * @typedef {{period: string, value: ?number, status: ?('provisional' | 'revised')}} Observation

@@ -1,6 +1,6 @@
 import { createSeries } from '../../../test/helpers/createSeries';
 import { createTestFormatter } from '../../../test/helpers/testFormatter';
-import { resolveRange } from './periods';
+import { resolveRange } from './periodRanges';
 import { formatPeriodRange } from './seriesFormatting';
 import { createTimeline } from './seriesViews';
 import { createSeriesWorkbook } from './workbooks';

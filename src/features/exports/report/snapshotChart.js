@@ -1,5 +1,5 @@
 import { formatNumber } from '../../../utils/formatting';
-import { toPeriod, toPeriodIndex } from '../../statistics/periods';
+import { toPeriod, toPeriodIndex } from '../../../utils/periods';
 
 const TARGET_VALUE_STEP_COUNT = 4;
 const MAX_PERIOD_STEP_COUNT = 5;

@@ -1,6 +1,6 @@
 import { groupBy } from '../../../utils/collections';
 import { joinDetails } from '../../../utils/formatting';
-import { toPeriodIndex } from '../../statistics/periods';
+import { toPeriodIndex } from '../../../utils/periods';
 import { formatSeriesNumber } from '../../statistics/seriesFormatting';
 
 const MIN_ANNUAL_ROW_COUNT = 5;

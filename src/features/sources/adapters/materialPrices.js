@@ -1,6 +1,6 @@
 import { toLocalDate } from '../../../utils/formatting';
+import { listPeriods } from '../../../utils/periods';
 import {
-  listMonthPeriods,
   createFormatError,
   createSlug,
   formatMonthPeriod,
@@ -82,7 +82,8 @@ export function parseMaterialPrices(text) {
 /** There is one file per month. Reads from the month `since` up to the first that is not yet published. */
 export async function fetchMaterialPrices({ fetchText }, since) {
   const observations = [];
-  for (const period of listMonthPeriods(since ?? FIRST_PERIOD, toLocalDate(new Date()))) {
+  const currentPeriod = toLocalDate(new Date()).slice(0, 7);
+  for (const period of listPeriods({ from: since ?? FIRST_PERIOD, to: currentPeriod }, 'monthly')) {
     const url = `${BASE_URL}/B1060005${period.replace('-', 'MM')}B0100.csv`;
     // The first month is known to exist, so its absence means that the files have moved.
     const text = await fetchText(url, { isOptional: observations.length > 0 });

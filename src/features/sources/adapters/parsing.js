@@ -78,15 +78,6 @@ export function parseMonthName(name) {
   return MONTH_ABBREVIATIONS.indexOf(name.slice(0, 3).toLowerCase()) + 1;
 }
 
-/** Returns the YYYY-MM periods from `firstPeriod` to `lastPeriod`, inclusive. */
-export function listMonthPeriods(firstPeriod, lastPeriod) {
-  const toMonthIndex = (period) => Number(period.slice(0, 4)) * 12 + Number(period.slice(5, 7)) - 1;
-  const firstIndex = toMonthIndex(firstPeriod);
-  return Array.from({ length: toMonthIndex(lastPeriod) - firstIndex + 1 }, (item, offset) =>
-    formatMonthPeriod(Math.floor((firstIndex + offset) / 12), ((firstIndex + offset) % 12) + 1),
-  );
-}
-
 /** "Rigger/ metal formwork erector" becomes "rigger-metal-formwork-erector". */
 export function createSlug(text) {
   return (text.toLowerCase().match(/[a-z0-9]+/g) ?? []).join('-');

@@ -1,5 +1,5 @@
 import { groupBy } from '../../../utils/collections';
-import { listMonthPeriods } from './parsing';
+import { listPeriods } from '../../../utils/periods';
 
 export const createLabel = (en, zhHant, zhHans) => ({ en, zhHant, zhHans });
 
@@ -19,7 +19,7 @@ export function countRecordsByMonth(records) {
   return [...groupBy(records, (record) => record.seriesId)].flatMap(([seriesId, seriesRecords]) => {
     const recordsByPeriod = groupBy(seriesRecords, (record) => record.period);
     const periods = [...recordsByPeriod.keys()].sort();
-    return listMonthPeriods(periods[0], periods.at(-1)).map((period) => {
+    return listPeriods({ from: periods[0], to: periods.at(-1) }, 'monthly').map((period) => {
       const recordCount = recordsByPeriod.get(period)?.length ?? 0;
       return { seriesId, period, value: recordCount, status: null, recordCount };
     });

@@ -7,7 +7,7 @@ import { TextField } from '../../../components/TextField';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { PERIODS_PER_YEAR } from '../periods';
+import { PERIODS_PER_YEAR } from '../../../utils/periods';
 import { adjustPrice, describeAdjustment, parseAmount } from '../priceAdjustment';
 import { createTimeline, listBasePeriods } from '../seriesViews';
 import { PeriodPairDialog } from './PeriodPairDialog';

@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { spacing } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
-import { listRangePresets } from '../periods';
+import { listRangePresets } from '../periodRanges';
 import { formatPeriodRange, formatViewMeasure } from '../seriesFormatting';
 import { isChangeView } from '../seriesViews';
 import { PeriodPickerDialog } from './PeriodPickerDialog';

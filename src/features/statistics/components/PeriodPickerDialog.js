@@ -9,7 +9,7 @@ import { VirtualList } from '../../../components/VirtualList';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { groupBy } from '../../../utils/collections';
-import { listPeriods, PERIODS_PER_YEAR, toPeriod } from '../periods';
+import { listPeriods, PERIODS_PER_YEAR, toPeriod } from '../../../utils/periods';
 
 const ICON = 'calendar-outline';
 

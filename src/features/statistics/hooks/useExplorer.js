@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { resolveRange } from '../periods';
+import { resolveRange } from '../periodRanges';
 import {
   applyView,
   applyViews,

@@ -11,10 +11,10 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOfficialLink } from '../../../hooks/useOfficialLink';
+import { listPeriods, shiftPeriod } from '../../../utils/periods';
 import { ExportButton } from '../components/ExportButton';
 import { PeriodPickerDialog } from '../components/PeriodPickerDialog';
 import { RecordCard } from '../components/RecordCard';
-import { listPeriods, shiftPeriod } from '../periods';
 import { getPeriodRecords } from '../seriesRepository';
 import { createRecordsWorkbook } from '../workbooks';
 
