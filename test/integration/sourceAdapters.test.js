@@ -3,6 +3,7 @@ import { hasAdapter } from '../../src/features/sources/adapters/adapters';
 import { LAND_LAYERS } from '../../src/features/sources/adapters/landTransactions';
 import { createSourceFetcher } from '../../src/services/sourceFetcher';
 import {
+  createBuildingRecordsFile,
   createCensusTable,
   createLeasePage,
   createMaterialPriceText,
@@ -101,6 +102,7 @@ describe('property indices', () => {
 
   test.each([
     ['a changed column', FILE.replace('"All Classes"', 'Overall')],
+    ['an unquoted thousands separator', FILE.replace('310.5', '1,310.5')],
     ['a truncated row', FILE.slice(0, -4)],
     ['text in place of a figure', FILE.replace('300', 'about 300')],
   ])('rejects %s', async (description, text) => {
@@ -164,9 +166,32 @@ describe('material prices', () => {
 
   test.each([
     ['a changed unit', createMaterialPriceText('Dec-25', 70).replace('"Bitumen",tonne', '"Bitumen",kg')],
+    ['an unquoted thousands separator', createFile('Dec-25', '10,276')],
     ['the file of another month', createFile('Nov-25', 70)],
   ])('rejects %s', async (description, file) => {
     await expect(fetchPrices({ '2025MM12': file })).rejects.toMatchObject(BAD_FILE);
+  });
+});
+
+describe('building records', () => {
+  const fetchBlocks = (permitDates) =>
+    fetchSource('bd-building-records', { '/csv': createBuildingRecordsFile(permitDates) });
+
+  test('counts the blocks that have a permit date from 2005', async () => {
+    const sourceData = await fetchBlocks(['2004-12-31', '', '2005-01-01', '2005-01-31', '2005-03-02']);
+
+    expect(getValues(sourceData, 'building-blocks-completed')).toEqual({
+      '2005-01': 2,
+      '2005-02': 0,
+      '2005-03': 1,
+    });
+  });
+
+  test.each(['05/12/2023', '2023/12/05', '5 Dec 2023', '45265'])('rejects the date "%s"', async (date) => {
+    await expect(fetchBlocks([date])).rejects.toMatchObject({
+      ...BAD_FILE,
+      message: expect.stringContaining(date),
+    });
   });
 });
 

@@ -1,8 +1,9 @@
-import { parseCsvTable } from './parsing';
+import { createFormatError, parseCsvTable } from './parsing';
 import { countRecordsByMonth, createFields, createLabel, createPublishedText } from './records';
 
 const RECORDS_URL = 'https://static.csdi.gov.hk/csdi-webpage/download/0e55c533715b5da3ae0ca6e6024e90b4/csv';
 const FIRST_PERMIT_DATE = '2005-01-01';
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-\d{2}$/;
 
 // Each column exists with the suffixes _E (English) and _C (Chinese).
 const FIELD_LABELS = {
@@ -14,6 +15,12 @@ const FIELD_LABELS = {
   NSEARCH1: createLabel('Block ID', '樓宇編號', '楼宇编号'),
 };
 const COLUMN_NAMES = ['ADDRESS', ...Object.keys(FIELD_LABELS)].flatMap((name) => [`${name}_E`, `${name}_C`]);
+
+/** Returns YYYY-MM-DD, or an empty string for a block without a permit date. */
+function readPermitDate({ NSEARCH3_E: date, NSEARCH1_E: blockId }) {
+  if (date === '' || DATE_PATTERN.test(date)) return date;
+  throw createFormatError(`Invalid permit date "${date}" of block ${blockId}: expected YYYY-MM-DD`);
+}
 
 function createRecord(row) {
   const readText = (name) => createPublishedText(row[`${name}_E`], row[`${name}_C`]);
@@ -29,7 +36,7 @@ function createRecord(row) {
 
 export function parseBuildingRecords(text) {
   const records = parseCsvTable(text, COLUMN_NAMES)
-    .filter((row) => row.NSEARCH3_E >= FIRST_PERMIT_DATE)
+    .filter((row) => readPermitDate(row) >= FIRST_PERMIT_DATE)
     .map(createRecord);
   return { observations: countRecordsByMonth(records), records };
 }

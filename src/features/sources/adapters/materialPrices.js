@@ -4,6 +4,7 @@ import {
   createFormatError,
   createSlug,
   formatMonthPeriod,
+  getBodyRows,
   parseCsvRows,
   parseFigure,
   parseMonthName,
@@ -57,7 +58,7 @@ export function parseMaterialPrices(text) {
   const headerIndex = rows.findIndex((cells) => cells.slice(3, 6).join() === 'Materials,Unit,HK$');
   if (headerIndex === -1) throw createFormatError('No header row with columns "Materials", "Unit", "HK$"');
   const period = findPeriod(rows.slice(0, headerIndex));
-  const items = rows.slice(headerIndex + 1).map(([, , , name = '', unit = '', price]) => ({
+  const items = getBodyRows(rows, headerIndex).map(([, , , name = '', unit = '', price]) => ({
     name: `-${createSlug(name)}-`,
     unit: createSlug(unit),
     price,

@@ -30,6 +30,18 @@ export function parseCsvRows(text) {
 }
 
 /**
+ * Returns the rows of `rows` below `headerIndex`. A row longer than the header has shifted cells, as from
+ * an unquoted "1,627", which would otherwise be read as 1.
+ */
+export function getBodyRows(rows, headerIndex) {
+  const columnCount = rows[headerIndex].findLastIndex(Boolean) + 1;
+  const bodyRows = rows.slice(headerIndex + 1);
+  const longRow = bodyRows.find((cells) => cells.findLastIndex(Boolean) >= columnCount);
+  if (longRow) throw createFormatError(`Row "${longRow}" has more cells than the header's ${columnCount}`);
+  return bodyRows;
+}
+
+/**
  * Returns the rows below the first row that has all of `columnNames`, each as an object keyed by that
  * header. Title rows are skipped.
  */
@@ -38,9 +50,9 @@ export function parseCsvTable(text, columnNames) {
   const headerIndex = rows.findIndex((cells) => columnNames.every((name) => cells.includes(name)));
   if (headerIndex === -1) throw createFormatError(`No header row with columns "${columnNames.join('", "')}"`);
   const header = rows[headerIndex];
-  return rows
-    .slice(headerIndex + 1)
-    .map((cells) => Object.fromEntries(header.map((name, index) => [name, cells[index]])));
+  return getBodyRows(rows, headerIndex).map((cells) =>
+    Object.fromEntries(header.map((name, index) => [name, cells[index]])),
+  );
 }
 
 export function parseJson(text) {
