@@ -1,5 +1,6 @@
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const MINUS_SIGN = '−';
+export const MISSING_VALUE = '–';
 const numberFormats = new Map();
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');

@@ -1,10 +1,11 @@
 import { formatNumber } from '../../utils/formatting';
-import { formatChange, formatSeriesNumber } from './seriesFormatting';
+import { formatChange, formatSeriesNumber, roundDerivedValue } from './seriesFormatting';
 import { calculateChange } from './seriesViews';
 
 const MAX_AMOUNT_TEXT_LENGTH = 60;
 // Above this, a double no longer holds the cents of an adjusted amount.
 const MAX_AMOUNT = 1e12;
+const MONEY_FRACTION_DIGIT_COUNT = 2;
 const RATIO_FRACTION_DIGIT_COUNT = 4;
 
 const MULTIPLIERS = {
@@ -69,7 +70,10 @@ export function adjustPrice(series, amount, { from, to }) {
 }
 
 function formatMoney(amount) {
-  return formatNumber(amount, 2).replace(/\d/, (firstDigit) => `HK$${firstDigit}`);
+  return formatNumber(
+    roundDerivedValue(amount, MONEY_FRACTION_DIGIT_COUNT),
+    MONEY_FRACTION_DIGIT_COUNT,
+  ).replace(/\d/, (firstDigit) => `HK$${firstDigit}`);
 }
 
 /** Returns the `result`, its `change`, and the lines of the `workings`, which end with the source. */

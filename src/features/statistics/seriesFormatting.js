@@ -1,8 +1,19 @@
-import { formatNumber, joinDetails } from '../../utils/formatting';
+import { formatNumber, joinDetails, MISSING_VALUE } from '../../utils/formatting';
 import { isChangeView } from './seriesViews';
 
-const MISSING_VALUE = '–';
 const DERIVED_FRACTION_DIGIT_COUNT = 1;
+const TIE_FRACTION_DIGIT_COUNT = 6;
+
+/** Rounds half away from zero, as a spreadsheet does, also where a double holds 28.75 as 28.7499…. */
+export function roundDerivedValue(value, fractionDigitCount) {
+  const scale = 10 ** fractionDigitCount;
+  const scaledMagnitude = Number((Math.abs(value) * scale).toFixed(TIE_FRACTION_DIGIT_COUNT));
+  return (Math.sign(value) * Math.round(scaledMagnitude)) / scale;
+}
+
+function formatDerivedNumber(value) {
+  return formatNumber(roundDerivedValue(value, DERIVED_FRACTION_DIGIT_COUNT), DERIVED_FRACTION_DIGIT_COUNT);
+}
 
 /** "2,347.8", at the publisher's precision, for a place where the unit is stated. A gap is a dash. */
 export function formatSeriesNumber(series, value) {
@@ -20,7 +31,7 @@ export function formatSeriesValue(series, value) {
 /** "+0.9%", or "−0.2 pp" for a series of percentages. */
 export function formatChange({ t }, series, change) {
   if (change === null) return MISSING_VALUE;
-  const number = formatNumber(change, DERIVED_FRACTION_DIGIT_COUNT);
+  const number = formatDerivedNumber(change);
   const signedNumber = change > 0 && /[1-9]/.test(number) ? `+${number}` : number;
   return series.unitKind === 'percent'
     ? t('statistics.percentagePoints', { number: signedNumber })
@@ -31,7 +42,7 @@ export function formatChange({ t }, series, change) {
 export function formatColumnValue(formatter, { series, view = 'values' }, value) {
   if (isChangeView(view)) return formatChange(formatter, series, value);
   if (view === 'values' || value === null) return formatSeriesNumber(series, value);
-  return formatNumber(value, DERIVED_FRACTION_DIGIT_COUNT);
+  return formatDerivedNumber(value);
 }
 
 /** "HK$ per day · Monthly". */

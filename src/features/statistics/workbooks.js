@@ -1,4 +1,4 @@
-import { formatSeriesUnit, formatViewMeasure } from './seriesFormatting';
+import { formatSeriesUnit, formatViewMeasure, roundDerivedValue } from './seriesFormatting';
 import { applyViews, isChangeView, listViews } from './seriesViews';
 
 const DERIVED_FRACTION_DIGIT_COUNT = 2;
@@ -30,7 +30,7 @@ function toSheetColumns(formatter, column, basePeriod, isSingle) {
   const qualifyTitle = (title) => (isSingle ? title : `${localize(column.series.name)} · ${title}`);
   const title = qualifyTitle(formatColumnTitle(formatter, column, basePeriod));
   if (column.view !== 'values') {
-    const roundValue = (value) => value && Number(value.toFixed(DERIVED_FRACTION_DIGIT_COUNT));
+    const roundValue = (value) => value && roundDerivedValue(value, DERIVED_FRACTION_DIGIT_COUNT);
     return [[title, ...column.values.map(roundValue)]];
   }
   const valueCells = [title, ...column.values];

@@ -13,10 +13,8 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { groupBy } from '../../../utils/collections';
-import { formatNumber } from '../../../utils/formatting';
+import { formatNumber, MISSING_VALUE } from '../../../utils/formatting';
 import { getSourceRevisions } from '../sourceRepository';
-
-const MISSING_VALUE = '–';
 
 // In a narrower pane, four columns would break a six-digit value across lines.
 const MIN_WIDTH_FOR_CHANGE_COLUMN = 400;
