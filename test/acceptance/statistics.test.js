@@ -23,7 +23,7 @@ test('acceptance 4: tapping a month with a count of 12 lists exactly 12 records'
   await renderApp();
   await openSeries(/Starts and completions/, /Sample buildings completed/);
   await touchChart('chart-scrub', DECEMBER_BAR_X);
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'Dec 2025, Sample buildings completed: 12',
   });
 

@@ -8,7 +8,7 @@ export async function openSeries(categoryName, seriesName) {
   await openTab('Data');
   await pressControl(categoryName);
   await pressControl(seriesName);
-  await screen.findByRole('slider', { name: 'Chart' });
+  await screen.findByRole('adjustable', { name: 'Chart' });
 }
 
 /** Performs 'chart-tap' or 'chart-scrub' at `x` points from the chart's left edge. */

@@ -68,8 +68,10 @@ test('shows a starred series in the overview of a tablet', async () => {
 test('steps through the chart with a screen reader', async () => {
   await renderApp({ prepareDatabase: (database) => setIndexValues(database, { '2026-Q1': 1836 }) });
   await openIndex();
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '2026 Q1, Sample tender price index: 1,836',
   });
 });
@@ -158,7 +160,7 @@ test('shows the frozen value of a snapshot, and the revision beside it', async (
   await pressControl(/Tower/);
   await pressControl('Snapshots', 'tab');
   await pressControl(/Sample tender price index/);
-  expect(await screen.findByRole('slider')).toHaveAccessibilityValue({ text: /1,800$/ });
+  expect(await screen.findByRole('adjustable')).toHaveAccessibilityValue({ text: /1,800$/ });
   expect(screen.getByText('Newer data available')).toBeOnTheScreen();
   await pressControl('Changes since', 'tab');
   expect(

@@ -66,7 +66,8 @@ function InteractiveChart({ timeline, type, width, height, onOpenPeriod }) {
       <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" lacks the trait that enables the increment and decrement actions.
+          accessibilityRole="adjustable"
           aria-label={t('statistics.chartLabel')}
           aria-valuetext={describePeriod(formatter, timeline, focusedIndex)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
