@@ -8,9 +8,7 @@ const searchTexts = new WeakMap();
 // Unstemmed words follow the stems, so that a half-typed word such as "constructi" still matches.
 function getSearchText(series) {
   if (!searchTexts.has(series)) {
-    const text = [series.name, series.shortName, series.groupName, series.unitName]
-      .flatMap(Object.values)
-      .join(' ');
+    const text = [series.name, series.groupName, series.unitName].flatMap(Object.values).join(' ');
     searchTexts.set(series, ` ${toIndexText(text)} ${normalizeText(text).replace(/[^a-z\d]+/g, ' ')}`);
   }
   return searchTexts.get(series);

@@ -2,7 +2,7 @@ import { filterSeries, parseSeriesQuery } from './seriesSearch';
 
 function createSummary(id, en, zhHant) {
   const name = { en, zhHant };
-  return { id, name, shortName: name, groupName: { en: 'Construction' }, unitName: { en: 'HK$ per m²' } };
+  return { id, name, groupName: { en: 'Construction' }, unitName: { en: 'HK$ per m²' } };
 }
 
 const SERIES_LIST = [

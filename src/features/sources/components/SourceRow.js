@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -47,8 +48,8 @@ function SourceStatus({ source }) {
   );
 }
 
-/** `onRetry` is absent while a refresh runs. */
-export function SourceRow({ source, isLast, onRetry }) {
+/** With `onRetry`, offers to refresh `source` again. Memoised, since each source that ends a refresh reloads the list. */
+export const SourceRow = memo(function SourceRow({ source, isLast, onRetry }) {
   const formatter = useFormatter();
   const { t } = formatter;
   const { openScreen } = usePaneNavigation();
@@ -56,7 +57,7 @@ export function SourceRow({ source, isLast, onRetry }) {
   const name = formatter.localize(source.name);
   const coverage = describeCoverage(formatter, source);
   const isEmpty = source.kind === 'dataset' && !coverage;
-  const canRetry = source.status === 'failed' && Boolean(onRetry);
+  const canRetry = Boolean(onRetry);
   return (
     <View style={[styles.row, !isLast && styles.divided]}>
       <AppText weight="semibold" style={styles.name}>
@@ -105,7 +106,7 @@ export function SourceRow({ source, isLast, onRetry }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: 1, paddingHorizontal: spacing.lg, paddingVertical: 11 },

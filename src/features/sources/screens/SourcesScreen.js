@@ -21,7 +21,7 @@ function SourceSection({ title, sources, onRetry }) {
             key={source.id}
             source={source}
             isLast={index === sources.length - 1}
-            onRetry={onRetry}
+            onRetry={source.status === 'failed' ? onRetry : null}
           />
         ))}
       </Card>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -13,7 +13,7 @@ import { NoFiguresState } from './NoFiguresState';
 
 const getItemType = (row) => (row.series ? 'series' : 'heading');
 
-function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, noMatchAction }) {
+function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, onSearchAll, onChangeText }) {
   const { t } = useTranslation();
   const terms = useMemo(() => parseSeriesQuery(queryText), [queryText]);
   const rows = useMemo(
@@ -33,7 +33,8 @@ function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, noMat
         title={t('statistics.noMatchTitle')}
         message={t('statistics.noMatchMessage')}
       >
-        {noMatchAction}
+        {onSearchAll && <Button variant="primary" label={t('statistics.searchAll')} onPress={onSearchAll} />}
+        <Button label={t('statistics.clearSearch')} onPress={() => onChangeText('')} />
       </EmptyState>
     );
   }
@@ -49,6 +50,24 @@ function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, noMat
   );
 }
 
+// Memoised, so that a keystroke renders the field at once and the results at a lower priority.
+const SearchResults = memo(function SearchResults({ query, ...props }) {
+  const { t } = useTranslation();
+  if (props.queryText.length > MAX_QUERY_LENGTH) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('common.errors.queryTooLong', { limit: MAX_QUERY_LENGTH })}
+      />
+    );
+  }
+  return (
+    <QueryView query={query}>
+      {(seriesList) => <MatchingSeries seriesList={seriesList} {...props} />}
+    </QueryView>
+  );
+});
+
 /**
  * A search field over the series summaries of `query`, in groups named by `getHeading(series)`.
  * `renderSeries(series, terms)` draws a row. With `onSearchAll`, a failed search offers to widen itself.
@@ -57,12 +76,6 @@ export function SearchableSeriesList({ query, getHeading, renderSeries, autoFocu
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
   const queryText = useDeferredValue(typedText);
-  const noMatchAction = (
-    <>
-      {onSearchAll && <Button variant="primary" label={t('statistics.searchAll')} onPress={onSearchAll} />}
-      <Button label={t('statistics.clearSearch')} onPress={() => setTypedText('')} />
-    </>
-  );
   return (
     <>
       <ListControls>
@@ -74,18 +87,10 @@ export function SearchableSeriesList({ query, getHeading, renderSeries, autoFocu
         />
       </ListControls>
       <ListSurface>
-        {queryText.length > MAX_QUERY_LENGTH ? (
-          <EmptyState
-            icon="search-outline"
-            title={t('common.errors.queryTooLong', { limit: MAX_QUERY_LENGTH })}
-          />
-        ) : (
-          <QueryView query={query}>
-            {(seriesList) => (
-              <MatchingSeries {...{ seriesList, queryText, getHeading, renderSeries, noMatchAction }} />
-            )}
-          </QueryView>
-        )}
+        <SearchResults
+          {...{ query, queryText, getHeading, renderSeries, onSearchAll }}
+          onChangeText={setTypedText}
+        />
       </ListSurface>
     </>
   );
