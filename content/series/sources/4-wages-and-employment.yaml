@@ -1,41 +1,4 @@
 sources:
-  - id: site-workers
-    name: [Manual workers at construction sites, 建築地盤工人數目]
-    institution: Development Bureau
-    url: https://www.devb.gov.hk/en/publications_and_press_releases/figures_and_statistics/number_of_manual_workers/index.html
-    isRefreshable: true
-    groups:
-      - name: [Manual workers at construction sites, 建築地盤工人數目]
-        namePrefix: [Site workers, 地盤工人]
-        category: wages_employment
-        unit: persons
-        fractionDigitCount: 0
-        frequency: quarterly
-        note:
-          - 'The total is the public plus the private sector, and also building plus civil engineering projects.'
-          - 總計等於公營與私人地盤之和，亦等於樓宇與土木工程之和。
-        series:
-          - { id: site-workers-total, name: [Total, 總計] }
-          - { id: site-workers-public, name: [Public sector, 公營地盤] }
-          - { id: site-workers-private, name: [Private sector, 私人地盤] }
-          - { id: site-workers-building, name: [Building projects, 樓宇工程] }
-          - { id: site-workers-civil-engineering, name: [Civil engineering projects, 土木工程] }
-  - id: censtatd-earnings
-    name: [Median monthly earnings in construction, 建造業每月就業收入中位數]
-    institution: Census and Statistics Department
-    url: https://www.censtatd.gov.hk/en/web_table.html?id=210-06316
-    isRefreshable: true
-    groups:
-      - name: [Earnings, 就業收入]
-        category: wages_employment
-        unit: HK$ per month
-        fractionDigitCount: 0
-        frequency: monthly
-        note:
-          - Each value covers a rolling three-month period.
-          - 每個數值涵蓋連續三個月。
-        series:
-          - { id: construction-median-earnings, name: [Median monthly earnings in construction, 建造業每月就業收入中位數] }
   - id: censtatd-wages
     name: [Average daily wages on public sector projects, 公營建築工程工人每日平均工資]
     institution: Census and Statistics Department
@@ -85,3 +48,40 @@ sources:
           - { id: daily-wage-structural-steel-erector, name: [Structural steel erector, 結構鋼架工] }
           - { id: daily-wage-structural-steel-welder, name: [Structural steel welder, 結構鋼材焊接工] }
           - { id: daily-wage-truck-driver, name: [Truck driver, 貨車駕駛員] }
+  - id: censtatd-earnings
+    name: [Median monthly earnings in construction, 建造業每月就業收入中位數]
+    institution: Census and Statistics Department
+    url: https://www.censtatd.gov.hk/en/web_table.html?id=210-06316
+    isRefreshable: true
+    groups:
+      - name: [Earnings, 就業收入]
+        category: wages_employment
+        unit: HK$ per month
+        fractionDigitCount: 0
+        frequency: monthly
+        note:
+          - Each value covers a rolling three-month period.
+          - 每個數值涵蓋連續三個月。
+        series:
+          - { id: construction-median-earnings, name: [Median monthly earnings in construction, 建造業每月就業收入中位數] }
+  - id: site-workers
+    name: [Manual workers at construction sites, 建築地盤工人數目]
+    institution: Development Bureau
+    url: https://www.devb.gov.hk/en/publications_and_press_releases/figures_and_statistics/number_of_manual_workers/index.html
+    isRefreshable: true
+    groups:
+      - name: [Manual workers at construction sites, 建築地盤工人數目]
+        namePrefix: [Site workers, 地盤工人]
+        category: wages_employment
+        unit: persons
+        fractionDigitCount: 0
+        frequency: quarterly
+        note:
+          - 'The total is the public plus the private sector, and also building plus civil engineering projects.'
+          - 總計等於公營與私人地盤之和，亦等於樓宇與土木工程之和。
+        series:
+          - { id: site-workers-total, name: [Total, 總計] }
+          - { id: site-workers-public, name: [Public sector, 公營地盤] }
+          - { id: site-workers-private, name: [Private sector, 私人地盤] }
+          - { id: site-workers-building, name: [Building projects, 樓宇工程] }
+          - { id: site-workers-civil-engineering, name: [Civil engineering projects, 土木工程] }

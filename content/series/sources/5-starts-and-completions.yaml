@@ -46,7 +46,7 @@ sources:
           - 'Counts towers and podiums in the building records. One permit can cover many blocks, so this is not the number of permits issued.'
           - 按樓宇紀錄中的大廈及平台計算。一張許可證可涵蓋多幢樓宇，因此並非發出許可證的數目。
         series:
-          - { id: building-blocks-completed, name: ['Building blocks, by month of occupation permit', 樓宇幢數（按佔用許可證月份）] }
+          - { id: building-blocks-completed, name: [Blocks by occupation permit month, 樓宇幢數（按佔用許可證月份）] }
   - id: rvd-completions
     name: [Private domestic completions, 私人住宅落成量]
     institution: Rating and Valuation Department

@@ -7,12 +7,17 @@ import { colors, radii, sizes, spacing, tones } from '../../../constants/theme';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useLayout } from '../../../hooks/useLayout';
 import { getUpdateSummary } from '../seriesRepository';
+
+// In a narrower pane, the button's icon would push the year of the date onto a second line.
+const MIN_WIDTH_FOR_ICON = 350;
 
 /** Says how fresh the data is. The bar opens the sources, and its button also starts their refresh. */
 export function UpdateBar() {
   const { t, formatDate } = useFormatter();
   const { openScreen } = usePaneNavigation();
+  const { listWidth } = useLayout();
   const { lastUpdated, updatingCount, failedCount } = useDatabaseQuery(getUpdateSummary).data ?? {};
   const dateText = lastUpdated
     ? t('common.updatedOn', { date: formatDate(lastUpdated) })
@@ -34,7 +39,7 @@ export function UpdateBar() {
       </Touchable>
       <Button
         variant="primary"
-        icon="refresh-outline"
+        icon={listWidth >= MIN_WIDTH_FOR_ICON ? 'refresh-outline' : undefined}
         label={t('statistics.updateAll')}
         isBusy={updatingCount > 0}
         onPress={() => openScreen('Sources', { startsRefresh: true })}
