@@ -1,5 +1,5 @@
-import { formatMonthPeriod } from '../../src/features/sources/adapters/parsing';
 import { AppError } from '../../src/utils/AppError';
+import { shiftPeriod } from '../../src/utils/periods';
 import { createAbortError } from '../../src/utils/timeSlicing';
 
 export const FAKE_MODES = ['nothing', 'newer', 'slow', 'fail'];
@@ -18,28 +18,24 @@ function waitForDelay(delayMs, signal) {
   });
 }
 
-function getNextPeriod(period) {
-  const [yearText, subperiod] = period.split('-');
-  const year = Number(yearText);
-  if (!subperiod) return String(year + 1);
-  if (subperiod.startsWith('Q'))
-    return subperiod === 'Q4' ? `${year + 1}-Q1` : `${year}-Q${Number(subperiod[1]) + 1}`;
-  return subperiod === '12' ? `${year + 1}-01` : formatMonthPeriod(year, Number(subperiod) + 1);
-}
-
 /** Revises the latest value of each series of a source, and adds one period. */
 async function createNewerData(database, sourceId) {
   const latestObservations = await database.getAll(
-    `SELECT id, fraction_digit_count, max(period) AS period, value FROM series JOIN observations ON series_id = id
+    `SELECT id, frequency, fraction_digit_count, max(period) AS period, value FROM series JOIN observations ON series_id = id
     WHERE source_id = ? AND NOT is_count AND value IS NOT NULL GROUP BY id`,
     [sourceId],
   );
   if (latestObservations.length === 0) return NO_DATA;
-  const observations = latestObservations.flatMap(({ id, period, value, fractionDigitCount }) => {
+  const observations = latestObservations.flatMap(({ id, frequency, period, value, fractionDigitCount }) => {
     const scaleValue = (factor) => Number((value * factor).toFixed(fractionDigitCount));
     return [
       { seriesId: id, period, value: scaleValue(1.005), status: 'revised' },
-      { seriesId: id, period: getNextPeriod(period), value: scaleValue(1.015), status: 'provisional' },
+      {
+        seriesId: id,
+        period: shiftPeriod(period, frequency, 1),
+        value: scaleValue(1.015),
+        status: 'provisional',
+      },
     ];
   });
   const series = latestObservations.map(({ id }) => ({ id }));
