@@ -1,14 +1,18 @@
+import fs from 'node:fs';
+import { PACK_PATHS } from '../../scripts/lib/paths';
+import { createMemoryFile, openMemoryFile } from '../../scripts/lib/sqlite';
 import { test } from '../helpers/browserFixtures';
 
 // The development pack has either the official series or the samples; these words find one in both.
 const WAGE_QUERY = 'bar bender';
 const COUNT_QUERY = 'blocks';
+const SEARCH_DELAY_MS = 1000;
 const SERIES_ROW_PATTERN = / · /;
 const NEWER_DATA_MODE_PATTERN = /Newer data|較新數據|较新数据/;
 
 async function openSeries(app, page, queryText) {
   await app.typeText(app.t('statistics.searchSeries'), queryText);
-  await page.waitForTimeout(300);
+  await page.waitForTimeout(SEARCH_DELAY_MS);
   await page.getByRole('button', { name: SERIES_ROW_PATTERN }).first().click();
 }
 
@@ -30,10 +34,14 @@ async function scrubChart(app, page) {
 test('statistics series', async ({ app, page }) => {
   const { t } = app;
   await app.openTab('Data');
+  await app.resizeWindow(1180);
+  await app.findControl(t('statistics.chartLabel'), 'slider').waitFor();
+  await app.resizeWindow(390);
   await app.captureScreen('data-home');
   await openCategory(app, 'wages_employment');
   await app.captureScreen('data-list');
   await app.typeText(t('statistics.searchSeries'), 'zzz');
+  await app.findControl(t('statistics.clearSearch')).waitFor();
   await app.captureScreen('data-no-match');
   await openSeries(app, page, WAGE_QUERY);
   await scrubChart(app, page);
@@ -83,7 +91,12 @@ test('statistics comparison', async ({ app, page }) => {
   await app.typeText(t('statistics.searchSeries'), 'tender');
   await app.pressControl(t('statistics.searchAll'));
   await openSeries(app, page, 'tender');
+  await page.getByText(t('statistics.compare.startNew')).scrollIntoViewIfNeeded();
   await app.captureScreen('series-compare-blocked');
+  await app.pressControl(t('statistics.compare.startNew'));
+  await app.pressControl(t('statistics.compare.done'));
+  await app.pressControl(new RegExp(`^${t('statistics.compare.remove', { name: '' }).trim()}`));
+  await app.captureScreen('compare-empty');
 });
 
 test('statistics records', async ({ app, page }) => {
@@ -120,4 +133,41 @@ test('statistics snapshot', async ({ app, page }) => {
   await app.pressControl(t('statistics.snapshot.openCurrent'));
   await app.pressControl(t('statistics.presets.oneYear'), 'radio');
   await app.captureScreen('series-provisional');
+});
+
+test.describe('a pack with missing figures', () => {
+  // The land category has no series, and the last month of each count series has no records.
+  const DELETE_FIGURES = `
+    PRAGMA foreign_keys = ON;
+    DELETE FROM series WHERE category = 'land';
+    DELETE FROM source_records WHERE period = (SELECT max(period) FROM source_records);
+    UPDATE observations SET value = 0, record_count = 0
+    WHERE record_count > 0 AND period > (SELECT max(period) FROM source_records)`;
+
+  test.beforeEach(async ({ context }) => {
+    const pack = await openMemoryFile(await createMemoryFile(fs.readFileSync(PACK_PATHS.development)));
+    await pack.executeScript(DELETE_FIGURES);
+    const body = Buffer.from(pack.exportBytes());
+    await context.route(/content\.db/, (route) => route.fulfill({ body }));
+  });
+
+  test('statistics empty states', async ({ app, page, context }) => {
+    const { t } = app;
+    await openCategory(app, 'land');
+    await page.getByText(t('statistics.noFiguresMessage')).waitFor();
+    await app.captureScreen('data-no-figures');
+    await context.setOffline(true);
+    await app.pressControl(t('statistics.updateAll'));
+    await page.getByText(t('sources.offlineSummary')).waitFor();
+    await app.captureScreen('data-offline');
+    await context.setOffline(false);
+    await app.pressControl(t('common.back'));
+    await app.pressControl(t('common.back'));
+    await app.captureScreen('data-home-no-figures');
+    await openCategory(app, 'starts_completions');
+    await openSeries(app, page, COUNT_QUERY);
+    await app.pressControl(new RegExp(t('statistics.records.showPeriod', { period: '.+' })));
+    await page.getByText(t('statistics.records.emptyMessage')).waitFor();
+    await app.captureScreen('records-empty');
+  });
 });
