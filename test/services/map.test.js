@@ -23,6 +23,8 @@ const fireMapboxEvent = async (componentName, eventName, payload) => {
   const component = await screen.findByTestId(componentName, { includeHiddenElements: true });
   await act(async () => component.props[eventName](payload));
 };
+const pressFeatures = (features) =>
+  fireMapboxEvent('ShapeSource', 'onPress', { features, coordinates: { latitude: 22.3, longitude: 114.17 } });
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -97,12 +99,21 @@ describe('MapView', () => {
     expect(await screen.findByText('Added by you · 22.3300, 114.2000')).toBeOnTheScreen();
   });
 
+  it('selects the nearest of the pressed pins, and labels it', async () => {
+    await openTiledMap();
+    const [farPin, nearPin] = screen.getByTestId('ShapeSource').props.shape.features;
+    await pressFeatures([
+      createFeature([114.172, 22.3], farPin.properties),
+      createFeature([114.171, 22.3], nearPin.properties),
+    ]);
+    const labelSource = screen.getAllByTestId('ShapeSource').at(-1);
+    expect(labelSource.props.shape.features).toMatchObject([{ properties: { id: nearPin.properties.id } }]);
+  });
+
   it('zooms into a cluster', async () => {
     await openTiledMap();
     sourceMethods.getClusterExpansionZoom.mockResolvedValue(12);
-    await fireMapboxEvent('ShapeSource', 'onPress', {
-      features: [createFeature([114.17, 22.3], { cluster: true, point_count: 5 })],
-    });
+    await pressFeatures([createFeature([114.17, 22.3], { cluster: true, point_count: 5 })]);
     expect(cameraMethods.setCamera).toHaveBeenLastCalledWith(
       expect.objectContaining({ centerCoordinate: [114.17, 22.3], zoomLevel: 12.6 }),
     );
@@ -113,9 +124,7 @@ describe('MapView', () => {
     const features = screen.getByTestId('ShapeSource').props.shape.features.slice(0, 2);
     sourceMethods.getClusterExpansionZoom.mockResolvedValue(17);
     sourceMethods.getClusterLeaves.mockResolvedValue({ type: 'FeatureCollection', features });
-    await fireMapboxEvent('ShapeSource', 'onPress', {
-      features: [createFeature([114.17, 22.3], { cluster: true, point_count: 2 })],
-    });
+    await pressFeatures([createFeature([114.17, 22.3], { cluster: true, point_count: 2 })]);
     expect(await screen.findByText('2 locations')).toBeOnTheScreen();
   });
 });

@@ -12,6 +12,7 @@ import { MAX_ZOOM } from './camera';
  */
 
 export const CLUSTER_RADIUS = 48;
+export const LARGE_CLUSTER_PIN_COUNT = 10;
 export const MIN_PIN_LABEL_ZOOM = 12;
 
 /** A tapped cluster is shown this far past the zoom at which it splits, so that its parts stand clear. */
@@ -33,19 +34,19 @@ export function createPins(places, { localize, selectedId, adjustedId }) {
 /** A pin inside a cluster could be neither seen as selected nor dragged. */
 export const isStandalonePin = (pin) => pin.isDraggable || pin.isSelected;
 
-/** The GeoJSON source that both map views cluster. */
 export function toFeatureCollection(pins) {
   return {
     type: 'FeatureCollection',
-    features: pins
-      .filter((pin) => !isStandalonePin(pin))
-      .map((pin) => ({
-        type: 'Feature',
-        properties: pin,
-        geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
-      })),
+    features: pins.map((pin) => ({
+      type: 'Feature',
+      properties: pin,
+      geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
+    })),
   };
 }
+
+/** The GeoJSON source that both map views cluster. */
+export const toClusterSource = (pins) => toFeatureCollection(pins.filter((pin) => !isStandalonePin(pin)));
 
 /** Whether zooming in separates a cluster. If not, its pins share a point and are listed instead. */
 export const canExpandCluster = (expansionZoom) => expansionZoom <= MAX_ZOOM;

@@ -1,6 +1,6 @@
 import { openTestDatabase } from '../../../test/helpers/testDatabase';
 import { addPlace, deletePlace, listPlaces, movePlace, resetPlace, updatePlace } from './placeRepository';
-import { createTextFilter, listPlaceTexts } from './textFilter';
+import { filterPlaces } from './placeFiltering';
 
 const SITE_OFFICE = { lat: 22.33, lng: 114.2, label: 'Site office', documentId: null };
 
@@ -68,7 +68,7 @@ describe('an included site', () => {
 
 describe('searching places', () => {
   const searchLabels = async (queryText) =>
-    createTextFilter(await listPlaces(database), listPlaceTexts)(queryText).map(({ label }) => label.en);
+    filterPlaces(await listPlaces(database), queryText).map(({ label }) => label.en);
 
   it.each(['luen wo', 'ＬＵＥＮ　ＷＯ', '聯和', '联和', 'PWSC(2021-22)28', 'north market'])(
     'finds a site by "%s"',
@@ -84,7 +84,7 @@ describe('searching places', () => {
     ]);
   });
 
-  it.each(['"', '*', '😀'])('finds nothing for %s', async (queryText) => {
-    expect(await searchLabels(queryText)).toEqual([]);
+  it.each(['"', '*', '😀'])('ignores %s, which has no letter or digit', async (queryText) => {
+    expect(await searchLabels(queryText)).toEqual(await searchLabels(''));
   });
 });

@@ -1,51 +1,39 @@
 import { CircleLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { useMemo, useRef } from 'react';
-import { mapColors } from '../../constants/mapColors';
-import { colors } from '../../constants/theme';
 import { MAX_ZOOM } from '../../features/map/camera';
 import {
   canExpandCluster,
   CLUSTER_RADIUS,
   CLUSTER_ZOOM_MARGIN,
   MIN_PIN_LABEL_ZOOM,
-  toFeatureCollection,
+  toClusterSource,
 } from '../../features/map/pins';
 import { useAction } from '../../hooks/useAction';
+import { LAYER_STYLES } from './layerStyles';
 import { fromPosition } from './positions';
 
 const IS_CLUSTER = ['has', 'point_count'];
 const IS_PIN = ['!', IS_CLUSTER];
-const OUTLINE = { circleStrokeWidth: 2, circleStrokeColor: colors.surface };
-const LAYER_STYLES = {
-  cluster: {
-    ...OUTLINE,
-    circleColor: mapColors.cluster,
-    circleRadius: ['step', ['get', 'point_count'], 13, 10, 16],
-  },
-  count: {
-    textField: ['get', 'point_count_abbreviated'],
-    textSize: 12,
-    textColor: colors.textOnDark,
-    textAllowOverlap: true,
-  },
-  pin: { ...OUTLINE, circleColor: mapColors.site, circleRadius: 8 },
-  label: {
-    textField: ['get', 'label'],
-    textSize: 12,
-    textAnchor: 'top',
-    textOffset: [0, 1],
-    textColor: colors.text,
-    textHaloColor: colors.surface,
-    textHaloWidth: 1.5,
-  },
-};
+
+// A press reports every feature in a 44-point box around it, in drawing order.
+function findNearestFeature(features, { latitude, longitude }) {
+  const getDistance = ({
+    geometry: {
+      coordinates: [lng, lat],
+    },
+  }) => Math.hypot(lng - longitude, lat - latitude);
+  return features.reduce((nearest, feature) =>
+    getDistance(feature) < getDistance(nearest) ? feature : nearest,
+  );
+}
 
 /** The pins that are not standalone, as a local GeoJSON source that Mapbox clusters. */
 export function ClusteredPins({ pins, onPinsPress, onMoveCamera }) {
   const sourceRef = useRef(null);
-  const shape = useMemo(() => toFeatureCollection(pins), [pins]);
+  const shape = useMemo(() => toClusterSource(pins), [pins]);
 
-  const [pressFeature] = useAction(async ({ features: [feature] }) => {
+  const [pressFeature] = useAction(async ({ features, coordinates }) => {
+    const feature = findNearestFeature(features, coordinates);
     const { properties, geometry } = feature;
     if (!properties.cluster) return onPinsPress([properties.id]);
     const zoom = await sourceRef.current.getClusterExpansionZoom(feature);

@@ -10,16 +10,13 @@ import { getBaseMap } from './baseMapRepository';
 import { LabelLayer } from './LabelLayer';
 import { layOutLabels } from './labelLayout';
 import { LandLayer } from './LandLayer';
-import { MapCredits } from './MapCredits';
+import { getCreditsBox, MapCredits } from './MapCredits';
 import { Marker } from './Marker';
 import { listVisibleMarkers } from './markers';
 
-function PositionLayer({ point: { x, y } }) {
-  return (
-    <View style={[styles.position, { left: x - POSITION_DOT_SIZE / 2, top: y - POSITION_DOT_SIZE / 2 }]}>
-      <PositionDot />
-    </View>
-  );
+function getPositionBox({ x, y }) {
+  const radius = POSITION_DOT_SIZE / 2;
+  return { left: x - radius, top: y - radius, width: POSITION_DOT_SIZE, height: POSITION_DOT_SIZE };
 }
 
 /** Everything that follows the camera. Nothing can be pressed during a pan, so lifting the finger is no tap. */
@@ -42,6 +39,9 @@ export function BaseMapLayers({
     [baseMap, localize],
   );
 
+  const positionBox = userPosition && getPositionBox(toScreenPoint(userPosition, camera, size));
+  const reservedBoxes = [getCreditsBox(size, bottomInset), positionBox].filter(Boolean);
+
   function panByAction({ nativeEvent: { actionName } }) {
     const offset = getDirectionOffset(actionName, Math.min(size.width, size.height) / 2);
     viewStore.animateCamera(clampCamera(panCamera(camera, offset), size));
@@ -61,8 +61,12 @@ export function BaseMapLayers({
           {baseMap && <LandLayer baseMap={baseMap} camera={camera} size={size} />}
         </View>
       </Pressable>
-      <LabelLayer labels={layOutLabels(names, markers, camera, size)} />
-      {userPosition && <PositionLayer point={toScreenPoint(userPosition, camera, size)} />}
+      <LabelLayer labels={layOutLabels(names, markers, camera, size, reservedBoxes)} />
+      {positionBox && (
+        <View style={[styles.position, positionBox]}>
+          <PositionDot />
+        </View>
+      )}
       {markers.map((marker) => (
         <Marker key={marker.id} marker={marker} isDisabled={isPanning} onPress={onMarkerPress} />
       ))}

@@ -6,6 +6,13 @@ import { colors, radii, spacing } from '../../../constants/theme';
 import { getScaleBarLength } from './scaleBarLength';
 
 const MAX_FONT_SCALE = 1.2;
+const CREDITS_HEIGHT = 32;
+const METRES_PER_KILOMETRE = 1000;
+
+/** The strip of the view that MapCredits occupies. */
+export function getCreditsBox({ width, height }, bottomInset) {
+  return { left: 0, top: height - bottomInset - CREDITS_HEIGHT, width, height: CREDITS_HEIGHT };
+}
 
 /** The scale bar and the attribution, above whatever covers the bottom of the map. */
 export function MapCredits({ camera, bottomInset }) {
@@ -16,9 +23,9 @@ export function MapCredits({ camera, bottomInset }) {
     <View style={[styles.credits, { bottom: bottomInset + spacing.sm }]}>
       <View>
         <AppText {...textProps} isNumeric style={styles.text}>
-          {metres < 1000
+          {metres < METRES_PER_KILOMETRE
             ? t('map.metres', { length: metres })
-            : t('map.kilometres', { length: metres / 1000 })}
+            : t('map.kilometres', { length: metres / METRES_PER_KILOMETRE })}
         </AppText>
         <View style={[styles.bar, { width }]} />
       </View>

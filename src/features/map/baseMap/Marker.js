@@ -4,9 +4,8 @@ import { AppText } from '../../../components/AppText';
 import { mapColors } from '../../../constants/mapColors';
 import { colors, sizes } from '../../../constants/theme';
 import { PinShape } from '../components/PinShape';
+import { LARGE_CLUSTER_PIN_COUNT } from '../pins';
 import { getMarkerBox } from './markerBoxes';
-
-const LARGE_CLUSTER_PIN_COUNT = 10;
 
 function ClusterShape({ pinCount }) {
   const diameter = sizes.touchTarget - (pinCount < LARGE_CLUSTER_PIN_COUNT ? 14 : 8);

@@ -31,10 +31,13 @@ function listNameLabels(names, camera, size) {
     .map((name) => ({ ...name, point: toScreenPoint(name, camera, size), offsets: NAME_OFFSETS }));
 }
 
-/** Returns the pin labels and `names` that are in view and cover no marker or earlier label, each with its `box`. */
-export function layOutLabels(names, markers, camera, size) {
+/**
+ * Returns the pin labels and `names` that are in view, each with its `box`. None covers a marker, an earlier
+ * label or one of `reservedBoxes`.
+ */
+export function layOutLabels(names, markers, camera, size, reservedBoxes = []) {
   const viewBox = { left: 0, top: 0, ...size };
-  const occupiedBoxes = markers.map(getMarkerBox);
+  const occupiedBoxes = [...reservedBoxes, ...markers.map(getMarkerBox)];
   const labels = [];
   for (const label of [...listPinLabels(markers, camera.zoom), ...listNameLabels(names, camera, size)]) {
     const width = estimateWidth(label);

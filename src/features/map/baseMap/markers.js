@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import { isWithinBounds, MAX_ZOOM } from '../camera';
-import { CLUSTER_RADIUS, isStandalonePin, toFeatureCollection } from '../pins';
+import { CLUSTER_RADIUS, isStandalonePin, toClusterSource } from '../pins';
 import { getVisibleBounds, toScreenPoint } from '../projection';
 
 // Wide enough for a pin's label, so that nothing appears suddenly at the edge of the view.
@@ -12,7 +12,7 @@ export function createMarkerIndex(pins) {
   const standalonePins = pins
     .filter(isStandalonePin)
     .sort((left, right) => left.isSelected - right.isSelected);
-  return { clusters: clusters.load(toFeatureCollection(pins).features), standalonePins };
+  return { clusters: clusters.load(toClusterSource(pins).features), standalonePins };
 }
 
 function toMarker({ properties, geometry }) {

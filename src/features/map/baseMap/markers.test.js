@@ -58,6 +58,10 @@ describe('labels', () => {
     expect(doBoxesOverlap(box, getMarkerBox(markers[0]))).toBe(false);
   });
 
+  it('omits a name that would cover a reserved box', () => {
+    expect(layOutLabels([name], [], camera, SIZE, [{ left: 0, top: 0, ...SIZE }])).toEqual([]);
+  });
+
   it('shows a name only within its zoom range', () => {
     expect(
       layOutLabels(

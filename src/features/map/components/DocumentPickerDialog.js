@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dialog } from '../../../components/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,14 +10,13 @@ import { spacing } from '../../../constants/theme';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatDocumentSource, listLinkableDocuments } from '../placeDocuments';
-import { createTextFilter, listDocumentTexts } from '../textFilter';
+import { filterDocuments } from '../placeFiltering';
 
 function DocumentSearch({ documents, selectedId, onSelect }) {
   const formatter = useFormatter();
   const { t } = formatter;
   const [queryText, setQueryText] = useState('');
-  const filterDocuments = useMemo(() => createTextFilter(documents, listDocumentTexts), [documents]);
-  const matches = filterDocuments(queryText);
+  const matches = filterDocuments(documents, queryText);
   return (
     <>
       <SearchField

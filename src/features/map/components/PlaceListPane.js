@@ -6,15 +6,14 @@ import { ListControls, ListPane, ListSurface } from '../../../components/ListPan
 import { SearchField } from '../../../components/SearchField';
 import { ListSectionHeader } from '../../../components/Section';
 import { VirtualList } from '../../../components/VirtualList';
-import { createTextFilter, listPlaceTexts } from '../textFilter';
+import { filterPlaces } from '../placeFiltering';
 import { PlaceRow } from './PlaceRow';
 
 /** The searchable list of places: beside the map, or with `onBack` over it. */
 export function PlaceListPane({ places, selectedId, onSelect, onAdd, onBack }) {
   const { t } = useTranslation();
   const [queryText, setQueryText] = useState('');
-  const filterPlaces = useMemo(() => createTextFilter(places, listPlaceTexts), [places]);
-  const matches = useMemo(() => filterPlaces(queryText), [filterPlaces, queryText]);
+  const matches = useMemo(() => filterPlaces(places, queryText), [places, queryText]);
   return (
     <ListPane
       title={t(onBack ? 'map.locations' : 'common.tabs.Map')}
