@@ -15,7 +15,7 @@ export function TermHeadwords({ term }) {
         <AppText selectable variant={variant} role="heading" style={styles.text}>
           {term.en}
         </AppText>
-        <AppText selectable variant={variant} color={colors.accent} style={[styles.text, styles.chinese]}>
+        <AppText selectable variant={variant} color={colors.accent} style={styles.text}>
           {formatChinese(formatter, term)}
         </AppText>
       </View>
@@ -37,6 +37,4 @@ const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.lg },
   text: { flexShrink: 1 },
-  // Inter has no Chinese, and its fallback font does not take the weight that its family name implies.
-  chinese: { fontFamily: 'System', fontWeight: '700' },
 });

@@ -49,6 +49,6 @@ export function TermRow({ term, queryText = '', hasDiscipline = true }) {
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '48%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trailing: { maxWidth: '54%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   badge: { flexShrink: 1 },
 });
