@@ -4,6 +4,7 @@ import { createBackup } from '../../src/features/backup/createBackup';
 import { applyPendingPreferences } from '../../src/features/backup/pendingPreferences';
 import { validateBackup } from '../../src/features/backup/readBackup';
 import { restoreBackup } from '../../src/features/backup/restoreBackup';
+import { searchCompanies } from '../../src/features/directory/companySearch';
 import { createProject, listProjects } from '../../src/features/projects/projectRepository';
 import { listSnapshots } from '../../src/features/projects/snapshotRepository';
 import { createStore, selectPreferences } from '../../src/store/createStore';
@@ -52,6 +53,13 @@ beforeAll(async () => {
   oldDevice.store.dispatch(addFavourite({ itemType: 'term', itemId: 'scaffolding' }));
   oldDevice.store.dispatch(changeSettings({ language: 'zh-Hant' }));
   backupBytes = await exportBackupBytes(oldDevice);
+});
+
+test('a restored company that the register lacks is found by its name', async () => {
+  const { database } = await restoreOnto(await createDevice(await openEmptyDatabase()));
+  const { id, nameEn } = await database.getFirst('SELECT id, name_en FROM companies');
+
+  expect((await searchCompanies(database, nameEn, {}, 1)).companies).toMatchObject([{ id }]);
 });
 
 describe('validation', () => {

@@ -1,4 +1,5 @@
 import { test } from '../helpers/browserFixtures';
+import { serveChangedPack } from '../helpers/serveChangedPack';
 
 test('directory', async ({ app, page }) => {
   const { t } = app;
@@ -43,4 +44,29 @@ test('directory', async ({ app, page }) => {
   await app.pressControl(t('common.cancel'));
   await app.pressControl(t('common.back'));
   await app.captureScreen('directory-overview');
+});
+
+test.describe('without the register', () => {
+  test.beforeEach(({ context }) => serveChangedPack(context, 'DELETE FROM companies'));
+
+  test('directory', async ({ app }) => {
+    await app.openTab('Directory');
+    await app.findControl(app.t('directory.updateSources')).waitFor();
+    await app.captureScreen('directory-empty');
+  });
+});
+
+test.describe('with a company that has left the register', () => {
+  const sql = 'UPDATE companies SET is_listed = 0 WHERE sort_key = (SELECT min(sort_key) FROM companies)';
+  test.beforeEach(({ context }) => serveChangedPack(context, sql));
+
+  test('directory', async ({ app, page }) => {
+    await app.openTab('Directory');
+    const badge = page.getByText(app.t('directory.unlisted'), { exact: true });
+    await badge.waitFor();
+    await app.captureScreen('directory-unlisted');
+    await badge.click();
+    await page.getByText(app.t('directory.unlistedMessage')).waitFor();
+    await app.captureScreen('company-unlisted');
+  });
 });

@@ -1,4 +1,5 @@
 import { test } from '../helpers/browserFixtures';
+import { serveChangedPack } from '../helpers/serveChangedPack';
 
 test.use({ permissions: ['geolocation'], geolocation: { latitude: 22.329, longitude: 114.195 } });
 
@@ -39,4 +40,18 @@ test('map', async ({ app, page }) => {
   await app.captureScreen('map-user-location');
   await app.pressControl(t('map.deleteLocation'));
   await app.captureScreen('map-delete');
+});
+
+test.describe('with sites that share a point', () => {
+  const sql = `
+    DELETE FROM places WHERE id NOT IN (SELECT id FROM places ORDER BY id LIMIT 3);
+    UPDATE places SET lat = 22.32, lng = 114.18`;
+  test.beforeEach(({ context }) => serveChangedPack(context, sql));
+
+  test('map', async ({ app, page }) => {
+    await app.openTab('Map');
+    await app.pressControl(app.t('map.cluster', { count: 3 }));
+    await page.getByText(app.t('map.sharedPoint')).waitFor();
+    await app.captureScreen('map-shared-point');
+  });
 });
