@@ -17,7 +17,7 @@ export function ScopeChip({ projects, project }) {
       value: id,
       icon: 'briefcase-outline',
       label: name,
-      description: t('ask.scope.pinnedCount', { count: documentCount }),
+      description: t('ask.scope.documentCount', { count: documentCount }),
     })),
   ];
   return (
