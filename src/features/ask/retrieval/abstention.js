@@ -1,6 +1,6 @@
 import { RANKING } from './rankingParameters';
 
-// Confidence is divided by the question's weight. This gives some back, since a long question has idle words.
+// Confidence is divided by the question's weight. This gives some back, since a long question has irrelevant words.
 const LONG_QUESTION_EXPONENT = 0.4;
 // A question of one common word would otherwise never reach the threshold.
 const MIN_QUESTION_WEIGHT = 8;
@@ -15,7 +15,7 @@ function isUncoveredSubject({ phrases, passageIds, keywordIdsBySubject }) {
 
 // Chance matches are rarer in a small scope, such as one imported PDF, so less evidence is needed there.
 function computeMinConfidence(passageCount) {
-  const scopeFactor = Math.log1p(passageCount) / Math.log1p(RANKING.largeScopePassageCount);
+  const scopeFactor = (passageCount / RANKING.largeScopePassageCount) ** RANKING.scopeSizeExponent;
   return RANKING.minConfidence * Math.min(1, Math.max(RANKING.minScopeFactor, scopeFactor));
 }
 

@@ -30,7 +30,9 @@ export const RANKING = {
   openingPassageFactor: 1.35,
 
   // Below this, the answer is "no clear answer", in a scope of at least that many passages.
-  minConfidence: 5.6,
+  minConfidence: 7,
   largeScopePassageCount: 10000,
-  minScopeFactor: 0.65,
+  // In a smaller scope, minConfidence is multiplied by the size ratio to this power, or by minScopeFactor if larger.
+  scopeSizeExponent: 0.25,
+  minScopeFactor: 0.4,
 };
