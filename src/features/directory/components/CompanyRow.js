@@ -13,11 +13,13 @@ import { findMatchingRegistration } from '../companySearch';
 import { CompanyBadges } from './CompanyBadges';
 
 const MAX_BADGE_COUNT = 2;
+const NO_BREAK_SPACE = '\u00a0';
 
 export const CompanyRow = memo(function CompanyRow({ company, queryText, isSelected }) {
   const { openScreen } = usePaneNavigation();
   const { name, otherName } = getCompanyNames(useFormatter(), company);
-  const details = joinDetails([otherName, findMatchingRegistration(company, queryText).number]);
+  const number = findMatchingRegistration(company, queryText).number.replaceAll(' ', NO_BREAK_SPACE);
+  const details = joinDetails([otherName, number]);
   const terms = parseQuery(queryText, { isLastWordPrefix: true });
   return (
     <ListRow

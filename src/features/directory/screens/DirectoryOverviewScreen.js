@@ -1,7 +1,9 @@
+import { AppText } from '../../../components/AppText';
 import { DetailScreen, DetailScrollView } from '../../../components/DetailScreen';
 import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { SourceFooter } from '../../../components/SourceLine';
+import { colors } from '../../../constants/theme';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -29,7 +31,11 @@ export function DirectoryOverviewScreen() {
     >
       <DetailScrollView>
         <Section title={t('directory.byTrade')}>
-          <QueryView query={countsQuery}>{(counts) => <TradeTiles counts={counts} />}</QueryView>
+          {source === null ? (
+            <AppText color={colors.textSecondary}>{t('directory.noTradeCounts')}</AppText>
+          ) : (
+            <QueryView query={countsQuery}>{(counts) => <TradeTiles counts={counts} />}</QueryView>
+          )}
         </Section>
         <FollowedCompanies />
       </DetailScrollView>

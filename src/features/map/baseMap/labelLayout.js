@@ -3,7 +3,7 @@ import { MIN_PIN_LABEL_ZOOM } from '../pins';
 import { toScreenPoint } from '../projection';
 import { doBoxesOverlap, getMarkerBox } from './markerBoxes';
 
-export const LABEL_HEIGHT = 17;
+const LABEL_HEIGHT = 17;
 export const MAX_LABEL_WIDTH = 170;
 
 // A name that would be covered is tried just below and above its position.
