@@ -26,7 +26,10 @@ function findPhraseRanges(spans, terms) {
   const ranges = [];
   for (const { alternatives, isPrefix } of terms) {
     for (const tokens of alternatives) {
+      // An exact first token rules out most indexes without a function call.
+      const firstToken = isPrefix && tokens.length === 1 ? null : tokens[0];
       for (let index = 0; index + tokens.length <= spans.length; index += 1) {
+        if (firstToken !== null && spans[index].token !== firstToken) continue;
         if (isPhraseAt(spans, index, tokens, isPrefix)) {
           ranges.push({ start: spans[index].start, end: spans[index + tokens.length - 1].end });
         }

@@ -11,7 +11,10 @@ function findLongestPhrase(text, highlights, terms) {
   const wordCount = Math.max(...terms.map(getWordCount));
   if (wordCount < 2) return undefined;
   const phrases = terms.filter((term) => getWordCount(term) === wordCount);
-  return highlights.find(({ start, end }) => findHighlights(text.slice(start, end), phrases).length > 0);
+  return highlights.find(
+    ({ start, end }) =>
+      end - start >= wordCount && findHighlights(text.slice(start, end), phrases).length > 0,
+  );
 }
 
 /**
