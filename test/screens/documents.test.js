@@ -137,16 +137,17 @@ test('shows a file without text as its PDF, and says when that fails', async () 
 
 test('leaves the library without imports once the only one is deleted', async () => {
   await openDocuments({
+    size: TABLET,
     prepareDatabase: (database) =>
       storeDocument(database, [createClause('Preface.')], { document: IMPORT, version: IMPORTED_VERSION }),
   });
-  await openTab('Library');
+  await pressControl(/Your PDFs/);
   await pressControl('Details of Site manual');
 
   await pressControl('Delete document');
   await pressControl('Delete');
 
-  expect(await screen.findByText('No imports yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Import your first PDF')).toBeOnTheScreen();
 });
 
 test('asks for a connection to open a link-only document offline', async () => {

@@ -8,17 +8,17 @@ import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { colors } from '../../../constants/theme';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
-import { selectDocumentsTab } from '../../../store/documentsPaneSlice';
+import { selectDocumentsTab, showLibrary } from '../../../store/documentsPaneSlice';
 import { formatNumber } from '../../../utils/formatting';
 import { KeyLegislation } from '../components/KeyLegislation';
 import { RecentVersions } from '../components/RecentVersions';
 import { getDocumentCounts } from '../documentRepository';
 
 const COLLECTIONS = [
-  { name: 'included', icon: 'library-outline', tab: 'library' },
-  { name: 'imported', icon: 'document-attach-outline', tab: 'library' },
-  { name: 'links', icon: 'link-outline', tab: 'library' },
-  { name: 'papers', icon: 'newspaper-outline', tab: 'indexes' },
+  { name: 'included', icon: 'library-outline', action: showLibrary('included') },
+  { name: 'imported', icon: 'document-attach-outline', action: showLibrary('imported') },
+  { name: 'links', icon: 'link-outline', action: showLibrary('links') },
+  { name: 'papers', icon: 'newspaper-outline', action: selectDocumentsTab('indexes') },
 ];
 
 export function DocumentsOverviewScreen() {
@@ -34,7 +34,7 @@ export function DocumentsOverviewScreen() {
             <KeyLegislation />
             <Section title={t('documents.overview.collections')}>
               <Card>
-                {COLLECTIONS.map(({ name, icon, tab }) => (
+                {COLLECTIONS.map(({ name, icon, action }) => (
                   <ListRow
                     key={name}
                     hasChevron
@@ -47,7 +47,7 @@ export function DocumentsOverviewScreen() {
                       </AppText>
                     }
                     isLast={name === COLLECTIONS.at(-1).name}
-                    onPress={() => dispatch(selectDocumentsTab(tab))}
+                    onPress={() => dispatch(action)}
                   />
                 ))}
               </Card>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DebouncedSearchField } from '../../../components/DebouncedSearchField';
@@ -13,6 +14,7 @@ import { getInstitutionName } from '../../../constants/institutions';
 import { usePaneNavigation } from '../../../contexts/PaneContext';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { createTextFilter } from '../../../search/textFiltering';
+import { showLibrary } from '../../../store/documentsPaneSlice';
 import { joinDetails } from '../../../utils/formatting';
 import { DocumentRow } from '../components/DocumentRow';
 import { NoMatchState } from '../components/NoMatchState';
@@ -102,7 +104,9 @@ function LibraryList({ documents, group, queryText, onClearGroup, onClearText })
 export function LibraryTab() {
   const { t } = useTranslation();
   const [queryText, setQueryText] = useState('');
-  const [group, setGroup] = useState(null);
+  const dispatch = useDispatch();
+  const group = useSelector((state) => state.documentsPane.libraryGroup);
+  const setGroup = (newGroup) => dispatch(showLibrary(newGroup));
   const documentsQuery = useDatabaseQuery(listLibraryDocuments);
   return (
     <>

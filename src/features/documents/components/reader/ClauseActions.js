@@ -70,5 +70,12 @@ const styles = StyleSheet.create({
     borderTopColor: colors.accentBorder,
     backgroundColor: colors.surface,
   },
-  dockedAction: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  dockedAction: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });
