@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from '../../src/constants/limits';
 import { createFakeLocalModel } from '../fakes/fakeLocalModel';
 import { test } from '../helpers/browserFixtures';
 
@@ -60,7 +61,8 @@ test('ask', async ({ app, page }) => {
   await askQuestion(app, page, 'xylophone');
   await captureWithText('ask.noAnswer.title', 'ask-no-match');
   await askQuestion(app, page, 'scaffold '.repeat(60));
-  await captureWithText('common.errorTitle', 'ask-too-long');
+  await page.getByText(t('common.errors.queryTooLong', { limit: MAX_QUERY_LENGTH })).waitFor();
+  await app.captureScreen('ask-too-long');
 
   await injectLocalModel(page, { isAvailable: true });
   await askQuestion(app, page, question);
@@ -83,7 +85,11 @@ test('ask', async ({ app, page }) => {
   await app.typeText(t('projects.nameLabel'), 'Kai Tak Area 2B');
   await app.pressControl(t('projects.create'));
   await app.resizeWindow(1180);
-  await app.openTab('Documents');
+  // The open project has a tab of the same name, after the one in the navigation rail.
+  await page
+    .getByRole('tab', { name: t('common.tabs.Documents'), exact: true })
+    .first()
+    .click();
   await app.pressControl(t('ask.scope.all'));
   await app.captureScreen('ask-scope', [1180]);
   await app.pressControl(/Kai Tak Area 2B/, 'radio');

@@ -14,7 +14,11 @@ const BEST_EXCERPT_LENGTH_FACTOR = 2;
 const MIN_HIGHLIGHTED_PART_WEIGHT = 1.2;
 const MAX_EXPANSION_COUNT = 6;
 const MAX_SEARCH_WORD_COUNT = 2;
-const SENTENCE_END_PATTERN = /[。！？]\s*|(?<=[a-z)]{2}|\d)(?<!\b(?:Cap|No|reg|ss))[.!?]\s+(?=[A-Z(])/g;
+// A full stop after an abbreviation, or after the item number that starts a line, ends no sentence.
+const SENTENCE_END_PATTERN =
+  /[。！？]\s*|(?<=[a-z)]{2}|\d)(?<!\b(?:Cap|No|reg|ss)|^\d{1,3})[.!?]\s+(?=[A-Z(])/gm;
+// Legislation writes "1 150", which is misread when the line wraps at the space.
+const THOUSANDS_SEPARATOR_PATTERN = /(?<=\d) (?=\d{3}\b)/g;
 
 // Keeps the terms that occur in the text, each with only the phrases that do.
 function selectOccurringTerms(text, terms) {
@@ -44,15 +48,16 @@ function addExcerpt(passage, terms, lengthFactor) {
   const highlights = findHighlights(text, highlightTerms);
   const { start, end } = findBestSentence(text, occurringTerms);
   const maxLength = passage.language === 'en' ? ENGLISH_EXCERPT_LENGTH : CHINESE_EXCERPT_LENGTH;
+  const excerpt = createSnippet(
+    text.slice(start, end).trimEnd(),
+    sliceHighlights(highlights, start, end),
+    maxLength * lengthFactor,
+  );
   return {
     ...passage,
     highlightTerms,
     highlights,
-    excerpt: createSnippet(
-      text.slice(start, end).trimEnd(),
-      sliceHighlights(highlights, start, end),
-      maxLength * lengthFactor,
-    ),
+    excerpt: { ...excerpt, text: excerpt.text.replace(THOUSANDS_SEPARATOR_PATTERN, '\u00a0') },
     excerptPage: getPageAtOffset(passage, start),
   };
 }

@@ -144,6 +144,26 @@ describe('a question about an imported document', () => {
   });
 });
 
+describe('an excerpt', () => {
+  async function getExcerptText(heading, text) {
+    await storeImportedText(database, { documentId: 'pier', clauses: [['1', heading, text]] });
+    const { passages } = await answerQuestion(database, 'lifebuoy', await createPinnedProject('pier'));
+    return passages[0].excerpt.text;
+  }
+
+  test('continues past the number of a list item', async () => {
+    expect(await getExcerptText('Lifebuoys', '1.\tOne hangs at each gate.\n2.\tEach has a line.')).toBe(
+      '1. One hangs at each gate. 2. Each has a line.',
+    );
+  });
+
+  test('joins the digit groups of a number with a non-breaking space', async () => {
+    expect(await getExcerptText(null, 'A lifebuoy hangs 1 150 mm high.')).toBe(
+      'A lifebuoy hangs 1\u00a0150 mm high.',
+    );
+  });
+});
+
 describe('versions and languages', () => {
   const storeRules = (versionId, fields, text) =>
     storeImportedText(database, { documentId: 'rules', versionId, ...fields, clauses: [['7', null, text]] });

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { ChipRow } from '../../../components/Chip';
+import { EmptyState } from '../../../components/EmptyState';
 import { ListControls } from '../../../components/ListPane';
 import { QueryView } from '../../../components/QueryView';
 import { MAX_QUERY_LENGTH } from '../../../constants/limits';
@@ -19,6 +20,8 @@ import { QuestionField } from '../components/QuestionField';
 import { QuestionSuggestions } from '../components/QuestionSuggestions';
 import { ScopeChip } from '../components/ScopeChip';
 
+const isValidQuestion = (question) => question !== '' && question.length <= MAX_QUERY_LENGTH;
+
 export function AskTab() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -29,16 +32,16 @@ export function AskTab() {
   // The scope returns to all documents when its project is deleted.
   const project = projects.find(({ id }) => id === askProjectId) ?? null;
   const projectId = project?.id ?? null;
-  const answerQuery = useDatabaseQuery(answerQuestion, [question, projectId], { isEnabled: question !== '' });
+  const isValid = isValidQuestion(question);
+  const answerQuery = useDatabaseQuery(answerQuestion, [question, projectId], { isEnabled: isValid });
 
   function askQuestion(text) {
     const newQuestion = text.trim();
     setQuestion(newQuestion);
-    if (newQuestion === '') return;
+    if (!isValidQuestion(newQuestion)) return;
     Keyboard.dismiss();
     trackUsage({ name: 'question_asked' });
-    if (newQuestion.length <= MAX_QUERY_LENGTH)
-      dispatch(addRecentItem({ listName: 'questions', item: newQuestion }));
+    dispatch(addRecentItem({ listName: 'questions', item: newQuestion }));
   }
 
   return (
@@ -52,9 +55,14 @@ export function AskTab() {
           ))}
         </ChipRow>
       </ListControls>
-      {question === '' ? (
-        <QuestionSuggestions onAsk={askQuestion} />
-      ) : (
+      {question === '' && <QuestionSuggestions onAsk={askQuestion} />}
+      {question.length > MAX_QUERY_LENGTH && (
+        <EmptyState
+          icon="chatbubble-ellipses-outline"
+          title={t('common.errors.queryTooLong', { limit: MAX_QUERY_LENGTH })}
+        />
+      )}
+      {isValid && (
         <QueryView query={answerQuery}>
           {(answer) => (
             <>
