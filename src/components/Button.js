@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   link: { paddingHorizontal: spacing.sm, gap: spacing.xs },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   disabled: { opacity: 0.45 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { ListControls, ListPane, ListSurface } from '../../../components/ListPane';
 import { SearchField } from '../../../components/SearchField';
 import { ListSectionHeader } from '../../../components/Section';
@@ -19,7 +20,9 @@ export function PlaceListPane({ places, selectedId, onSelect, onAdd, onBack }) {
       title={t(onBack ? 'map.locations' : 'common.tabs.Map')}
       hasFavouritesButton={false}
       onBack={onBack}
-      actions={<Button icon="add" label={t('map.addLocation')} onPress={onAdd} />}
+      actions={
+        <IconButton icon="add-circle-outline" size={24} label={t('map.addLocation')} onPress={onAdd} />
+      }
     >
       <ListControls>
         <SearchField value={queryText} onChangeText={setQueryText} placeholder={t('map.searchPlaceholder')} />
