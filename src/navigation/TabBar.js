@@ -62,11 +62,12 @@ export function TabBar({ tabs, activeName, bottomInset, onSelect }) {
   );
 }
 
+// At 360 points, six targets of 44 leave just enough for the longest label.
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 1,
     backgroundColor: colors.rail,
   },
   tab: {
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
   activeTab: {
     flexShrink: 1,
     flexDirection: 'row',
-    gap: spacing.xs,
+    gap: 3,
     paddingHorizontal: 3,
     backgroundColor: colors.accent,
   },
