@@ -69,6 +69,7 @@ test('versions that cannot be compared', async ({ app, page }) => {
     const chooserPromise = page.waitForEvent('filechooser');
     await app.pressControl(buttonName);
     await (await chooserPromise).setFiles(file);
+    await page.getByText(file.name).waitFor();
   }
 
   async function submitImport(versionLabel) {

@@ -12,7 +12,7 @@ import { restoreBackup } from '../restoreBackup';
 
 /**
  * `task` is the running `{name, progress, cancelTask}`, `confirmation` the `{manifest, answerWith}` of a
- * backup that waits for the user's consent, and `error` the last failure.
+ * backup that waits for the user's consent, and `errors` has the last failure as `backup` or `restore`.
  */
 export function useBackupTasks() {
   const { t, i18n } = useTranslation();
@@ -23,7 +23,7 @@ export function useBackupTasks() {
   const showSnackbar = useShowSnackbar();
   const [task, setTask] = useState(null);
   const [confirmation, setConfirmation] = useState(null);
-  const [error, setError] = useState(null);
+  const [errors, setErrors] = useState({});
 
   async function runTask(name, startWork) {
     const controller = new AbortController();
@@ -65,16 +65,16 @@ export function useBackupTasks() {
     }
   }
 
-  function runReportingErrors(action) {
-    setError(null);
-    action().catch((actionError) => setError(isAbortError(actionError) ? null : actionError));
+  function runReportingErrors(actionName, action) {
+    setErrors({});
+    action().catch((error) => setErrors(isAbortError(error) ? {} : { [actionName]: error }));
   }
 
   return {
     task,
     confirmation,
-    error,
-    startBackup: () => runReportingErrors(shareBackup),
-    startRestore: () => runReportingErrors(restorePickedFile),
+    errors,
+    startBackup: () => runReportingErrors('backup', shareBackup),
+    startRestore: () => runReportingErrors('restore', restorePickedFile),
   };
 }

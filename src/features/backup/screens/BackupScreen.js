@@ -22,7 +22,8 @@ function formatContents(t, counts) {
   return texts.join(t('common.listSeparator')) || t('backup.onlySettings');
 }
 
-function ActionCard({ title, message, detail, children }) {
+function ActionCard({ title, message, detail, error, children }) {
+  const { t } = useFormatter();
   return (
     <Card isPadded>
       <AppText variant="heading" role="heading">
@@ -30,6 +31,7 @@ function ActionCard({ title, message, detail, children }) {
       </AppText>
       <AppText color={colors.textSecondary}>{message}</AppText>
       {Boolean(detail) && <AppText weight="medium">{detail}</AppText>}
+      {error && <Banner tone="error" message={getErrorMessage(t, error)} />}
       <ButtonRow>{children}</ButtonRow>
     </Card>
   );
@@ -37,26 +39,27 @@ function ActionCard({ title, message, detail, children }) {
 
 export function BackupScreen() {
   const { t, formatDateTime } = useFormatter();
-  const { task, confirmation, error, startBackup, startRestore } = useBackupTasks();
+  const { task, confirmation, errors, startBackup, startRestore } = useBackupTasks();
   const counts = useDatabaseQuery(countUserData).data;
   const favouriteCount = useSelector((state) => state.favourites.length);
   const currentContents = formatContents(t, { ...counts, favourites: favouriteCount });
   return (
     <DetailScreen title={t('backup.title')}>
       <DetailScrollView>
-        {error ? (
-          <Banner tone="error" message={getErrorMessage(t, error)} />
-        ) : (
-          <Banner tone="info" icon="lock-closed-outline" message={t('backup.notInCloud')} />
-        )}
+        <Banner tone="info" icon="lock-closed-outline" message={t('backup.notInCloud')} />
         <ActionCard
           title={t('backup.backUpTitle')}
           message={t('backup.backUpMessage')}
           detail={t('backup.onThisDevice', { contents: currentContents })}
+          error={errors.backup}
         >
           <Button variant="primary" icon="share-outline" label={t('backup.backUp')} onPress={startBackup} />
         </ActionCard>
-        <ActionCard title={t('backup.restoreTitle')} message={t('backup.restoreMessage')}>
+        <ActionCard
+          title={t('backup.restoreTitle')}
+          message={t('backup.restoreMessage')}
+          error={errors.restore}
+        >
           <Button icon="folder-open-outline" label={t('backup.chooseFile')} onPress={startRestore} />
         </ActionCard>
       </DetailScrollView>
