@@ -15,6 +15,7 @@ test('comparison and export', async ({ app, page }) => {
   await app.pressControl(t('common.export'));
   await app.captureScreen('export-empty');
   await app.pressControl(t('exports.backToProject'));
+  await page.getByText(t('exports.emptyTitle')).waitFor({ state: 'detached' });
 
   await app.pressControl(new RegExp(t('projects.tabs.notes')), 'tab');
   await app.pressControl(t('projects.newNote'));

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { VirtualList } from '../../../components/VirtualList';
@@ -17,13 +17,17 @@ export function ComparisonList({ ref, summary, rows, changeIndex, isSideBySide, 
   const { detailPadding } = useLayout();
   const { openScreen } = usePaneNavigation();
   const listRef = useRef(null);
-  const findTitleRowIndex = (index) => rows.findIndex((row) => row.changeIndex === index);
-  const [initialScrollIndex] = useState(() => (changeIndex < 0 ? undefined : findTitleRowIndex(changeIndex)));
 
-  useImperativeHandle(ref, () => ({
-    scrollToChange: (index) =>
-      listRef.current.scrollToIndex({ index: findTitleRowIndex(index), animated: false }),
-  }));
+  function scrollToChange(index) {
+    const rowIndex = rows.findIndex((row) => row.changeIndex === index);
+    listRef.current.scrollToIndex({ index: rowIndex, animated: false });
+  }
+  useImperativeHandle(ref, () => ({ scrollToChange }));
+
+  // FlashList's initialScrollIndex can leave the rows after that one blank if their heights vary widely.
+  function restoreScrollPosition() {
+    if (changeIndex >= 0) scrollToChange(changeIndex);
+  }
 
   function reportScrollPosition({ nativeEvent }) {
     const firstVisibleRow = rows[listRef.current.getFirstVisibleIndex()];
@@ -39,7 +43,7 @@ export function ComparisonList({ ref, summary, rows, changeIndex, isSideBySide, 
       ref={listRef}
       data={rows}
       getItemType={getRowType}
-      initialScrollIndex={initialScrollIndex}
+      onLoad={restoreScrollPosition}
       onScrollEndDrag={reportScrollPosition}
       onMomentumScrollEnd={reportScrollPosition}
       contentContainerStyle={{ paddingHorizontal: detailPadding }}

@@ -54,9 +54,11 @@ export function FormatPicker({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flex: 1,
+    // Three to a row, unless large text needs more width.
+    flexGrow: 1,
+    minWidth: '30%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
