@@ -29,7 +29,7 @@ test('tracks usage only after the user opts in', async () => {
   const { usageTracker } = await renderApp();
   await openTab('Settings');
 
-  fireEvent(await screen.findByRole('switch', { name: 'Share anonymous usage' }), 'valueChange', true);
+  fireEvent(await screen.findByLabelText('Share anonymous usage'), 'valueChange', true);
   await openTab('Projects');
 
   expect(usageTracker.track.mock.calls).toEqual([[{ name: 'tab_opened', tab: 'Projects' }]]);

@@ -5,23 +5,31 @@ import { refineSpans, splitSpan, splitSpanByKey } from './spans';
 
 const MIN_AMENDED_SIMILARITY = 0.45;
 const MIN_MOVED_SIMILARITY = 0.8;
-// Shorter text, such as "(Repealed)", recurs without having moved.
-const MIN_MOVED_KEY_LENGTH = 24;
+// Shorter text, such as "(Repealed)", recurs by chance.
+const MIN_DISTINCTIVE_KEY_LENGTH = 24;
 
 const getTextKey = (clause) => clause.key;
-const getReferenceAndTextKey = (clause) => `${clause.referenceKey} ${clause.key}`;
+const getReferenceAndTextKey = ({ referenceKey, key }) =>
+  referenceKey === null ? null : `${referenceKey} ${key}`;
+
+// Until both sides have the same boundaries, a short unnumbered fragment can equal an unrelated one.
+function getAnchorKey({ referenceKey, key, passage }) {
+  const isFragment =
+    referenceKey === null && passage.kind === 'clause' && key.length < MIN_DISTINCTIVE_KEY_LENGTH;
+  return isFragment ? null : key;
+}
 
 function getReferenceAndKindKey({ referenceKey, passage, isContinuation }) {
   return referenceKey === null || isContinuation ? null : `${passage.kind} ${referenceKey}`;
 }
 
 /** Pairs, in order, the clauses of a text that recurs as often on both sides, such as "Not used". */
-function pairRecurringClauses({ left, right }) {
-  const groupIndexes = (clauses) => groupBy(clauses.keys(), (index) => clauses[index].key);
+function pairRecurringClauses({ left, right }, getKey) {
+  const groupIndexes = (clauses) => groupBy(clauses.keys(), (index) => getKey(clauses[index]));
   const leftIndexesByKey = groupIndexes(left);
   const pairs = [...groupIndexes(right)].flatMap(([key, rightIndexes]) => {
     const leftIndexes = leftIndexesByKey.get(key);
-    if (leftIndexes?.length !== rightIndexes.length) return [];
+    if (key === null || leftIndexes?.length !== rightIndexes.length) return [];
     return rightIndexes.map((rightIndex, index) => ({ leftIndex: leftIndexes[index], rightIndex }));
   });
   return pairs.sort((first, second) => first.rightIndex - second.rightIndex);
@@ -33,7 +41,7 @@ async function findMovedClauses(spans, yieldIfDue) {
   const listCandidates = (side) =>
     unmatchedSpans
       .flatMap((span) => span[side])
-      .filter((clause) => clause.key.length >= MIN_MOVED_KEY_LENGTH);
+      .filter((clause) => clause.key.length >= MIN_DISTINCTIVE_KEY_LENGTH);
   const left = listCandidates('left');
   const right = listCandidates('right');
   const pairs = await pairSimilarClauses({ left, right }, MIN_MOVED_SIMILARITY, yieldIfDue);
@@ -62,10 +70,11 @@ function listClausePairs(spans, originsByClause) {
  */
 export async function alignClauses(leftClauses, rightClauses, { yieldIfDue, onProgress }) {
   const steps = [
-    (span) => splitSpanByKey(span, getTextKey),
-    (span) => splitSpan(span, pairRecurringClauses(span)),
+    (span) => splitSpanByKey(span, getAnchorKey),
+    (span) => splitSpan(span, pairRecurringClauses(span, getAnchorKey)),
     (span) => splitSpanByKey(span, getReferenceAndTextKey),
     async (span) => splitSpanByKey(await shareBoundaries(span, yieldIfDue), getTextKey),
+    (span) => splitSpan(span, pairRecurringClauses(span, getTextKey)),
     async (span) => splitSpan(span, await pairSimilarClauses(span, MIN_AMENDED_SIMILARITY, yieldIfDue)),
     (span) => splitSpanByKey(span, getReferenceAndKindKey),
   ];

@@ -160,6 +160,15 @@ describe('properties', () => {
       fc.asyncProperty(boundaries, boundaries, async (leftIndexes, rightIndexes) => {
         expect(await listChanges(splitWords(leftIndexes), splitWords(rightIndexes))).toEqual([]);
       }),
+      // The word "shall" as a passage of its own, from a different sentence on each side.
+      {
+        examples: [
+          [
+            [2, 3],
+            [15, 16],
+          ],
+        ],
+      },
     );
   });
 
