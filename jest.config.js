@@ -1,5 +1,5 @@
 const ES_MODULE_PACKAGES =
-  '@?react-native|@?expo|@react-navigation|@shopify|victory|uuid|immer|@reduxjs|react-redux|stemmer|supercluster|kdbush|@zip.js';
+  '@?react-native|@?expo|@react-navigation|@shopify|victory-native|victory-[a-z-]+/es|uuid|immer|@reduxjs|react-redux|stemmer|supercluster|kdbush|@zip.js';
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/scripts', '<rootDir>/dev'],

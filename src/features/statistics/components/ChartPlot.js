@@ -1,16 +1,17 @@
 import { memo, useId } from 'react';
 import Svg, { Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
-// The package's index would load every chart type, about 1,600 more modules.
-import { Area } from 'victory-native/lib/components/victory-primitives/area';
-import { Bar } from 'victory-native/lib/components/victory-primitives/bar';
-import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
-import { Point } from 'victory-native/lib/components/victory-primitives/point';
-import { VictoryArea } from 'victory-native/lib/components/victory-area';
-import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
-import { VictoryBar } from 'victory-native/lib/components/victory-bar';
-import { VictoryChart } from 'victory-native/lib/components/victory-chart';
-import { VictoryLine } from 'victory-native/lib/components/victory-line';
-import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
+import {
+  Area,
+  Bar,
+  Curve,
+  Point,
+  VictoryArea,
+  VictoryAxis,
+  VictoryBar,
+  VictoryChart,
+  VictoryLine,
+  VictoryScatter,
+} from 'victory-native';
 import { seriesStyles } from '../../../constants/statisticsColors';
 import { colors, fonts } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -19,7 +20,8 @@ const MARKER_SPACING = 64;
 const MAX_BAR_WIDTH = 40;
 const PROVISIONAL_BAR_OPACITY = 0.4;
 const LABEL_FONT_SIZE = 12;
-const HALF_PERIOD_LABEL_WIDTH = 34;
+const LABEL_CHARACTER_WIDTH = 9;
+const YEAR_PATTERN = /^\d{4}$/;
 
 // Victory's own primitives pass accessibilityHint to react-native-svg, which has no such prop. These
 // replacements pass only geometry and paint; SeriesChart describes the chart to screen readers.
@@ -32,12 +34,12 @@ function GridLine({ x1, x2, y1, y2, datum }) {
 }
 
 function TickLabel({ x, y, text, textAnchor, chartWidth }) {
-  const isAtRightEdge = x > chartWidth - HALF_PERIOD_LABEL_WIDTH;
+  const maxX = chartWidth - (String(text).length * LABEL_CHARACTER_WIDTH) / 2;
   return (
     <Text
-      x={isAtRightEdge ? chartWidth : x}
+      x={Math.min(x, maxX)}
       y={y + (textAnchor === 'middle' ? LABEL_FONT_SIZE : LABEL_FONT_SIZE / 3)}
-      textAnchor={isAtRightEdge ? 'end' : textAnchor}
+      textAnchor={textAnchor}
       fontFamily={fonts.regular}
       fontSize={LABEL_FONT_SIZE}
       fill={colors.textMuted}
@@ -125,6 +127,8 @@ function renderLines(columns, { periodWidth }) {
 /** The axes and the marks. Memoised, so that scrubbing redraws only the read-out. */
 export const ChartPlot = memo(function ChartPlot({ columns, layout, type, hasArea }) {
   const { formatDate } = useFormatter();
+  // Years are close together, so they have no 年.
+  const formatPeriod = (period) => (YEAR_PATTERN.test(period) ? period : formatDate(period));
   const gradientId = `area${useId().replace(/\W/g, '')}`;
   const { width, height, padding, domain, valueTicks, periodTicks } = layout;
   return (
@@ -151,7 +155,7 @@ export const ChartPlot = memo(function ChartPlot({ columns, layout, type, hasAre
           orientation="bottom"
           offsetY={padding.bottom}
           tickValues={periodTicks.map(({ index }) => index)}
-          tickFormat={(value, index) => formatDate(periodTicks[index]?.period)}
+          tickFormat={(value, index) => formatPeriod(periodTicks[index]?.period)}
           gridComponent={<Hidden />}
           tickLabelComponent={<TickLabel chartWidth={width} />}
         />
