@@ -7,7 +7,7 @@ export function findMismatch(series, otherSeries) {
 }
 
 /** Returns why `series` cannot join `comparedSeries` ('unit', 'frequency' or 'limit'), or null. */
-export function findBlockReason(comparedSeries, series) {
+function findBlockReason(comparedSeries, series) {
   if (comparedSeries.length === 0 || comparedSeries.some(({ id }) => id === series.id)) return null;
   const isFull = comparedSeries.length >= MAX_COMPARED_SERIES_COUNT;
   return findMismatch(series, comparedSeries[0]) ?? (isFull ? 'limit' : null);

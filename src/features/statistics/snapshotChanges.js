@@ -7,7 +7,7 @@ const indexByPeriod = (observations) => new Map(observations.map((item) => [item
  * Returns, newest first, the periods whose value or status differs. `previous` or `current` is null
  * where that side lacks the period.
  */
-export function listObservationChanges(previousObservations, currentObservations) {
+function listObservationChanges(previousObservations, currentObservations) {
   const previousByPeriod = indexByPeriod(previousObservations);
   const currentByPeriod = indexByPeriod(currentObservations);
   return [...new Set([...previousByPeriod.keys(), ...currentByPeriod.keys()])]

@@ -2,7 +2,6 @@ import { groupBy } from '../../../utils/collections';
 import { createFormatError, parseFigure, parseJson } from './parsing';
 
 const API_URL = 'https://www.censtatd.gov.hk/api/get.php';
-const OBSERVATION_FIELDS = ['period', 'figure', 'sd_value'];
 
 /** Returns the rows of a Census and Statistics Department web table, in which series are mixed. */
 export async function fetchCensusTable({ fetchText }, tableId) {
@@ -15,8 +14,8 @@ export async function fetchCensusTable({ fetchText }, tableId) {
 }
 
 /** Returns the fields that identify a row's series: its variable, unit, frequency and dimensions. */
-export function getSeriesFields(row) {
-  return Object.fromEntries(Object.entries(row).filter(([name]) => !OBSERVATION_FIELDS.includes(name)));
+export function getSeriesFields({ period, figure, sd_value: flags, ...seriesFields }) {
+  return seriesFields;
 }
 
 /** Dimension codes are numbers in some tables and text in others. */
