@@ -118,7 +118,7 @@ test('statistics snapshot', async ({ app, page }) => {
   await app.pressControl(t('projects.create'));
   await app.openTab('Data');
   await app.pressControl(t('common.back'));
-  await app.pressControl(new RegExp(t('common.updatedOn', { date: '' }).trim()));
+  await app.pressControl(new RegExp(t('common.updatedOn', { date: '\\d.+' })));
   await app.pressControl(NEWER_DATA_MODE_PATTERN, 'radio');
   await app.pressControl(t('statistics.updateAll'));
   await app.openTab('Projects');
