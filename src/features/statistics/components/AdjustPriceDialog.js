@@ -22,7 +22,14 @@ function AdjustmentResult({ title, description: { result, change, workings } }) 
         {title}
       </AppText>
       <ButtonRow>
-        <AppText variant="largeTitle" isNumeric selectable>
+        <AppText
+          variant="largeTitle"
+          isNumeric
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.amount}
+        >
           {result}
         </AppText>
         <Badge tone="info" label={change} />
@@ -103,6 +110,7 @@ export function AdjustPriceDialog({ series, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  amount: { flexShrink: 1 },
   result: {
     gap: spacing.xs,
     padding: spacing.lg,

@@ -6,11 +6,11 @@ import { joinDetails } from '../../../utils/formatting';
 const STATUS_MARKS = { provisional: 'p', revised: 'r' };
 
 /** A table cell's text after the mark of its `status`. The mark leads, so that digits stay aligned. */
-export function MarkedValue({ text, status, variant }) {
+export function MarkedValue({ text, status, ...textProps }) {
   return (
-    <AppText variant={variant} weight="regular" isNumeric>
+    <AppText {...textProps} weight="regular" isNumeric>
       {Boolean(status) && (
-        <AppText variant="small" color={tones.warning.text}>
+        <AppText {...textProps} variant="small" color={tones.warning.text}>
           {`${STATUS_MARKS[status]}\u00a0`}
         </AppText>
       )}

@@ -6,13 +6,14 @@ import { colors, spacing } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { useExplorer } from '../hooks/useExplorer';
+import { useTableLayout } from '../hooks/useTableLayout';
 import { describePeriod, formatColumnValue, formatViewMeasure } from '../seriesFormatting';
 import { ExplorerControls } from './ExplorerControls';
 import { MarkedValue, StatusLegend } from './MarkedValue';
 import { NoFiguresState } from './NoFiguresState';
 import { SeriesChart } from './SeriesChart';
 import { SeriesMarker } from './SeriesMarker';
-import { TableList, usePeriodColumn } from './TableList';
+import { TableList } from './TableList';
 
 const PREVIEW_ROW_COUNT = 3;
 const CHART_HEIGHTS = { wide: 296, narrow: 240 };
@@ -38,9 +39,15 @@ function PopulatedExplorer({ seriesList, summary, renderActions, hasFullTable, o
       ? formatViewMeasure(formatter, series, view, explorer.basePeriod)
       : localize(isOneGroup ? series.shortName : series.name),
   );
+  const showsStatus = (columnIndex) => !isSingle || columnIndex === 0;
+  const { periodFlex, valueFlexes, textProps, formatPeriod } = useTableLayout(table, showsStatus);
   const columns = [
-    usePeriodColumn(),
-    ...columnNames.map((name, index) => ({ title: renderColumnTitle(name, index), isNumeric: true })),
+    { title: t('statistics.period'), flex: periodFlex },
+    ...columnNames.map((name, index) => ({
+      title: renderColumnTitle(name, index),
+      flex: valueFlexes[index],
+      isNumeric: true,
+    })),
   ];
 
   // A narrow pane shortens the titles: the subtitle states the unit, and the legend the names.
@@ -60,19 +67,17 @@ function PopulatedExplorer({ seriesList, summary, renderActions, hasFullTable, o
   }
 
   function getRowProps({ id: period, index }) {
-    const narrowVariant = table.columns.length > 3 ? 'small' : 'caption';
-    const variant = isDetailWide ? 'body' : narrowVariant;
     const valueCells = table.columns.map((column, columnIndex) => (
       <MarkedValue
         key={columnIndex}
-        variant={variant}
+        {...textProps}
         text={formatColumnValue(formatter, column, column.values[index])}
-        status={(!isSingle || columnIndex === 0) && column.statuses[index]}
+        status={showsStatus(columnIndex) && column.statuses[index]}
       />
     ));
     const periodCell = (
-      <AppText variant={variant} weight="regular" color={onOpenPeriod ? colors.accent : colors.text}>
-        {formatter.formatDate(period)}
+      <AppText {...textProps} weight="regular" color={onOpenPeriod ? colors.accent : colors.text}>
+        {formatPeriod(period)}
       </AppText>
     );
     return {

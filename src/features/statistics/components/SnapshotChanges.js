@@ -5,8 +5,9 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { formatChange, formatSeriesNumber } from '../seriesFormatting';
 import { calculateChange } from '../seriesViews';
+import { calculateColumnFlex } from '../tableLayout';
 import { MarkedValue, StatusLegend } from './MarkedValue';
-import { TableList, usePeriodColumn } from './TableList';
+import { TableList } from './TableList';
 
 function formatDifference(formatter, series, { previous, current }) {
   if (!previous) return formatter.t('statistics.snapshot.added');
@@ -19,22 +20,32 @@ export function SnapshotChanges({ snapshot: { series, currentSeries, changes } }
   const formatter = useFormatter();
   const { t } = formatter;
   const variant = useLayout().isDetailWide ? 'body' : 'caption';
-  const columns = [
-    usePeriodColumn(),
-    { title: t('statistics.snapshot.frozenColumn', { version: series.version }), isNumeric: true },
-    { title: t('statistics.snapshot.currentColumn', { version: currentSeries.version }), isNumeric: true },
-    { title: t('statistics.snapshot.difference'), isNumeric: true },
-  ];
-
-  function getRowProps(change) {
-    const cells = [
+  const rows = changes.map((change) => ({
+    id: change.period,
+    cells: [
       { text: formatter.formatDate(change.period) },
       ...[change.previous, change.current].map((observation) => ({
         text: formatSeriesNumber(currentSeries, observation?.value ?? null),
         status: observation?.status,
       })),
       { text: formatDifference(formatter, series, change) },
-    ];
+    ],
+  }));
+  const columns = [
+    t('statistics.period'),
+    t('statistics.snapshot.frozenColumn', { version: series.version }),
+    t('statistics.snapshot.currentColumn', { version: currentSeries.version }),
+    t('statistics.snapshot.difference'),
+  ].map((title, index) => ({
+    title,
+    isNumeric: index > 0,
+    flex: calculateColumnFlex(
+      rows.map(({ cells }) => cells[index].text),
+      rows.some(({ cells }) => cells[index].status),
+    ),
+  }));
+
+  function getRowProps({ cells }) {
     return {
       accessible: true,
       'aria-label': cells.map(({ text }, index) => `${columns[index].title}: ${text}`).join(', '),
@@ -45,7 +56,7 @@ export function SnapshotChanges({ snapshot: { series, currentSeries, changes } }
   return (
     <TableList
       columns={columns}
-      rows={changes.map((change) => ({ ...change, id: change.period }))}
+      rows={rows}
       getRowProps={getRowProps}
       header={
         <>

@@ -3,18 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { TableHeader, TableRow } from '../../../components/DataTable';
 import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 
 const HEADER_ITEM = { id: 'header' };
 const STICKY_INDEXES = [0];
 const getItemType = (item) => (item === HEADER_ITEM ? 'header' : 'row');
-
-/** The first column of a table. Chinese periods are longer, and can wrap between any two characters. */
-export function usePeriodColumn() {
-  const { t, language } = useFormatter();
-  return { title: t('statistics.period'), flex: language === 'en' ? 1.2 : 1.45 };
-}
 
 /**
  * The scrolling body of a screen: `header`, a virtualised table whose column titles stay in view, and
