@@ -1,5 +1,4 @@
 import { AppError } from '../utils/AppError';
-import { CREATE_COMPANY_INDEX_SQL, REBUILD_COMPANY_INDEX_SQL } from './companyIndex';
 import { DICTIONARY_SCHEMA } from './schema/dictionary';
 import { DIRECTORY_SCHEMA } from './schema/directory';
 import { DOCUMENTS_SCHEMA } from './schema/documents';
@@ -24,7 +23,6 @@ export const MIGRATIONS = [
     PLACES_SCHEMA,
     DIRECTORY_SCHEMA,
   ].join('\n'),
-  `${CREATE_COMPANY_INDEX_SQL}; ${REBUILD_COMPANY_INDEX_SQL}`,
 ];
 
 /** Configures the connection and applies pending migrations. A newer database is refused, untouched. */

@@ -15,7 +15,13 @@ CREATE TABLE companies (
   source_id TEXT NOT NULL,
   source_date TEXT NOT NULL
 );
-CREATE INDEX companies_by_name ON companies (sort_key, search_key, trades_json, classes_json, district);
+CREATE INDEX companies_by_name ON companies (sort_key, id);
+
+-- The rowid is a company's position in name order, so a search stops at the end of its page.
+CREATE VIRTUAL TABLE company_index USING fts5 (
+  id UNINDEXED, sort_key, search_key, trades_json, classes_json, district,
+  content = '', contentless_unindexed = 1, tokenize = 'ascii', prefix = '1 2 3'
+);
 
 CREATE TABLE contacts (
   id TEXT PRIMARY KEY,
