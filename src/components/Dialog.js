@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -7,6 +8,7 @@ import { colors, radii, shadows, spacing } from '../constants/theme';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useLayout } from '../hooks/useLayout';
 import { PaneContext, usePaneNavigation } from '../contexts/PaneContext';
+import { useHideSnackbar } from '../contexts/SnackbarContext';
 import { AppText } from './AppText';
 import { ButtonRow } from './Button';
 import { Icon } from './Icon';
@@ -25,6 +27,11 @@ export function Dialog({ title, icon, onClose, actions, body = 'padded', childre
   const insets = useSafeAreaInsets();
   const paneNavigation = usePaneNavigation();
   useBackHandler(true, onClose);
+
+  // The message of an earlier action would cover the sheet's text or buttons.
+  const hideSnackbar = useHideSnackbar();
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
+
   return (
     <Portal>
       <PaneContext value={paneNavigation}>

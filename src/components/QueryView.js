@@ -17,6 +17,10 @@ export function LoadingState() {
 
 export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
+  // Trying again cannot help: the user has to change what they typed.
+  if (error.code === 'common.queryTooLong') {
+    return <EmptyState icon="search-outline" title={getErrorMessage(t, error)} />;
+  }
   return (
     <EmptyState
       isError

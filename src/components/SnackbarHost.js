@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { colors, radii } from '../constants/theme';
-import { SnackbarContext } from '../contexts/SnackbarContext';
+import { HideSnackbarContext, SnackbarContext } from '../contexts/SnackbarContext';
 import { useLayout } from '../hooks/useLayout';
 import { getErrorMessage } from '../utils/AppError';
 
@@ -19,6 +19,7 @@ export function SnackbarHost({ children }) {
     (message, action) => setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
     [],
   );
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
 
   const storageError = useSelector((state) => state.storageError);
   const reportStorageError = useEffectEvent((error) => showSnackbar(getErrorMessage(t, error)));
@@ -29,14 +30,16 @@ export function SnackbarHost({ children }) {
 
   return (
     <SnackbarContext value={showSnackbar}>
-      <Portal.Host>{children}</Portal.Host>
+      <HideSnackbarContext value={hideSnackbar}>
+        <Portal.Host>{children}</Portal.Host>
+      </HideSnackbarContext>
       {snackbar && (
         <Snackbar
           key={snackbar.id}
           visible
           duration={DURATION_MS}
           action={snackbar.action}
-          onDismiss={() => setSnackbar(null)}
+          onDismiss={hideSnackbar}
           wrapperStyle={[styles.wrapper, isWide ? styles.aboveFooter : styles.aboveTabBar]}
           style={styles.snackbar}
         >
