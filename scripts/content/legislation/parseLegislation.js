@@ -114,6 +114,13 @@ function parseChildren(container, provision) {
   });
 }
 
+// The publisher can omit the role of a regulation that an amendment added.
+function unifyProvisionTypes(passages) {
+  const isInMainBody = (passage) => passage.provisionType && passage.scheduleNumber === undefined;
+  const provisionType = passages.find(isInMainBody)?.provisionType;
+  return passages.map((passage) => (isInMainBody(passage) ? { ...passage, provisionType } : passage));
+}
+
 function assignPages(passages, pageLength) {
   let offset = 0;
   return passages.map((passage) => {
@@ -135,6 +142,6 @@ export function parseLegislation(xmlText) {
     chapter: getChildText(meta, 'docNumber'),
     issued: getChildText(meta, 'date'),
     language,
-    passages: assignPages(parseChildren(findChild(root, 'main'), {}), PAGE_LENGTHS[language]),
+    passages: assignPages(unifyProvisionTypes(parseChildren(findChild(root, 'main'), {})), PAGE_LENGTHS[language]),
   };
 }

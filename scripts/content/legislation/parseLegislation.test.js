@@ -32,6 +32,13 @@ test('makes a clause of a sentence that is marked up as a heading', () => {
   expect(passages).toMatchObject([{ kind: 'heading', text: '2.' }, { kind: 'clause', text: 'Works include repairs.' }]);
 });
 
+test('cites a section without a role as a regulation among regulations', () => {
+  const passages = parseMain(`
+    <section role="regulation"><num>1.</num><content>First.</content></section>
+    <section><num>2.</num><content>Added.</content></section>`);
+  expect(passages.at(-1).provisionType).toBe('regulation');
+});
+
 test('makes a passage of a definition, with its terms', () => {
   const passages = parseSectionBody('<leadIn>Here—</leadIn><def><term>gate</term> (<term>閘</term>) means a door;</def>');
   expect(passages[1]).toMatchObject({ definedTerms: ['gate', '閘'], layout: [{ termLength: 4 }] });
