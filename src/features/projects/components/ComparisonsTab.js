@@ -36,7 +36,7 @@ export function ComparisonsTab({ projectId }) {
         actions={[
           {
             icon: 'share-outline',
-            label: t('common.export'),
+            label: t('projects.exportComparison'),
             onPress: () => openScreen('ProjectExport', { projectId, itemId: comparison.id }),
           },
         ]}
