@@ -10,6 +10,8 @@ const DEVICE_TESTS = ['<rootDir>/test/(acceptance|screens|services)/**/*.test.js
 
 module.exports = {
   testTimeout: 120000,
+  // The default leaves one core idle, which on two cores is half the machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
