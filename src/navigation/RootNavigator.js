@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useHideSnackbar } from '../contexts/SnackbarContext';
 import { useLayout } from '../hooks/useLayout';
 import { useTrackUsage } from '../hooks/useTrackUsage';
 import { SideRail } from './SideRail';
@@ -11,6 +12,7 @@ const Tabs = createBottomTabNavigator();
 export function RootNavigator() {
   const { isWide } = useLayout();
   const trackUsage = useTrackUsage();
+  const hideSnackbar = useHideSnackbar();
 
   function renderTabBar({ state, navigation, insets }) {
     function selectTab(name) {
@@ -18,6 +20,8 @@ export function RootNavigator() {
       const { key } = state.routes.find((route) => route.name === name);
       navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
       navigation.navigate(name);
+      // A snackbar's action belongs to the tab that showed it.
+      hideSnackbar();
       trackUsage({ name: 'tab_opened', tab: name });
     }
 

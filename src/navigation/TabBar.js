@@ -5,6 +5,10 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useLayout } from '../hooks/useLayout';
+
+// Six targets of 44 and the longest label. A wider bar spends a little of the rest on its margins.
+const MIN_CONTENT_WIDTH = 358;
 
 function useIsKeyboardVisible() {
   const [isVisible, setIsVisible] = useState(false);
@@ -21,9 +25,13 @@ function useIsKeyboardVisible() {
 /** The narrow layout's bar: seven icons, the active one labelled. It gives way to the keyboard. */
 export function TabBar({ tabs, activeName, bottomInset, onSelect }) {
   const { t } = useTranslation();
+  const margin = Math.min(spacing.sm, Math.max(0, (useLayout().listWidth - MIN_CONTENT_WIDTH) / 2));
   if (useIsKeyboardVisible()) return null;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottomInset, spacing.sm) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingHorizontal: margin, paddingBottom: Math.max(bottomInset, spacing.sm) }]}
+    >
       {tabs
         .filter((tab) => !tab.isRailOnly)
         .map(({ name, icon }) => {
@@ -62,12 +70,10 @@ export function TabBar({ tabs, activeName, bottomInset, onSelect }) {
   );
 }
 
-// At 360 points, six targets of 44 leave just enough for the longest label.
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.sm,
-    paddingHorizontal: 1,
     backgroundColor: colors.rail,
   },
   tab: {
