@@ -2,8 +2,15 @@
 <meta charset="utf-8" />
 <link rel="stylesheet" href="vendor/pdf_viewer.css" />
 <style>
-  #container { position: absolute; inset: 0; overflow: auto; background: #e2e8f0; }
-  .pdfViewer .page.loadingIcon::after { background: none; }
+  #container {
+    position: absolute;
+    inset: 0;
+    overflow: auto;
+    background: #e2e8f0;
+  }
+  .pdfViewer .page.loadingIcon::after {
+    background: none;
+  }
 </style>
 <div id="container"><div class="pdfViewer"></div></div>
 <script type="module">

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { storeImportedText } from './importedText';
 import { openTab, renderApp, typeText } from './renderApp';
 
-export const QUESTION_LABEL = 'Ask in English or Chinese';
+const QUESTION_LABEL = 'Ask in English or Chinese';
 
 const PIER_RULES = [
   [
