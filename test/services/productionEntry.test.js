@@ -48,7 +48,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('../../generated/content.db', () => 1);
 
-jest.mock('victory-native', () => mockRecordLoad('victory-native'));
+jest.mock('victory-native/lib/components/victory-chart', () => mockRecordLoad('victory-native'));
 jest.mock('xlsx', () => mockRecordLoad('xlsx'));
 jest.mock('docx', () => mockRecordLoad('docx'));
 jest.mock('diff', () => mockRecordLoad('diff'));

@@ -1,17 +1,16 @@
 import { memo, useId } from 'react';
 import Svg, { Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
-import {
-  Area,
-  Bar,
-  Curve,
-  Point,
-  VictoryArea,
-  VictoryAxis,
-  VictoryBar,
-  VictoryChart,
-  VictoryLine,
-  VictoryScatter,
-} from 'victory-native';
+// The package's index loads every chart type, which slows the first chart. Its version is pinned for these paths.
+import { Area } from 'victory-native/lib/components/victory-primitives/area';
+import { Bar } from 'victory-native/lib/components/victory-primitives/bar';
+import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
+import { Point } from 'victory-native/lib/components/victory-primitives/point';
+import { VictoryArea } from 'victory-native/lib/components/victory-area';
+import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
+import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { VictoryChart } from 'victory-native/lib/components/victory-chart';
+import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 import { seriesStyles } from '../../../constants/statisticsColors';
 import { colors, fonts } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
