@@ -32,6 +32,20 @@ test('settings and backup', async ({ app, page }) => {
   await app.captureScreen('settings-backup-confirm');
 });
 
+test('first launch', async ({ app, page, context }) => {
+  // Leaving the app releases its storage. The pack is then requested again, and never arrives.
+  await page.goto('/status');
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {
+    origin: new URL(page.url()).origin,
+    storageTypes: 'all',
+  });
+  await context.route(/content\.db/, () => {});
+  await page.goto('/');
+  await expect(page.getByText(app.t('common.startup.installing'))).toBeVisible();
+  await app.captureScreen('startup-installing');
+});
+
 test('start-up', async ({ app, page }) => {
   // The preview's database admits one tab, so a second one fails to start as a locked database would.
   const secondPage = await page.context().newPage();
