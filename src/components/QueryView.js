@@ -5,6 +5,7 @@ import { spacing } from '../constants/theme';
 import { getErrorMessage } from '../utils/AppError';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { QueryTooLongState } from './QueryTooLongState';
 
 export function LoadingState() {
   const { t } = useTranslation();
@@ -17,10 +18,7 @@ export function LoadingState() {
 
 export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
-  // Trying again cannot help: the user has to change what they typed.
-  if (error.code === 'common.queryTooLong') {
-    return <EmptyState icon="search-outline" title={getErrorMessage(t, error)} />;
-  }
+  if (error.code === 'common.queryTooLong') return <QueryTooLongState />;
   return (
     <EmptyState
       isError

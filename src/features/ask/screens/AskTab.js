@@ -4,8 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { ChipRow } from '../../../components/Chip';
-import { EmptyState } from '../../../components/EmptyState';
 import { ListControls } from '../../../components/ListPane';
+import { QueryTooLongState } from '../../../components/QueryTooLongState';
 import { QueryView } from '../../../components/QueryView';
 import { MAX_QUERY_LENGTH } from '../../../constants/limits';
 import { colors, spacing } from '../../../constants/theme';
@@ -56,12 +56,7 @@ export function AskTab() {
         </ChipRow>
       </ListControls>
       {question === '' && <QuestionSuggestions onAsk={askQuestion} />}
-      {question.length > MAX_QUERY_LENGTH && (
-        <EmptyState
-          icon="chatbubble-ellipses-outline"
-          title={t('common.errors.queryTooLong', { limit: MAX_QUERY_LENGTH })}
-        />
-      )}
+      {question.length > MAX_QUERY_LENGTH && <QueryTooLongState icon="chatbubble-ellipses-outline" />}
       {isValid && (
         <QueryView query={answerQuery}>
           {(answer) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListControls, ListSurface } from '../../../components/ListPane';
+import { QueryTooLongState } from '../../../components/QueryTooLongState';
 import { QueryView } from '../../../components/QueryView';
 import { SearchField } from '../../../components/SearchField';
 import { ListSectionHeader } from '../../../components/Section';
@@ -52,15 +53,7 @@ function MatchingSeries({ seriesList, queryText, getHeading, renderSeries, onSea
 
 // Memoised, so that a keystroke renders the field at once and the results at a lower priority.
 const SearchResults = memo(function SearchResults({ query, ...props }) {
-  const { t } = useTranslation();
-  if (props.queryText.length > MAX_QUERY_LENGTH) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t('common.errors.queryTooLong', { limit: MAX_QUERY_LENGTH })}
-      />
-    );
-  }
+  if (props.queryText.length > MAX_QUERY_LENGTH) return <QueryTooLongState />;
   return (
     <QueryView query={query}>
       {(seriesList) => <MatchingSeries seriesList={seriesList} {...props} />}
