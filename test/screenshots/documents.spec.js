@@ -67,7 +67,7 @@ test('reader structure and versions', async ({ app }) => {
   await searchDocuments(app, 'Cap 123 street works');
   await app.pressControl(/2\(1\)/);
   await app.captureScreen('reader-definitions');
-  await app.pressControl(t('documents.reader.readIn', { language: t('documents.languages.zh-Hant') }));
+  await app.pressControl(t('documents.reader.readIn', { language: t('common.languages.zh-Hant') }));
   await app.captureScreen('reader-translation');
   await app.pressControl(new RegExp(t('documents.reader.switchVersion', { version: '' })));
   await app.captureScreen('reader-versions');

@@ -45,7 +45,7 @@ export function canCompareVersions(versions) {
 /** "English · 31 pages". Included text has no printed pages, and a file without text no known language. */
 export function formatVersionDetails({ t }, version) {
   return joinDetails([
-    version.isTextIndexed && t(`documents.languages.${version.language}`),
+    version.isTextIndexed && t(`common.languages.${version.language}`),
     version.filePath && version.pageCount > 0 && t('documents.pageCount', { count: version.pageCount }),
     version.fileSize && formatFileSize(version.fileSize),
   ]);

@@ -29,7 +29,7 @@ function createFilterOptions(
       ...versionLabels.map((label) => ({ value: toLabelFilter(label), label })),
     ],
     origin: createOptions(['included', 'imported'], (origin) => t(`documents.groups.${origin}`)),
-    language: createOptions(languages, (language) => t(`documents.languages.${language}`)),
+    language: createOptions(languages, (language) => t(`common.languages.${language}`)),
   };
 }
 

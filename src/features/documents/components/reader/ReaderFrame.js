@@ -93,7 +93,7 @@ export function ReaderFrame({ version, versions, page, tools, onOpenVersion, chi
       {version.isTextIndexed && translation && (
         <IconButton
           icon="language-outline"
-          label={t('documents.reader.readIn', { language: t(`documents.languages.${translation.language}`) })}
+          label={t('documents.reader.readIn', { language: t(`common.languages.${translation.language}`) })}
           onPress={() => onOpenVersion(translation.id)}
         />
       )}
